@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { entrySchema, type Entry } from '../entry';
+import { habitSchema, type Habit } from '../habit';
+import { isoInstant } from '../isoCodecs';
+import { settingsSchema, type Settings } from '../settings';
+
+const FORMAT = 'habit-tracker-crews';
+const VERSION = 1;
+
+/** Fifty habits marked daily for ten years come to about 22 MB. */
+export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
+export const MAX_BACKUP_HABITS = 2000;
+
+export interface HabitWithEntries {
+  habit: Habit;
+  entries: Entry[];
+}
+
+export interface Backup {
+  exportedAt: number;
+  settings: Settings;
+  habits: HabitWithEntries[];
+}
+
+export type BackupFault =
+  | { reason: 'empty' | 'truncated' | 'foreign' | 'newer' | 'oversized' }
+  /** `where` is a path into the file, such as `habits[2].entries[40].date`. */
+  | { reason: 'invalid'; where: string };
+
+function isUnique(keys: readonly unknown[]): boolean {
+  return new Set(keys).size === keys.length;
+}
+
+const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().min(1) });
+
+const fileSchema = headerSchema.extend({
+  exportedAt: isoInstant,
+  settings: settingsSchema,
+  habits: z
+    .array(
+      habitSchema.extend({
+        entries: z.array(entrySchema).refine((all) => isUnique(all.map(({ date }) => date))),
+      }),
+    )
+    .max(MAX_BACKUP_HABITS)
+    .refine((all) => isUnique(all.map(({ id }) => id)))
+    .refine((all) => isUnique(all.flatMap(({ crewId }) => crewId ?? []))),
+});
+
+/** `device` holds the rest of what the phone knows, for its owner to read. Restore ignores it. */
+export function writeBackup(backup: Backup, device: Record<string, unknown>): string {
+  const file = fileSchema.encode({
+    format: FORMAT,
+    version: VERSION,
+    ...backup,
+    habits: backup.habits.map(({ habit, entries }) => ({ ...habit, entries })),
+  });
+  return JSON.stringify({ ...file, device });
+}
+
+export function readBackup(text: string): { backup: Backup } | { fault: BackupFault } {
+  if (text.length > MAX_BACKUP_BYTES) return { fault: { reason: 'oversized' } };
+  const content = text.trim();
+  if (content === '') return { fault: { reason: 'empty' } };
+  let json: unknown;
+  try {
+    json = JSON.parse(content);
+  } catch {
+    return { fault: { reason: beginsLikeBackup(content) ? 'truncated' : 'foreign' } };
+  }
+  const header = headerSchema.safeParse(json);
+  if (!header.success) return { fault: { reason: 'foreign' } };
+  if (header.data.version > VERSION) return { fault: { reason: 'newer' } };
+  const file = fileSchema.safeParse(json);
+  if (!file.success) {
+    const where = z.core.toDotPath(file.error.issues[0]?.path ?? []);
+    return { fault: { reason: 'invalid', where } };
+  }
+  const { exportedAt, settings } = file.data;
+  const habits = file.data.habits.map(({ entries, ...habit }) => ({ habit, entries }));
+  return { backup: { exportedAt, settings, habits } };
+}
+
+function beginsLikeBackup(content: string): boolean {
+  const opening = `{"format":"${FORMAT}"`;
+  return opening.startsWith(content.slice(0, 200).replace(/\s/g, '').slice(0, opening.length));
+}

@@ -1,0 +1,79 @@
+import { continueWith } from '../dated';
+import type { Entry } from '../entry';
+import { nextOrder, type Habit } from '../habit';
+import { DEFAULT_SETTINGS, type Settings } from '../settings';
+import type { HabitWithEntries } from './format';
+
+/** What a restore writes for one habit. */
+export interface HabitMerge {
+  habit: Habit;
+  change: 'added' | 'updated' | 'kept';
+  /** Only those that are missing here, or later than the ones here. */
+  entries: Entry[];
+}
+
+/** Matches by habit id, then by crew. The later habit and the later mark win; nothing is removed. */
+export function mergeHabits(
+  here: readonly HabitWithEntries[],
+  incoming: readonly HabitWithEntries[],
+): HabitMerge[] {
+  const byId = new Map(here.map((local) => [local.habit.id, local]));
+  const byCrew = new Map(here.map((local) => [local.habit.crewId, local]));
+  const incomingIds = new Set(incoming.map(({ habit }) => habit.id));
+  // New habits go last, so that those in use stay within the plan's limit.
+  const firstOrder = nextOrder(here.map(({ habit }) => habit));
+
+  return incoming.map(({ habit, entries }): HabitMerge => {
+    const crewTwin = habit.crewId === null ? undefined : byCrew.get(habit.crewId);
+    const freeTwin = crewTwin && !incomingIds.has(crewTwin.habit.id) ? crewTwin : undefined;
+    const local = byId.get(habit.id) ?? freeTwin;
+    if (!local) {
+      const crewId = crewTwin ? null : habit.crewId;
+      return {
+        habit: { ...habit, crewId, order: firstOrder + habit.order },
+        change: 'added',
+        entries,
+      };
+    }
+    const stamps = new Map(local.entries.map((entry) => [entry.date, entry.updatedAt]));
+    const merged = mergeHabit(local.habit, habit);
+    return {
+      habit: merged,
+      change: merged === local.habit ? 'kept' : 'updated',
+      entries: entries.filter((entry) => entry.updatedAt > (stamps.get(entry.date) ?? -1)),
+    };
+  });
+}
+
+function mergeHabit(local: Habit, incoming: Habit): Habit {
+  const { id, order, crewId } = local;
+  return incoming.updatedAt > local.updatedAt
+    ? withPastOf(local, { ...incoming, id, order, crewId })
+    : withPastOf(incoming, local);
+}
+
+/** A crew habit that came from the server starts at the join; a backup knows the time before. */
+function withPastOf(older: Habit, habit: Habit): Habit {
+  if (older.start >= habit.start) return habit;
+  const before = ({ from }: { from: number }) => from < habit.start;
+  return {
+    ...habit,
+    start: older.start,
+    goals: continueWith(older.goals, habit.goals, habit.start),
+    schedules: continueWith(older.schedules, habit.schedules, habit.start),
+    pauses: [
+      ...older.pauses
+        .filter(before)
+        .map((pause) => ({ ...pause, to: Math.min(pause.to ?? Infinity, habit.start - 1) })),
+      ...habit.pauses,
+    ],
+  };
+}
+
+/** A choice made on this phone stays; the file fills in what is still at its default. */
+export function mergeSettings(here: Settings, incoming: Settings): Settings {
+  const chosen = Object.entries(here).filter(
+    ([key, value]) => value !== DEFAULT_SETTINGS[key as keyof Settings],
+  );
+  return { ...incoming, ...Object.fromEntries(chosen) };
+}

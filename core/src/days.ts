@@ -69,6 +69,11 @@ export function spanLength(span: Span): number {
   return span.to - span.from + 1;
 }
 
+/** The day of the span that is closest to `day`. */
+export function nearestDay(span: Span, day: Day): Day {
+  return Math.min(span.to, Math.max(span.from, day));
+}
+
 export function daysOf(span: Span): Day[] {
   return Array.from({ length: spanLength(span) }, (_, index) => span.from + index);
 }

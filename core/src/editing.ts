@@ -35,6 +35,18 @@ export function draftSchema(today: Day, edited?: Pick<Habit, 'start' | 'end'>) {
 
 export type Draft = z.output<ReturnType<typeof draftSchema>>;
 
+/** Done or not, every day. It lacks only a name. */
+export const PLAIN_DRAFT: Draft = {
+  name: '',
+  kind: 'build',
+  color: 'coral',
+  goal: { type: 'check' },
+  schedule: { type: 'daily' },
+  end: null,
+  reminders: [],
+  healthSource: null,
+};
+
 export function draftOf(habit: Habit): Draft {
   const { name, kind, color, reminders, end } = habit;
   return {

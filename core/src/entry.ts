@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countSchema } from './counts';
+import type { Day } from './days';
 import { isoDay, isoInstant } from './isoCodecs';
 import { optionalText } from './text';
 
@@ -17,15 +18,22 @@ export const entrySchema = z.object({
   date: isoDay,
   status: z.enum(STATUSES),
   count: countSchema.nullable(),
-  note: noteSchema,
   source: z.enum(SOURCES),
+  /** When the mark last changed; 0 on a day that has only ever had a note. */
   updatedAt: isoInstant,
+  note: noteSchema,
+  /** A note has its own stamp, so that writing one never outranks a mark made elsewhere. */
+  notedAt: isoInstant.optional(),
 });
 
 export type Entry = z.output<typeof entrySchema>;
 export type Mark = Pick<Entry, 'status' | 'count'>;
 
 export const NO_MARK: Mark = { status: 'unmarked', count: null };
+
+export function blankEntry(date: Day): Entry {
+  return { date, status: 'unmarked', count: null, source: 'manual', updatedAt: 0, note: '' };
+}
 
 export function showedUp(status: string): status is 'full' | 'minimum' {
   return status === 'full' || status === 'minimum';
@@ -36,6 +44,6 @@ export function sameMark(a: Mark, b: Mark): boolean {
 }
 
 /** Later than the stamp that it replaces, even when the clock has been set back. */
-export function nextStamp(now: number, replaced: { updatedAt: number } | null): number {
-  return Math.max(now, (replaced?.updatedAt ?? -1) + 1);
+export function nextStamp(now: number, replaced = 0): number {
+  return Math.max(now, replaced + 1);
 }

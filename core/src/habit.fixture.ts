@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { parseIsoDate, WEEKDAYS } from './days';
-import { newHabit } from './editing';
+import { newHabit, PLAIN_DRAFT } from './editing';
 
 export const day = parseIsoDate;
 
@@ -27,17 +27,7 @@ export const coffees = (limit) => ({ type: 'limit', unit: 'custom', unitName: 'c
 export const idOf = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
 
 export function aDraft(changes = {}) {
-  return {
-    name: 'Read',
-    kind: 'build',
-    color: 'coral',
-    goal: CHECK,
-    schedule: DAILY,
-    end: null,
-    reminders: [],
-    healthSource: null,
-    ...changes,
-  };
+  return { ...PLAIN_DRAFT, name: 'Read', ...changes };
 }
 
 export function aHabit({ order = 0, start = START, ...draft } = {}) {

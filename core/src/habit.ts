@@ -30,6 +30,11 @@ export const HEALTH_SOURCES = ['steps', 'sleep', 'workouts'] as const;
 export type HealthSource = (typeof HEALTH_SOURCES)[number];
 
 export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'timeInvalid');
+
+export function minuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
 export const reminderSchema = z.object({ time: timeOfDaySchema, weekdays: weekdaysSchema });
 export type Reminder = z.output<typeof reminderSchema>;
 

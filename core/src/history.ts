@@ -57,9 +57,13 @@ export function historyOf(entries: readonly { date: Day; status: Status }[]): Hi
   return { from, letters: letters.join('') };
 }
 
-export function hasMarksBefore({ from, letters }: History, day: Day): boolean {
-  const first = letters.search(/[^.]/);
-  return first >= 0 && from + first < day;
+export function firstMarkedDay({ from, letters }: History): Day | null {
+  const index = letters.search(/[^.]/);
+  return index < 0 ? null : from + index;
+}
+
+export function hasMarksBefore(history: History, day: Day): boolean {
+  return (firstMarkedDay(history) ?? day) < day;
 }
 
 export function countMarks({ letters }: History): number {

@@ -1,7 +1,7 @@
 import { ruleOn } from './dated';
 import { daysOf, type Day, type Span } from './days';
 import { showedUp, type Status } from './entry';
-import type { Timetable } from './habit';
+import { standingOf, type Habit, type Timetable } from './habit';
 import { statusOn, type History } from './history';
 import { isPausedOn } from './pauses';
 import { isWeekly, offersDay } from './schedule';
@@ -62,4 +62,10 @@ export function attendanceOf(outcomes: readonly Outcome[]): Attendance {
   const done = outcomes.filter(showedUp).length;
   const owed = outcomes.filter((it) => it === 'missed' || it === 'lapsed' || it === 'open');
   return { done, due: done + owed.length };
+}
+
+/** A challenge's ring closes when its last day is done, or at the latest when that day has closed. */
+export function hasClosedRing(habit: Habit, history: History, today: Day): boolean {
+  if (habit.end === null || today < habit.end) return false;
+  return showedUp(statusOn(history, habit.end)) || standingOf(habit, today) === 'completed';
 }

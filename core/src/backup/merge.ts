@@ -35,14 +35,25 @@ export function mergeHabits(
         entries,
       };
     }
-    const stamps = new Map(local.entries.map((entry) => [entry.date, entry.updatedAt]));
+    const known = new Map(local.entries.map((entry) => [entry.date, entry]));
     const merged = mergeHabit(local.habit, habit);
     return {
       habit: merged,
       change: merged === local.habit ? 'kept' : 'updated',
-      entries: entries.filter((entry) => entry.updatedAt > (stamps.get(entry.date) ?? -1)),
+      entries: entries.flatMap((entry) => mergeEntry(known.get(entry.date), entry) ?? []),
     };
   });
+}
+
+/** Null when the incoming entry has nothing later to offer. */
+function mergeEntry(local: Entry | undefined, incoming: Entry): Entry | null {
+  if (!local) return incoming;
+  const noteStamp = ({ note, notedAt }: Entry) => notedAt ?? (note === '' ? -1 : 0);
+  const marked = incoming.updatedAt > local.updatedAt ? incoming : local;
+  const noted = noteStamp(incoming) > noteStamp(local) ? incoming : local;
+  if (marked === local && noted === local) return null;
+  const { status, count, source, updatedAt } = marked;
+  return { ...noted, status, count, source, updatedAt };
 }
 
 function mergeHabit(local: Habit, incoming: Habit): Habit {

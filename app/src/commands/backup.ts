@@ -1,0 +1,70 @@
+import {
+  mergeHabits,
+  mergeSettings,
+  sameRule,
+  writeBackup,
+  type Backup,
+  type HabitWithEntries,
+} from '@crews/core';
+import { DAMAGED_HABITS } from '../store/habitRecord';
+import type { Collection } from '../store/records';
+import type { Reader, Store } from '../store/store';
+import { changeHabits } from './habits';
+import { PLAN } from './plan';
+import { SETTINGS } from './settings';
+
+/** What the export shows its owner besides habits and settings. Restore reads none of it. */
+const DEVICE_RECORDS: Collection<unknown>[] = [PLAN, DAMAGED_HABITS];
+
+export async function readEverything(reader: Reader): Promise<HabitWithEntries[]> {
+  const all = [];
+  for (const habit of reader.habits()) all.push({ habit, entries: await reader.entries(habit.id) });
+  return all;
+}
+
+export function exportBackup(store: Store): Promise<string> {
+  return store.read(async (reader) => {
+    const habits = await readEverything(reader);
+    const device = DEVICE_RECORDS.map((collection) => {
+      const values = [...reader.records(collection).values()];
+      return [collection.name, values.map((value) => collection.schema.encode(value))] as const;
+    });
+    const backup = { exportedAt: Math.max(0, reader.now), settings: reader.slot(SETTINGS), habits };
+    return writeBackup(backup, Object.fromEntries(device));
+  });
+}
+
+export interface RestoreSummary {
+  addedHabits: number;
+  updatedHabits: number;
+  days: number;
+  settings: boolean;
+}
+
+async function planRestore(reader: Reader, backup: Backup) {
+  const habits = mergeHabits(await readEverything(reader), backup.habits);
+  const settings = mergeSettings(reader.slot(SETTINGS), backup.settings);
+  const summary: RestoreSummary = {
+    addedHabits: habits.filter(({ change }) => change === 'added').length,
+    updatedHabits: habits.filter(({ change }) => change === 'updated').length,
+    days: habits.reduce((days, { entries }) => days + entries.length, 0),
+    settings: !sameRule(settings, reader.slot(SETTINGS)),
+  };
+  return { habits, settings, summary };
+}
+
+export function previewRestore(store: Store, backup: Backup): Promise<RestoreSummary> {
+  return store.read(async (reader) => (await planRestore(reader, backup)).summary);
+}
+
+export function restoreBackup(store: Store, backup: Backup): Promise<RestoreSummary> {
+  return changeHabits(store, async (tx) => {
+    const { habits, settings, summary } = await planRestore(tx, backup);
+    for (const { habit, change, entries } of habits) {
+      if (change !== 'kept') tx.putHabit(habit);
+      await tx.putEntries(habit.id, entries);
+    }
+    if (summary.settings) tx.putSlot(SETTINGS, settings);
+    return summary;
+  });
+}

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { parseIsoDate, WEEKDAYS } from './days';
 import { newHabit, PLAIN_DRAFT } from './editing';
+import { blankEntry, NO_MARK } from './entry';
+import { statusOn } from './history';
+import { decideMark } from './marks';
 
 export const day = parseIsoDate;
 
@@ -81,3 +84,17 @@ export const anyLife = fc
     history: marks(letters),
     today: START + letters.length - 1,
   }));
+
+/** A habit with an entry for each letter of `days`, the last of which is `today`. */
+export function lived({ days = '.', today = '2027-01-21', ...changes } = {}) {
+  const { letters } = marks(days);
+  const start = day(today) - letters.length + 1;
+  const habit = aHabit({ start, ...changes });
+  const entries = [...letters].flatMap((letter, index) => {
+    if (letter === '.') return [];
+    const status = statusOn({ from: 0, letters }, index);
+    const mark = decideMark(habit.goals[0].rule, NO_MARK, { type: 'choose', status });
+    return { ...blankEntry(start + index), ...mark, updatedAt: (start + index - 1) * 86_400_000 };
+  });
+  return { habit, entries };
+}

@@ -25,7 +25,7 @@ export function ringOf(slices: number, size: number): Ring {
   const middle = (outer + inner) / 2;
   const angle = TURN / slices;
   const width = angle * inner;
-  const gap = Math.min(width * 0.2, size * 0.014);
+  const gap = Math.min(width * 0.2, Math.max(2.2, size * 0.014));
   const stroke = Math.min(width * 0.2, Math.max(1, size * 0.007));
 
   const at = (turned: number, radius: number): Point => ({

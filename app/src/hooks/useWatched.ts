@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import type { Watched } from '../store/watched';
+
+export function useWatched<Value>({ subscribe, get }: Watched<Value>): Value {
+  return useSyncExternalStore(subscribe, get);
+}

@@ -1,0 +1,36 @@
+import type { Day } from '@crews/core';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PaywallReason } from '../screens/paywall/useGate';
+import type { SuggestionName } from '../screens/today/suggestions';
+
+export type TabRoutes = {
+  Today: undefined;
+  Month: undefined;
+  Year: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  HabitDay: { habitId: string; day: Day };
+  HabitEditor: { habitId?: string; suggestion?: SuggestionName };
+  History: { habitId: string };
+  Challenge: { habitId: string };
+  Archive: undefined;
+  Paywall: { reason?: PaywallReason };
+};
+
+export type Destination = {
+  [Name in keyof Routes]: { name: Name; params: Routes[Name] };
+}[keyof Routes];
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation learns the routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,42 @@
+import { followClock } from './commands/followClock';
+import { wordsFor, type Words } from './i18n/words';
+import type { Destination } from './navigation/routes';
+import type { Ports } from './ports';
+import { openStore, type Store } from './store/store';
+import { variable, type Variable, type Watched } from './store/watched';
+import type { Toast } from './ui/Toast';
+
+interface Cue {
+  open?: Destination;
+  toast?: Toast;
+}
+
+/** What each long-running part of the app is started with. */
+export interface PhoneBase {
+  ports: Ports;
+  store: Store;
+  words: Watched<Words>;
+  /** How code with no screen opens one or says something. It waits there until the screens are up. */
+  cue: Variable<Cue | null>;
+}
+
+/** The running app without its screens. */
+export type Phone = Awaited<ReturnType<typeof openPhone>>;
+
+export async function openPhone(ports: Ports) {
+  const store = await openStore(ports.database.open, ports.clock);
+  const stopClock = followClock(store, ports.clock);
+  const cue = variable<Cue | null>(null);
+  const base: PhoneBase = { ports, store, words: variable(wordsFor(ports.locale)), cue };
+  const parts = {};
+
+  return {
+    ...base,
+    ...parts,
+    close() {
+      stopClock();
+      for (const part of Object.values<{ stop(): void }>(parts)) part.stop();
+      return store.close();
+    },
+  };
+}

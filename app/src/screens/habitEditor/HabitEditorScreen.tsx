@@ -1,0 +1,119 @@
+import {
+  canBecome,
+  draftOf,
+  freshColor,
+  hasMarksBefore,
+  MAX_HABIT_NAME,
+  PLAIN_DRAFT,
+} from '@crews/core';
+import { Controller, FormProvider } from 'react-hook-form';
+import { addHabit, updateHabit } from '../../commands/habits';
+import { useAttempt } from '../../hooks/useAttempt';
+import { usePhone } from '../../hooks/usePhone';
+import { useToday, useTracked } from '../../hooks/useStore';
+import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
+import { useWords } from '../../hooks/useWords';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { Card, Section } from '../../ui/Card';
+import { ColorPicker } from '../../ui/ColorPicker';
+import { StackHeader } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { suggestionOf } from '../today/suggestions';
+import { FormField } from './FormField';
+import { GoalFields } from './GoalFields';
+import { HabitActions } from './HabitActions';
+import { KindFields } from './KindFields';
+import { ScheduleFields } from './ScheduleFields';
+import { useHabitForm } from './useHabitForm';
+
+export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEditor'>) {
+  const { store, ports } = usePhone();
+  const words = useWords();
+  const { t } = words;
+  const today = useToday();
+  const attempt = useAttempt();
+  const { habitId, suggestion } = route.params;
+  const tracked = useTracked(habitId ?? '');
+
+  const { form, footing } = useHabitForm(
+    tracked
+      ? draftOf(tracked.habit)
+      : {
+          ...PLAIN_DRAFT,
+          color: freshColor(store.habits.get()),
+          ...(suggestion && suggestionOf(words, suggestion)),
+        },
+    tracked?.habit,
+  );
+  const { isDirty, isSubmitting, isSubmitted, isValid } = form.formState;
+  const { leave, leaving } = useUnsavedGuard(isDirty);
+  const hasPast = tracked !== undefined && hasMarksBefore(tracked.history, today);
+
+  const save = form.handleSubmit((draft) =>
+    attempt(async () => {
+      if (habitId) await updateHabit(store, habitId, draft);
+      else await addHabit(store, draft, ports.newId(), footing.weekStart);
+      leave();
+    }),
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={
+          <StackHeader closes title={habitId ? t('editor.editTitle') : t('editor.newTitle')} />
+        }
+        footer={
+          <>
+            {isSubmitted && !isValid ? (
+              <Text variant="detail" color="danger" centered>
+                {t('editor.fixErrors')}
+              </Text>
+            ) : (
+              hasPast &&
+              isDirty && (
+                <Text variant="caption" color="muted" centered>
+                  {t('editor.appliesFromToday')}
+                </Text>
+              )
+            )}
+            <Button
+              label={t('common.save')}
+              disabled={isSubmitting || leaving}
+              onPress={() => save()}
+            />
+          </>
+        }
+      >
+        <Card>
+          <FormField
+            name="name"
+            label={t('editor.name')}
+            placeholder={t('editor.namePlaceholder')}
+            longest={MAX_HABIT_NAME}
+            autoFocus={!habitId && !suggestion}
+            enterKeyHint="done"
+          />
+          <Controller
+            control={form.control}
+            name="color"
+            render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
+          />
+        </Card>
+        <KindFields
+          footing={footing}
+          allows={(kind) => !tracked || canBecome(tracked.habit, kind, tracked.history, today)}
+        />
+        <GoalFields />
+        <ScheduleFields footing={footing} lived={hasPast ? tracked.habit.schedules : undefined} />
+        {tracked && (
+          <Section title={t('editor.manage')}>
+            <HabitActions tracked={tracked} onMoved={() => leave(navigation.popToTop)} />
+          </Section>
+        )}
+      </Screen>
+    </FormProvider>
+  );
+}

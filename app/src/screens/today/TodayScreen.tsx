@@ -1,0 +1,112 @@
+import { isClockWrong, isDueOn, standingOf, takesSlot, type Day, type Habit } from '@crews/core';
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useHabits, useToday } from '../../hooks/useStore';
+import { useWords } from '../../hooks/useWords';
+import { IconButton } from '../../ui/Button';
+import { SectionTitle } from '../../ui/Card';
+import { TabHeader } from '../../ui/Header';
+import { Notice } from '../../ui/Notice';
+import { Screen, SCREEN_CONTENT } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { GAP } from '../../ui/theme';
+import { ChallengeFinale } from '../challenge/ChallengeFinale';
+import { useAddHabit } from '../habitEditor/useAddHabit';
+import { DayToggle } from './DayToggle';
+import { FirstHabit } from './FirstHabit';
+import { HabitRow } from './HabitRow';
+
+export function TodayScreen() {
+  const { t, format } = useWords();
+  const today = useToday();
+  const habits = useHabits().filter((habit) => takesSlot(habit, today));
+  const addHabit = useAddHabit();
+  // Held as a date, so that a screen left on Yesterday shows Today again after midnight.
+  const [chosen, setChosen] = useState<Day | null>(null);
+  const yesterday = chosen === today - 1 && habits.length > 0;
+  const day = yesterday ? today - 1 : today;
+
+  const header = (
+    <TabHeader
+      title={yesterday ? t('today.yesterday') : t('tabs.today')}
+      subtitle={format.date(day, 'day')}
+    >
+      <IconButton
+        icon={Plus}
+        tone="primary"
+        label={t('today.add')}
+        onPress={() => {
+          setChosen(null);
+          addHabit();
+        }}
+      />
+    </TabHeader>
+  );
+
+  return (
+    <Screen inTabs header={header} scroll={habits.length === 0}>
+      <ChallengeFinale />
+      {habits.length === 0 ? (
+        <FirstHabit />
+      ) : (
+        <HabitList
+          habits={habits}
+          day={day}
+          today={today}
+          onYesterday={(on) => setChosen(on ? today - 1 : null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface ListProps {
+  habits: Habit[];
+  day: Day;
+  today: Day;
+  onYesterday: (yesterday: boolean) => void;
+}
+
+function HabitList({ habits, day, today, onYesterday }: ListProps) {
+  const { t } = useWords();
+  const yesterday = day < today;
+  const shown = yesterday ? habits.filter(({ start }) => start <= day) : habits;
+  const due = shown.filter((habit) => standingOf(habit, today) === 'active' && isDueOn(habit, day));
+  const hint = yesterday ? t('today.yesterdayHint') : t('today.hint');
+
+  return (
+    <FlatList
+      data={[...due, ...shown.filter((habit) => !due.includes(habit))]}
+      contentContainerStyle={SCREEN_CONTENT}
+      ListHeaderComponent={
+        <View style={styles.top}>
+          {isClockWrong(today) && <Notice icon={Clock} text={t('refusal.clockWrong')} />}
+          <DayToggle yesterday={yesterday} onChange={onYesterday} />
+        </View>
+      }
+      renderItem={({ item, index }) => (
+        <View style={styles.item}>
+          {index === due.length && (
+            <SectionTitle>
+              {yesterday ? t('today.notDueYesterday') : t('today.notDue')}
+            </SectionTitle>
+          )}
+          <HabitRow habitId={item.id} day={day} today={today} quiet={index >= due.length} />
+        </View>
+      )}
+      ListFooterComponent={
+        <Text variant="detail" color="muted" centered style={styles.hint}>
+          {shown.length === 0 ? t('today.nothingYesterday') : hint}
+        </Text>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: GAP, marginBottom: 4 },
+  item: { gap: 8 },
+  hint: { paddingTop: 6 },
+});

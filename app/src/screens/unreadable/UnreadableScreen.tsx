@@ -1,0 +1,65 @@
+import { zipSync } from 'fflate';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useWords } from '../../hooks/useWords';
+import type { Ports } from '../../ports';
+import { UnreadableStore } from '../../store/failures';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { useAsk } from '../../ui/Question';
+import { SCREEN_CONTENT } from '../../ui/Screen';
+import { useTheme } from '../../ui/theme';
+import { ToastHost } from '../../ui/Toast';
+
+export function UnreadableScreen({
+  error,
+  ports,
+  onRetry,
+}: {
+  error: unknown;
+  ports: Ports;
+  onRetry: () => void;
+}) {
+  const { t } = useWords();
+  const { colors } = useTheme();
+  const attempt = useAttempt();
+  const ask = useAsk();
+  const reason = error instanceof UnreadableStore ? error.reason : 'damaged';
+
+  const share = () =>
+    attempt(async () => {
+      const content = zipSync(await ports.database.rawFiles());
+      await ports.files.share({ name: 'habits-store.zip', mimeType: 'application/zip', content });
+    }, t('unreadable.failed'));
+
+  async function startAgain() {
+    const answer = await ask({
+      title: t('unreadable.startAgainTitle'),
+      body: t('unreadable.startAgainBody'),
+      answers: [{ value: 'start', label: t('unreadable.startAgain'), tone: 'danger' }],
+    });
+    if (answer && (await attempt(() => ports.database.setAside(), t('unreadable.failed'))))
+      onRetry();
+  }
+
+  return (
+    <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
+      <ScrollView contentContainerStyle={[SCREEN_CONTENT, styles.centred]}>
+        <EmptyState title={t('unreadable.title')} body={t(`unreadable.${reason}`)}>
+          <Button label={t('common.retry')} onPress={onRetry} />
+          <Button tone="quiet" label={t('unreadable.share')} onPress={share} />
+          {reason === 'damaged' && (
+            <Button tone="plain" label={t('unreadable.startAgain')} onPress={startAgain} />
+          )}
+        </EmptyState>
+      </ScrollView>
+      <ToastHost />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  centred: { flexGrow: 1, justifyContent: 'center' },
+});

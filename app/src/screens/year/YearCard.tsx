@@ -1,0 +1,121 @@
+import {
+  attendanceOf,
+  dayOf,
+  nearestDay,
+  outcomesIn,
+  yearGridOf,
+  yearSpan,
+  type Day,
+} from '@crews/core';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTracked } from '../../hooks/useStore';
+import { useWords } from '../../hooks/useWords';
+import { describeOutcomes, joinPhrases } from '../../i18n/describe';
+import { streakOn } from '../../store/tracked';
+import { Card } from '../../ui/Card';
+import { Drawing } from '../../ui/drawing/DrawingSurface';
+import { TapArea } from '../../ui/drawing/TapArea';
+import { Text } from '../../ui/Text';
+import { FONTS, useTheme } from '../../ui/theme';
+
+export const LEAST_YEAR_WIDTH = 320;
+
+const PADDING = 14;
+const LETTERS_WIDTH = 13;
+const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
+
+interface Props {
+  /** Whichever of the two tells this card from its neighbours. */
+  titled: 'habit' | 'year';
+  habitId: string;
+  year: number;
+  today: Day;
+  width: number;
+}
+
+export const YearCard = memo(function YearCard({ titled, habitId, year, today, width }: Props) {
+  const navigation = useNavigation();
+  const words = useWords();
+  const { t, format } = words;
+  const { colors } = useTheme();
+  const tracked = useTracked(habitId);
+  const grid = useMemo(() => yearGridOf(year, width - 2 * PADDING - LETTERS_WIDTH), [year, width]);
+  const outcomes = useMemo(
+    () => (tracked ? outcomesIn(tracked.habit, tracked.history, yearSpan(year), today) : []),
+    [tracked, year, today],
+  );
+  const layers = useMemo(() => grid.draw(outcomes), [grid, outcomes]);
+  if (!tracked) return null;
+
+  const { habit } = tracked;
+  const span = yearSpan(year);
+  const period = format.date(span.from, 'year');
+  const { best, unit } = streakOn(tracked, today);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.words}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {titled === 'habit' ? habit.name : period}
+        </Text>
+        <Text variant="detail" color="muted">
+          {joinPhrases(
+            t('year.daysDone', { count: attendanceOf(outcomes).done }),
+            titled === 'habit' && t(`year.best.${unit}`, { count: best }),
+          )}
+        </Text>
+      </View>
+      <View style={styles.year}>
+        <View aria-hidden style={styles.letters}>
+          {MONTHS.map((month) => (
+            <Text
+              key={month}
+              color="muted"
+              allowFontScaling={false}
+              style={[styles.letter, { lineHeight: grid.pitch, height: grid.pitch }]}
+            >
+              {format.date(dayOf(year, month, 1), 'monthLetter')}
+            </Text>
+          ))}
+        </View>
+        <TapArea
+          label={t('day.ring', {
+            name: habit.name,
+            period,
+            summary: describeOutcomes(words, outcomes),
+          })}
+          onTap={(point) =>
+            navigation.navigate('HabitDay', {
+              habitId,
+              day: point ? grid.dayAt(point) : nearestDay(span, today),
+            })
+          }
+        >
+          <Drawing
+            layers={layers}
+            color={colors.habit[habit.color]}
+            width={grid.width}
+            height={grid.height}
+          />
+        </TapArea>
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: PADDING, gap: 8 },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  title: { flexShrink: 1 },
+  year: { flexDirection: 'row' },
+  letters: { width: LETTERS_WIDTH },
+  letter: { fontFamily: FONTS.regular, fontSize: 8 },
+});

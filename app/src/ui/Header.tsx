@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '../hooks/useWords';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { GUTTER, TOUCH } from './theme';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Buttons at the far end. */
+  children?: ReactNode;
+}
+
+/** The large title of a tab. */
+export function TabHeader({ title, subtitle, children }: Props) {
+  return (
+    <View style={styles.tab}>
+      <View style={styles.tabWords}>
+        <Text variant="detail" color="muted">
+          {subtitle ?? ' '}
+        </Text>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The bar of a pushed screen, or with `closes`, of a sheet. */
+export function StackHeader({ title, subtitle, closes, children }: Props & { closes?: boolean }) {
+  const navigation = useNavigation();
+  const { t } = useWords();
+  return (
+    <View style={styles.stack}>
+      <IconButton
+        icon={closes ? X : ChevronLeft}
+        label={closes ? t('common.close') : t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.stackWords}>
+        <Text role="heading" variant="heading" centered>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color="muted" centered>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+interface Step {
+  label: string;
+  disabled: boolean;
+}
+
+/** Previous and next, for days, months and years. */
+export function Switcher({
+  previous,
+  next,
+  onStep,
+}: {
+  previous: Step;
+  next: Step;
+  onStep: (step: -1 | 1) => void;
+}) {
+  return (
+    <>
+      <IconButton {...previous} icon={ChevronLeft} onPress={() => onStep(-1)} />
+      <IconButton {...next} icon={ChevronRight} onPress={() => onStep(1)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flexDirection: 'row', alignItems: 'flex-end', gap: 8, padding: GUTTER, paddingTop: 20 },
+  tabWords: { flex: 1, paddingStart: 4 },
+  stack: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+    paddingBottom: 8,
+  },
+  stackWords: { flex: 1 },
+  actions: { minWidth: TOUCH, flexDirection: 'row', gap: 8 },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './Text';
+import { GAP, GUTTER, useTheme } from './theme';
+
+interface Props {
+  title: string;
+  body?: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A panel at the bottom of the screen. It is open for as long as it is rendered. */
+export function Sheet({ title, body, onClose, children }: Props) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.shade, { paddingTop: insets.top + 24 }]}
+      >
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, { backgroundColor: colors.card }]}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+        >
+          <Text role="heading" variant="figure">
+            {title}
+          </Text>
+          {body ? (
+            <Text color="muted" style={styles.body}>
+              {body}
+            </Text>
+          ) : null}
+          {children}
+        </ScrollView>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  shade: { flex: 1, justifyContent: 'flex-end', backgroundColor: '#00000073' },
+  panel: { zIndex: 1, flexGrow: 0, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  content: { padding: 20, paddingTop: 24, gap: GAP },
+  body: { marginBottom: 8 },
+});

@@ -1,0 +1,32 @@
+import { useTransition, type ComponentProps } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useWords } from '../hooks/useWords';
+import { Row } from './Row';
+import { useTheme } from './theme';
+
+/** A row whose action takes a while. It spins meanwhile, and cannot be started twice. */
+export function TaskRow({
+  task,
+  ...row
+}: ComponentProps<typeof Row> & { task: () => Promise<unknown> }) {
+  const { t } = useWords();
+  const { colors } = useTheme();
+  const [busy, start] = useTransition();
+  return (
+    <Row
+      {...row}
+      disabled={busy || row.disabled}
+      trailing={
+        busy ? (
+          <ActivityIndicator aria-label={t('common.loading')} color={colors.ink} />
+        ) : (
+          row.trailing
+        )
+      }
+      onPress={() => {
+        const running = task();
+        start(async () => void (await running));
+      }}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import type { DataControls } from '../dataControls';
+import { ClockSection } from './ClockSection';
+import { DataSection } from './DataSection';
+
+/** Beside the phone where there is room, and folded into a small tab where there is not. */
+export function Panel({ data }: { data: DataControls }) {
+  return (
+    <details open={document.body.clientWidth < window.innerWidth}>
+      <summary>Dev panel</summary>
+      <DataSection data={data} />
+      <ClockSection />
+    </details>
+  );
+}

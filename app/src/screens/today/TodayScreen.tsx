@@ -2,14 +2,15 @@ import { isClockWrong, isDueOn, standingOf, takesSlot, type Day, type Habit } fr
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useHabits, useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { IconButton } from '../../ui/Button';
 import { SectionTitle } from '../../ui/Card';
 import { TabHeader } from '../../ui/Header';
+import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
-import { Screen, SCREEN_CONTENT } from '../../ui/Screen';
+import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { GAP } from '../../ui/theme';
 import { ChallengeFinale } from '../challenge/ChallengeFinale';
@@ -77,9 +78,8 @@ function HabitList({ habits, day, today, onYesterday }: ListProps) {
   const hint = yesterday ? t('today.yesterdayHint') : t('today.hint');
 
   return (
-    <FlatList
+    <List
       data={[...due, ...shown.filter((habit) => !due.includes(habit))]}
-      contentContainerStyle={SCREEN_CONTENT}
       ListHeaderComponent={
         <View style={styles.top}>
           {isClockWrong(today) && <Notice icon={Clock} text={t('refusal.clockWrong')} />}

@@ -102,6 +102,11 @@ export class Phone {
     for (const name of names) await this.button(name).click();
   }
 
+  /** Presses a button of the open sheet. */
+  answer(name) {
+    return this.role('dialog').getByRole('button', { name, exact: true }).click();
+  }
+
   /** Keeps a button down until `held` shows, however slow the machine is. */
   async hold(name, held = this.text(/minimum done/)) {
     await this.button(name).hover();

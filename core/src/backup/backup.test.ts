@@ -1,0 +1,89 @@
+import { describe, expect, test } from 'vitest';
+import { ruleOn } from '../dated';
+import { idOf, lived, pages } from '../habit.fixture';
+import { DEFAULT_SETTINGS } from '../settings';
+import { MAX_BACKUP_BYTES, readBackup, writeBackup } from './format';
+import { mergeHabits, mergeSettings } from './merge';
+
+const backup = { exportedAt: 5, settings: DEFAULT_SETTINGS, habits: [lived({ days: 'FmF' })] };
+const text = writeBackup(backup, {});
+
+describe('reading a file', () => {
+  test('that an editor has reformatted gives the same data', () => {
+    const pretty = `\ufeff${JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n')}\r\n`;
+    expect(readBackup(pretty)).toEqual({ backup });
+  });
+
+  test('that is cut off anywhere says so', () => {
+    const reasons = Array.from(
+      text.slice(1),
+      (_, end) => readBackup(text.slice(0, end + 1)).fault.reason,
+    );
+    expect(new Set(reasons)).toEqual(new Set(['truncated']));
+  });
+
+  test.each([
+    ['empty', ' \n'],
+    ['foreign', 'Date,Read\n2027-01-01,2'],
+    ['foreign', '{"habits":[]}'],
+    ['foreign', '['.repeat(100_000)],
+    ['newer', text.replace('"version":1', '"version":2')],
+    ['oversized', ' '.repeat(MAX_BACKUP_BYTES + 1)],
+  ])('that is %s says so', (reason, content) => {
+    expect(readBackup(content)).toEqual({ fault: { reason } });
+  });
+
+  test.each([
+    ['"date":"2027-01-20"', '"date":"2027-02-30"', 'habits[0].entries[1].date'],
+    ['"date":"2027-01-20"', '"date":"2027-01-19"', 'habits[0].entries'],
+    ['"count":null', '"count":-1', 'habits[0].entries[0].count'],
+    ['"name":"Read"', '"name":""', 'habits[0].name'],
+  ])('with %s changed to %s names the place', (before, after, where) => {
+    expect(readBackup(text.replace(before, after))).toEqual({
+      fault: { reason: 'invalid', where },
+    });
+  });
+});
+
+describe('merging', () => {
+  const {
+    habit,
+    entries: [first, second],
+  } = lived({ days: 'FF' });
+
+  test('takes the later mark and the later note, each by its own stamp', () => {
+    const cleared = { ...first, status: 'unmarked', updatedAt: first.updatedAt + 1 };
+    const noted = { ...first, note: 'Chapter 3', notedAt: first.updatedAt + 9 };
+    const older = { ...second, status: 'missed', updatedAt: second.updatedAt - 1 };
+    const [merge] = mergeHabits(
+      [{ habit, entries: [noted, second] }],
+      [{ habit, entries: [cleared, older] }],
+    );
+    expect(merge).toEqual({
+      habit,
+      change: 'kept',
+      entries: [{ ...cleared, note: 'Chapter 3', notedAt: noted.notedAt }],
+    });
+  });
+
+  test('matches a crew habit by its crew, and brings back the time before joining', () => {
+    const crewId = idOf(99);
+    const inCrew = ({ habit, entries }) => ({ habit: { ...habit, crewId }, entries });
+    const fromServer = inCrew(lived({ order: 1, days: 'F.', goal: pages(30) }));
+    const fromFile = inCrew(lived({ order: 2, days: 'FFFF.', goal: pages(10) }));
+    const [{ habit, entries }] = mergeHabits([fromServer], [fromFile]);
+    expect(habit).toMatchObject({ id: fromServer.habit.id, start: fromFile.habit.start });
+    expect([habit.start, habit.start + 4].map((day) => ruleOn(habit.goals, day).target)).toEqual([
+      10, 30,
+    ]);
+    expect(entries).toHaveLength(3);
+  });
+
+  test('keeps the choices made on this phone', () => {
+    const here = { ...DEFAULT_SETTINGS, analyticsOn: false };
+    expect(mergeSettings(here, { ...DEFAULT_SETTINGS, appearance: 'dark' })).toEqual({
+      ...here,
+      appearance: 'dark',
+    });
+  });
+});

@@ -1,0 +1,71 @@
+import { HABIT_COLORS, isoInstant, requiredText } from '@crews/core';
+import { z } from 'zod';
+import { done, idSchema, type Endpoint } from '../endpoint';
+import { MAX_DISPLAY_NAME } from '../limits';
+import { isTimeZone } from '../zones';
+
+export const colorSchema = z.enum(HABIT_COLORS);
+export const displayNameSchema = requiredText(MAX_DISPLAY_NAME);
+
+/** What the phone reports by itself. */
+export const localeSchema = z.object({
+  timeZone: z.string().max(64, { abort: true }).refine(isTimeZone, 'zoneUnknown'),
+  language: z.string().regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$/),
+});
+
+export const proSchema = z.object({
+  plan: z.enum(['free', 'pro']),
+  /** When the Pro that the server knows of ends, or ended. */
+  until: isoInstant.nullable(),
+  /** The referral grants of the last twelve months, oldest first. */
+  grants: z.array(isoInstant),
+  grantsLeft: z.int(),
+});
+
+export const accountSchema = z.object({
+  id: idSchema,
+  /** Apple may withhold it. */
+  email: z.string().nullable(),
+  name: z.string().nullable(),
+  color: colorSchema,
+  timeZone: z.string(),
+  language: z.string(),
+  termsAcceptedAt: isoInstant.nullable(),
+  pro: proSchema,
+});
+
+export type Locale = z.output<typeof localeSchema>;
+export type Pro = z.output<typeof proSchema>;
+export type Account = z.output<typeof accountSchema>;
+
+/** Starting or joining a crew needs a complete profile. */
+export function isProfileComplete(account: Pick<Account, 'name' | 'termsAcceptedAt'>): boolean {
+  return account.name !== null && account.termsAcceptedAt !== null;
+}
+
+export const accountEndpoints = {
+  account: {
+    summary: "The caller's profile and Pro standing",
+    method: 'GET',
+    path: '/v1/account',
+    access: 'account',
+    reply: accountSchema,
+  },
+  editProfile: {
+    summary: 'Change the fields that are given',
+    method: 'PATCH',
+    path: '/v1/account',
+    access: 'account',
+    body: localeSchema
+      .extend({ name: displayNameSchema, color: colorSchema, acceptTerms: z.literal(true) })
+      .partial(),
+    reply: accountSchema,
+  },
+  deleteAccount: {
+    summary: 'Leave every crew, end every session and erase the person',
+    method: 'DELETE',
+    path: '/v1/account',
+    access: 'account',
+    reply: done,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,38 @@
+import { randomInt } from 'node:crypto';
+import { INVITE_CODE, MAX_MEMBERS, Refusal, type Crew, type InvitePreview } from '@crews/contract';
+import type { Day } from '@crews/core';
+import type { NotNull } from 'kysely';
+import type { Db } from '../../db/connection';
+import { crewOfMembership, memberIdsOf } from '../crews/queries';
+import { announce, crewChanged } from '../live/notices';
+
+export function newInviteCode(): string {
+  const { alphabet, length } = INVITE_CODE;
+  return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
+}
+
+export function readInvite(db: Db, code: string) {
+  return db
+    .selectFrom('memberships as m')
+    .innerJoin('users as u', 'u.id', 'm.userId')
+    .select(['u.id as inviterId', 'u.name as inviterName', crewOfMembership])
+    .where('m.inviteCode', '=', code)
+    .$narrowType<{ inviterName: NotNull }>()
+    .executeTakeFirstOrThrow(() => new Refusal('inviteNotFound'));
+}
+
+export function whyClosed({ habit, memberCount }: Crew, today: Day): InvitePreview['closed'] {
+  if (habit.end !== null && today > habit.end) return 'challengeOver';
+  return memberCount >= MAX_MEMBERS ? 'crewFull' : null;
+}
+
+export async function replaceInviteCodes(tx: Db, crewId: string): Promise<void> {
+  for (const userId of await memberIdsOf(tx, crewId)) {
+    await tx
+      .updateTable('memberships')
+      .set({ inviteCode: newInviteCode() })
+      .where((eb) => eb.and({ crewId, userId }))
+      .execute();
+  }
+  await announce(tx, [crewChanged(crewId)]);
+}

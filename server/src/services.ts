@@ -1,0 +1,13 @@
+import type { Db } from './db/connection';
+import type { NoticeBatcher } from './features/live/notices';
+import type { SessionTokens } from './features/signIn/sessionTokens';
+import type { ServerDeps } from './ports';
+import type { Throttle } from './throttle';
+
+/** What the features work with: the adapters, and the parts built once on top of them. */
+export interface Services extends ServerDeps {
+  db: Db;
+  tokens: SessionTokens;
+  throttle: Throttle;
+  batcher: NoticeBatcher;
+}

@@ -194,3 +194,37 @@ test('pauses are kept from the join on, and the later list wins', async () => {
   expect(await me.setPauses(act({ crewId, spans, updatedAt: world.now - 1 }))).toEqual(resumed);
   expect((await me.memberships()).memberships[0].pauses).toEqual(resumed);
 });
+
+test('marks that arrive together each get their own answer, and none waits for a busy member', async () => {
+  const {
+    people: [busy, gone, ...others],
+    mark,
+  } = await world.crew({ zones: Array(6).fill('UTC') });
+  const stranger = await world.person();
+  await gone.signOut();
+  const holder = await world.pool.connect();
+  await holder.query('begin');
+  await holder.query('select from memberships where user_id = $1 for update', [busy.id]);
+
+  const delayed = mark(busy, { count: 99 });
+  const answers = await Promise.all(
+    [others[0], gone, others[1], stranger, others[2], others[3]].map((person, count) =>
+      mark(person, { count }).then(
+        (day) => day.count,
+        (refusal) => refusal.code,
+      ),
+    ),
+  );
+  await holder.query('commit').finally(() => holder.release());
+  expect(answers).toEqual([0, 'unauthenticated', 2, 'crewNotFound', 4, 5]);
+  expect((await delayed).count).toBe(99);
+});
+
+test('a write that fails is a fault to retry, and marks go on after it', async () => {
+  const { me, mark } = await soloCrew();
+  await world.pool.query('alter table crew_days add check (count <> 666)');
+  expect([
+    await outcome(mark(me, { count: 666 })),
+    await outcome(mark(me, { count: Number.MIN_VALUE })),
+  ]).toEqual(['serverFault', 'ok']);
+});

@@ -65,7 +65,6 @@ class World {
   async open() {
     this.database = await createTestDatabase(inject('template'));
     this.pool = createPool(this.database.url, 6);
-    this.pool.setMaxListeners(0);
     this.auth = await createFakeAuth(this.clock);
     this.server = await this.start();
   }

@@ -1,4 +1,4 @@
-import { api, Refusal } from '@crews/contract';
+import { api, Refusal, type CrewDay } from '@crews/contract';
 import { isNewAction } from '../../actions';
 import type { Route } from '../../http/router';
 import type { Services } from '../../services';
@@ -6,31 +6,35 @@ import { readMembership } from '../crews/queries';
 import { toCrew } from '../live/notices';
 import { wasOpenAtTap } from './editWindow';
 import { daysAfter, readDay, writePauses } from './queries';
-import { writeMark } from './writeMark';
+import { groupCommitter, writeMark, type SentMark } from './writeMarks';
 
 export function markRoutes(route: Route, { db, pool, batcher }: Services): void {
+  const commitInGroup = groupCommitter(pool);
+
+  function tellCrew({ input: { crewId }, caller: { userId } }: SentMark, day?: CrewDay) {
+    if (day) batcher.add(toCrew({ type: 'mark', crewId, userId, day }));
+    return day;
+  }
+
   route(
     api.mark,
-    // Reached when the shortcut wrote nothing: says why, or gives the row that stands.
-    async ({ input, caller: { userId }, now }) => {
-      const { crewId, date } = input;
-      const { crew, joinedOn } = await readMembership(db, { crewId, userId });
-      if (date < joinedOn) throw new Refusal('beforeJoin');
-      if (!wasOpenAtTap(input, now) || date > (crew.habit.end ?? date))
+    async (call) => {
+      const { input, caller, now, change } = call;
+      const seat = { crewId: input.crewId, userId: caller.userId };
+      const { crew, joinedOn } = await readMembership(db, seat);
+      if (input.date < joinedOn) throw new Refusal('beforeJoin');
+      if (!wasOpenAtTap(input, now) || input.date > (crew.habit.end ?? Infinity)) {
         throw new Refusal('dayClosed');
-      const winner = await readDay(db, { crewId, userId }, date);
-      // With no row, it was a mark of an earlier membership.
+      }
+      const written = tellCrew(call, await change((tx) => writeMark(tx, call)));
+      const winner = written ?? (await readDay(db, seat, input.date));
+      // A repeat that finds no row was a mark of an earlier membership.
       if (!winner) throw new Refusal('beforeJoin');
       return winner;
     },
     {
-      async shortcut({ input, caller, now }) {
-        if (!wasOpenAtTap(input, now)) return undefined;
-        const day = await writeMark(pool, caller, input, now);
-        if (day)
-          batcher.add(toCrew({ type: 'mark', crewId: input.crewId, userId: caller.userId, day }));
-        return day;
-      },
+      shortcut: async (call) =>
+        wasOpenAtTap(call.input, call.now) ? tellCrew(call, await commitInGroup(call)) : undefined,
     },
   );
 

@@ -22,7 +22,7 @@ export const SOCKET = {
   perAccount: 10,
 };
 
-export interface Rate {
+interface Rate {
   max: number;
   windowMs: number;
 }

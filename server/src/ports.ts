@@ -7,7 +7,7 @@ export interface Clock {
   now(): number;
 }
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;

@@ -202,8 +202,9 @@ test('leaving just before does not dodge a removal, and a stranger cannot be lis
     people: [admin, member],
   } = await world.crew();
   await member.leaveCrew(act({ crewId }));
-  for (const { id } of [member, await world.person()])
+  for (const { id } of [member, await world.person()]) {
     await admin.removeMember(act({ crewId, userId: id }));
+  }
   expect(await admin.removedMembers({ crewId })).toMatchObject({ people: [{ userId: member.id }] });
 });
 

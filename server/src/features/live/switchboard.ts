@@ -72,18 +72,21 @@ export class Switchboard {
   }
 
   deliver(notice: Notice): void {
-    if (notice.kind === 'crew')
+    if (notice.kind === 'crew') {
       return broadcast(this.byCrew.of(notice.message.crewId), notice.message);
+    }
     const lines = this.byUser.of(notice.userId);
     if (notice.kind === 'user') {
       const { message } = notice;
-      if (message.type === 'departed')
+      if (message.type === 'departed') {
         for (const line of lines) this.unsubscribe(line, message.crewId);
+      }
       return broadcast(lines, message);
     }
     for (const line of lines) {
-      if (!notice.sessionId || notice.sessionId === line.caller?.sessionId)
+      if (!notice.sessionId || notice.sessionId === line.caller?.sessionId) {
         line.close('unauthenticated');
+      }
     }
   }
 

@@ -18,6 +18,7 @@ export function markRoutes(route: Route, { db, pool, batcher }: Services): void 
 
   route(
     api.mark,
+    // For the few that the shortcut did not write: refused, outdated, or their member was busy.
     async (call) => {
       const { input, caller, now, change } = call;
       const seat = { crewId: input.crewId, userId: caller.userId };
@@ -45,8 +46,9 @@ export function markRoutes(route: Route, { db, pool, batcher }: Services): void 
   route(api.setPauses, ({ input, caller: { userId }, now, change }) =>
     change(async (tx) => {
       const seat = { crewId: input.crewId, userId };
-      if (await isNewAction(tx, userId, input.actionId, now))
+      if (await isNewAction(tx, userId, input.actionId, now)) {
         await writePauses(tx, seat, input, now);
+      }
       return (await readMembership(tx, seat)).pauses;
     }),
   );

@@ -19,7 +19,8 @@ const WRITE_MARKS = `
       place int, crew_id uuid, user_id uuid, session_id uuid, action_id uuid,
       date int, status day_status, count float8, stamp bigint, is_cut boolean
     ), lateral (
-      select m.joined_on, (c.habit ->> 'end')::int as ends_on, c.habit ->> 'kind' = 'break' as hides_count
+      select m.joined_on, (c.habit ->> 'end')::int as ends_on,
+             c.habit ->> 'kind' = 'break' as hides_count
       from memberships m join crews c on c.id = m.crew_id
       where (m.crew_id, m.user_id) = (sent.crew_id, sent.user_id)
         and exists (select from sessions where id = sent.session_id)
@@ -46,7 +47,8 @@ const WRITE_MARKS = `
     from revised where not is_cut or revision in (table cut)
     on conflict (crew_id, user_id, date) do update
     set status = excluded.status, count = excluded.count, revision = excluded.revision,
-        updated_at = greatest(excluded.updated_at, d.updated_at + (excluded.revision in (table cut))::int)
+        updated_at =
+          greatest(excluded.updated_at, d.updated_at + (excluded.revision in (table cut))::int)
     where (excluded.updated_at, excluded.status, coalesce(excluded.count, -1))
         > (d.updated_at, d.status, coalesce(d.count, -1))
        or excluded.revision in (table cut)
@@ -62,6 +64,12 @@ export interface SentMark {
   input: Input<typeof api.mark>;
   caller: Caller;
   now: number;
+}
+
+interface Waiter {
+  mark: SentMark;
+  resolve(day?: CrewDay): void;
+  reject(error: unknown): void;
 }
 
 function asRecords(marks: SentMark[]): string {
@@ -100,8 +108,7 @@ export async function writeMark(tx: Db, mark: SentMark): Promise<CrewDay | undef
  * commit. Gives nothing for a mark that was not written, whatever the reason.
  */
 export function groupCommitter(pool: Pool): (mark: SentMark) => Promise<CrewDay | undefined> {
-  const waiting: { mark: SentMark; resolve(day?: CrewDay): void; reject(error: unknown): void }[] =
-    [];
+  const waiting: Waiter[] = [];
   let writing = false;
 
   async function drain(): Promise<void> {

@@ -33,7 +33,8 @@ const ASCII_SIGNS: Record<string, string> = {
   "'": ' ',
 };
 
-function toAscii(text: string): string {
+/** Digits and number signs of any script, as their ASCII twins. */
+export function toAscii(text: string): string {
   return text.replace(/\s/g, ' ').replace(/[^\d., ]/g, (sign) => {
     const code = sign.charCodeAt(0);
     const zero = ZEROS.find((first) => code >= first && code <= first + 9);

@@ -40,3 +40,10 @@ export function endPause(pauses: readonly Pause[], reason: PauseReason, today: D
 export function startPause(pauses: readonly Pause[], pause: Pause): Pause[] {
   return [...endPause(pauses, pause.reason, pause.from), pause];
 }
+
+/** The paused time before a day. */
+export function pausesBefore(pauses: readonly Pause[], day: Day): Pause[] {
+  return pauses
+    .filter(({ from }) => from < day)
+    .map((pause) => ({ ...pause, to: Math.min(pause.to ?? Infinity, day - 1) }));
+}

@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 /** The longest emoji sequences take 15 UTF-16 units; a pile of combining marks is refused. */
@@ -11,6 +11,11 @@ const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 export function fitsLength(text: string, max: number): boolean {
   if (text.length <= max) return true;
   return text.length <= max * UNITS_PER_CHARACTER && countGraphemes(text) <= max;
+}
+
+export function firstCharacter(text: string): string {
+  const [first = ''] = splitGraphemes(text);
+  return first;
 }
 
 /** Typed text that may be empty. Messages are codes, which the app translates. */

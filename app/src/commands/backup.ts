@@ -12,9 +12,11 @@ import type { Reader, Store } from '../store/store';
 import { changeHabits } from './habits';
 import { PLAN } from './plan';
 import { SETTINGS } from './settings';
+import { OUTBOX } from '../sync/outbox';
+import { ACCOUNT, LINKS } from '../sync/records';
 
 /** What the export shows its owner besides habits and settings. Restore reads none of it. */
-const DEVICE_RECORDS: Collection<unknown>[] = [PLAN, DAMAGED_HABITS];
+const DEVICE_RECORDS: Collection<unknown>[] = [PLAN, DAMAGED_HABITS, ACCOUNT, LINKS, OUTBOX];
 
 export async function readEverything(reader: Reader): Promise<HabitWithEntries[]> {
   const all = [];

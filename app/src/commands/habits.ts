@@ -12,6 +12,7 @@ import {
   resumeHabit,
   ruleOn,
   runningPause,
+  sameRule,
   takesSlot,
   closureOf,
   type Day,
@@ -19,11 +20,12 @@ import {
   type Habit,
   type Weekday,
 } from '@crews/core';
-import type { Store } from '../store/store';
+import type { Reader, Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { applyMark } from './mark';
 import { keepWithinPlan, PLAN } from './plan';
 import { Refusal, requireHabit } from './refusal';
+import { quitCrew } from '../sync/unlink';
 
 /** Changes to habits are dated from today, so a wrong clock would rewrite their past. */
 export function changeHabits<Result>(
@@ -43,7 +45,7 @@ export function putEdited(tx: Transaction, habit: Habit): void {
   tx.putHabit({ ...habit, updatedAt: nextStamp(tx.now, habit.updatedAt) });
 }
 
-function requireFreeSlot(tx: Transaction): void {
+export function requireFreeSlot(tx: Reader): void {
   if (!hasFreeSlot(tx.habits(), tx.slot(PLAN), tx.today)) throw new Refusal('noFreeSlot');
 }
 
@@ -66,7 +68,7 @@ export async function putRules(tx: Transaction, habit: Habit): Promise<void> {
   const before = ruleOn(requireHabit(tx, habit.id).goals, today);
   const after = ruleOn(habit.goals, today);
   putEdited(tx, habit);
-  if (before === after || closureOf(habit, today, today)) return;
+  if (sameRule(before, after) || closureOf(habit, today, today)) return;
   const entry = await tx.entry(habit.id, today);
   const action = { type: 'set', mark: regrade(entry, before, after) } as const;
   await applyMark(tx, { habitId: habit.id, day: today, source: entry.source, action });
@@ -77,7 +79,10 @@ export function updateHabit(store: Store, id: string, draft: Draft): Promise<voi
     const [habit, marks] = [requireHabit(tx, id), tx.history(id)];
     if (hasEnded(habit, tx.today)) throw new Refusal('completed');
     if (!canBecome(habit, draft.kind, marks, tx.today)) throw new Refusal('kindSettled');
-    return putRules(tx, editHabit(habit, draft, marks, tx.today));
+    const edited = editHabit(habit, draft, marks, tx.today);
+    // A crew's rules change only through its admin.
+    const { kind, end, goals, schedules } = habit.crewId ? habit : edited;
+    return putRules(tx, { ...edited, kind, end, goals, schedules });
   });
 }
 
@@ -103,8 +108,14 @@ export function resumeHabits(store: Store, ids: readonly string[]): Promise<void
   });
 }
 
+function leaveItsCrew(tx: Transaction, id: string): void {
+  const { crewId } = requireHabit(tx, id);
+  if (crewId) quitCrew(tx, crewId, 'leaveCrew');
+}
+
 export function archiveHabit(store: Store, id: string): Promise<void> {
   return changeHabits(store, (tx) => {
+    leaveItsCrew(tx, id);
     putEdited(tx, pauseHabit(requireHabit(tx, id), 'archive', tx.today, null));
   });
 }
@@ -118,5 +129,8 @@ export function unarchiveHabit(store: Store, id: string): Promise<void> {
 }
 
 export function deleteHabit(store: Store, id: string): Promise<void> {
-  return changeHabits(store, (tx) => tx.deleteHabit(id));
+  return changeHabits(store, (tx) => {
+    leaveItsCrew(tx, id);
+    tx.deleteHabit(id);
+  });
 }

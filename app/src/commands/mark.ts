@@ -1,3 +1,4 @@
+import { instantOf } from '@crews/contract/zones';
 import {
   closureOf,
   decideMark,
@@ -13,6 +14,7 @@ import {
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { Refusal, requireHabit } from './refusal';
+import { shareMark } from '../sync/outbox';
 
 export interface MarkRequest {
   habitId: string;
@@ -43,9 +45,12 @@ export async function applyMark(tx: Transaction, request: MarkRequest): Promise<
   const mark = decideMark(ruleOn(habit.goals, day), before, action);
   if (sameMark(mark, before)) return { habitId, tappedOn, before, after: before };
 
-  const updatedAt = nextStamp(tx.now, before.updatedAt);
+  // A mark that is applied late is stamped within the day of its tap.
+  const tappedAt = tappedOn < tx.today ? instantOf(tappedOn + 1, 0, tx.timeZone) - 1 : tx.now;
+  const updatedAt = nextStamp(tappedAt, before.updatedAt);
   const after = { ...before, status: mark.status, count: mark.count, source, updatedAt };
   await tx.putEntries(habitId, [after]);
+  shareMark(tx, habit, after);
   return { habitId, tappedOn, before, after };
 }
 

@@ -3,6 +3,7 @@ import type { Entry } from '../entry';
 import { nextOrder, type Habit } from '../habit';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import type { HabitWithEntries } from './format';
+import { pausesBefore } from '../pauses';
 
 /** What a restore writes for one habit. */
 export interface HabitMerge {
@@ -66,18 +67,12 @@ function mergeHabit(local: Habit, incoming: Habit): Habit {
 /** A crew habit that came from the server starts at the join; a backup knows the time before. */
 function withPastOf(older: Habit, habit: Habit): Habit {
   if (older.start >= habit.start) return habit;
-  const before = ({ from }: { from: number }) => from < habit.start;
   return {
     ...habit,
     start: older.start,
     goals: continueWith(older.goals, habit.goals, habit.start),
     schedules: continueWith(older.schedules, habit.schedules, habit.start),
-    pauses: [
-      ...older.pauses
-        .filter(before)
-        .map((pause) => ({ ...pause, to: Math.min(pause.to ?? Infinity, habit.start - 1) })),
-      ...habit.pauses,
-    ],
+    pauses: [...pausesBefore(older.pauses, habit.start), ...habit.pauses],
   };
 }
 

@@ -1,0 +1,82 @@
+import { api, inCrew, refusalSchema } from '@crews/contract';
+import type { Entry, Habit } from '@crews/core';
+import { z } from 'zod';
+import { defineCollection } from '../store/records';
+import type { Reader } from '../store/store';
+import type { Transaction } from '../store/transaction';
+import { LINKS } from './records';
+
+function actionOf<Name extends keyof typeof api, Shape extends z.ZodRawShape>(
+  name: Name,
+  body: { shape: Shape },
+) {
+  const { actionId, ...fields } = body.shape;
+  return z.object({ name: z.literal(name), input: z.object(fields).extend(inCrew.shape) });
+}
+
+const actionSchema = z.discriminatedUnion('name', [
+  actionOf('mark', api.mark.body),
+  actionOf('setPauses', api.setPauses.body),
+  actionOf('react', api.react.body),
+  actionOf('nudge', api.nudge.body),
+  actionOf('editCrew', api.editCrew.body),
+  actionOf('removeMember', api.removeMember.body),
+  actionOf('allowBack', api.allowBack.body),
+  actionOf('replaceInviteCodes', api.replaceInviteCodes.body),
+  actionOf('leaveCrew', api.leaveCrew.body),
+  actionOf('deleteCrew', inCrew),
+]);
+
+/** A call to the endpoint of that name. */
+export type CrewAction = z.output<typeof actionSchema>;
+
+const queuedSchema = z.object({
+  /** It is only ever sent as this account. */
+  userId: z.string(),
+  action: actionSchema,
+  /** Given and stored before the first try, so that every later try is a repeat. */
+  actionId: z.string().nullable(),
+  /** Why the server turned it down for good. It stays until the user has seen that. */
+  refused: refusalSchema.shape.code.nullable(),
+});
+
+export type Queued = z.output<typeof queuedSchema>;
+
+export const OUTBOX = defineCollection('outbox', queuedSchema);
+
+/** Each action carries a whole state, so a later one about the same thing takes its place. */
+function keyOf(
+  userId: string,
+  name: CrewAction['name'],
+  about: { crewId: string; date?: number; to?: string; userId?: string },
+): string {
+  return [userId, about.crewId, name, about.date, about.to ?? about.userId].join(' ');
+}
+
+export function enqueue(tx: Transaction, userId: string, action: CrewAction): void {
+  tx.putRecord(OUTBOX, keyOf(userId, action.name, action.input), {
+    userId,
+    action,
+    actionId: null,
+    refused: null,
+  });
+}
+
+export function isPending(reader: Reader, ...about: Parameters<typeof keyOf>): boolean {
+  return reader.record(OUTBOX, keyOf(...about))?.refused === null;
+}
+
+export function dropQueued(tx: Transaction, unwanted: (queued: Queued) => boolean): void {
+  for (const [key, queued] of tx.records(OUTBOX))
+    if (unwanted(queued)) tx.deleteRecord(OUTBOX, key);
+}
+
+/** Queues what the crew may know of a day: nothing of a solo habit, or from before joining. */
+export function shareMark(tx: Transaction, { crewId, kind, health }: Habit, entry: Entry): void {
+  const link = crewId !== null && tx.record(LINKS, crewId);
+  if (!link || entry.date < link.joinedOn) return;
+  const { date, status, updatedAt } = entry;
+  const countIsPrivate = kind === 'break' || health !== null || entry.source === 'health';
+  const count = countIsPrivate ? null : entry.count;
+  enqueue(tx, link.userId, { name: 'mark', input: { crewId, date, status, count, updatedAt } });
+}

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
 import { createApp } from './src/createApp';
 import { active } from './src/platform/active';
 import { clock } from './src/platform/clock';
@@ -8,6 +9,12 @@ import { files } from './src/platform/files';
 import { haptics } from './src/platform/haptics';
 import { locale } from './src/platform/locale';
 import { pickers } from './src/platform/pickers';
+import { buildSettings } from './src/platform/buildSettings';
+import { identity } from './src/platform/identity';
+import { network } from './src/platform/network';
+import { scanner } from './src/platform/scanner';
+import { secrets } from './src/platform/secrets';
+import { textSharing } from './src/platform/textSharing';
 
 const { App } = createApp({
   active,
@@ -17,6 +24,13 @@ const { App } = createApp({
   haptics,
   locale,
   pickers,
+  serverUrl: buildSettings.serverUrl,
+  network,
+  secrets,
+  identity,
+  scanner,
+  textSharing,
+  openSystemSettings: () => void Linking.openSettings(),
   newId: randomUUID,
 });
 

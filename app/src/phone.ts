@@ -5,6 +5,7 @@ import type { Ports } from './ports';
 import { openStore, type Store } from './store/store';
 import { variable, type Variable, type Watched } from './store/watched';
 import type { Toast } from './ui/Toast';
+import { startCrews } from './sync/startCrews';
 
 interface Cue {
   open?: Destination;
@@ -28,7 +29,9 @@ export async function openPhone(ports: Ports) {
   const stopClock = followClock(store, ports.clock);
   const cue = variable<Cue | null>(null);
   const base: PhoneBase = { ports, store, words: variable(wordsFor(ports.locale)), cue };
-  const parts = {};
+  const parts = {
+    crews: startCrews(base),
+  };
 
   return {
     ...base,

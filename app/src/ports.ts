@@ -2,6 +2,7 @@ import type { Day, Weekday } from '@crews/core';
 import type { ComponentType } from 'react';
 import type { Sql } from './store/sql';
 import type { Watched } from './store/watched';
+import type { Identity, Network, Scanner, Secrets, TextSharing } from './sync/crewPorts';
 
 /** All that the app asks of the device. An entry point builds these and calls `createApp`. */
 export interface Ports {
@@ -13,6 +14,15 @@ export interface Ports {
   haptics: Haptics;
   locale: DeviceLocale;
   pickers: Pickers;
+  /** Our server, which also serves the invite, terms and privacy pages. No slash at the end. */
+  serverUrl: string;
+  network: Network;
+  secrets: Secrets;
+  identity: Identity;
+  scanner: Scanner;
+  textSharing: TextSharing;
+  /** Opens the phone's settings for this app, where a denied permission can be given. */
+  openSystemSettings: () => void;
   newId: () => string;
 }
 

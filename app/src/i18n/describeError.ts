@@ -1,3 +1,4 @@
+import { Refusal as ServerRefusal, Unreachable } from '@crews/contract';
 import { MAX_CHALLENGE_DAYS, MAX_COUNT } from '@crews/core';
 import { Refusal } from '../commands/refusal';
 import { isDiskFull } from '../store/failures';
@@ -6,6 +7,8 @@ import type { Words } from './words';
 /** Why an action failed. `otherwise` is for a failure that has no words of its own. */
 export function describeError({ t }: Words, error: unknown, otherwise?: string): string {
   if (error instanceof Refusal) return t(`refusal.${error.code}`);
+  if (error instanceof ServerRefusal) return t(`serverErrors.${error.code}`);
+  if (error instanceof Unreachable) return t('serverErrors.unreachable');
   if (isDiskFull(error)) return t('errors.diskFull');
   return otherwise ?? t('errors.notSaved');
 }

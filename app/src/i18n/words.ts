@@ -14,6 +14,7 @@ declare module 'i18next' {
 
 /** Everything needed to say something to the user, with or without a screen. */
 export interface Words {
+  language: string;
   t: TFunction;
   format: Format;
 }
@@ -28,5 +29,5 @@ export function wordsFor(device: DeviceLocale): Words {
     interpolation: { escapeValue: false },
   });
   i18n.services.formatter?.add('number', format.number);
-  return { t: i18n.t, format };
+  return { language: 'en', t: i18n.t, format };
 }

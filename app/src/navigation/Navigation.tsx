@@ -1,7 +1,16 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
+import { usePhone } from '../hooks/usePhone';
 import { ChallengeScreen } from '../screens/challenge/ChallengeScreen';
+import { JoinScreen } from '../screens/join/JoinScreen';
+import { ScanScreen } from '../screens/join/ScanScreen';
+import { InviteScreen } from '../screens/crewSettings/InviteScreen';
+import { CrewSettingsScreen } from '../screens/crewSettings/CrewSettingsScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { ProfileScreen } from '../screens/signIn/ProfileForm';
+import { CrewEditorScreen } from '../screens/crewEditor/CrewEditorScreen';
 import { HabitDayScreen } from '../screens/habitDay/HabitDayScreen';
 import { HabitEditorScreen } from '../screens/habitEditor/HabitEditorScreen';
 import { ArchiveScreen } from '../screens/history/ArchiveScreen';
@@ -10,12 +19,23 @@ import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { QuestionProvider } from '../ui/Question';
 import { useTheme } from '../ui/theme';
 import { FollowCues } from './FollowCues';
+import { linkingOf } from './linking';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** For what a screen asks the server directly. Nothing is kept, so nothing outlives a sign-out. */
+const queries = new QueryClient({
+  defaultOptions: {
+    queries: { gcTime: 0, retry: false, networkMode: 'always', refetchOnWindowFocus: false },
+    mutations: { gcTime: 0, networkMode: 'always' },
+  },
+});
+
 export function Navigation() {
+  const phone = usePhone();
+  const [linking] = useState(() => linkingOf(phone));
   const { scheme, colors } = useTheme();
   const [ready, setReady] = useState(false);
   const theme = {
@@ -32,19 +52,31 @@ export function Navigation() {
     <NavigationContainer
       onReady={() => setReady(true)}
       theme={theme}
+      linking={linking}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <QuestionProvider>{children}</QuestionProvider>}
+        screenLayout={({ children }) => (
+          <QueryClientProvider client={queries}>
+            <QuestionProvider>{children}</QuestionProvider>
+          </QueryClientProvider>
+        )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="HabitDay" component={HabitDayScreen} />
+        <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen name="Scan" component={ScanScreen} />
+        <Stack.Screen name="Invite" component={InviteScreen} />
+        <Stack.Screen name="CrewSettings" component={CrewSettingsScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Archive" component={ArchiveScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
           <Stack.Screen name="HabitEditor" component={HabitEditorScreen} />
           <Stack.Screen name="Challenge" component={ChallengeScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="CrewEditor" component={CrewEditorScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
       </Stack.Navigator>

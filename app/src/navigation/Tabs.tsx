@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../hooks/useWords';
 import { MonthScreen } from '../screens/month/MonthScreen';
@@ -14,6 +15,7 @@ import { Text } from '../ui/Text';
 import { FONTS, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import type { TabRoutes } from './routes';
+import { CrewsScreen } from '../screens/crews/CrewsScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -44,6 +46,7 @@ export function Tabs() {
         options={tab(t('tabs.month'), CircleDashed)}
       />
       <Tab.Screen name="Year" component={YearScreen} options={tab(t('tabs.year'), Grid3x3)} />
+      <Tab.Screen name="Crews" component={CrewsScreen} options={tab(t('tabs.crews'), Users)} />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

@@ -8,6 +8,7 @@ export type TabRoutes = {
   Today: undefined;
   Month: undefined;
   Year: undefined;
+  Crews: { crewId?: string } | undefined;
   Settings: undefined;
 };
 
@@ -18,6 +19,14 @@ export type Routes = {
   History: { habitId: string };
   Challenge: { habitId: string };
   Archive: undefined;
+  SignIn: undefined;
+  Profile: undefined;
+  Join: { code?: string };
+  Scan: undefined;
+  Invite: { crewId: string };
+  CrewSettings: { crewId: string };
+  /** With a crew it edits that crew; otherwise it starts one, from the habit if one is given. */
+  CrewEditor: { crewId?: string; habitId?: string };
   Paywall: { reason?: PaywallReason };
 };
 

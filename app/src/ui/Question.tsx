@@ -22,6 +22,13 @@ export function useAsk(): Ask {
   return ask;
 }
 
+/** Asks before something that cannot be taken back. */
+export function useConfirm() {
+  const ask = useAsk();
+  return async (title: string, body: string, label: string) =>
+    (await ask({ title, body, answers: [{ value: 'yes', label, tone: 'danger' }] })) !== null;
+}
+
 /** Each screen has its own, because iOS can show a sheet only from the screen that is on top. */
 export function QuestionProvider({ children }: { children: ReactNode }) {
   const [sheet, setSheet] = useState<ReactNode>(null);

@@ -1,5 +1,6 @@
-import { useTransition, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { useTask } from '../hooks/useTask';
 import { useWords } from '../hooks/useWords';
 import { Row } from './Row';
 import { useTheme } from './theme';
@@ -11,7 +12,7 @@ export function TaskRow({
 }: ComponentProps<typeof Row> & { task: () => Promise<unknown> }) {
   const { t } = useWords();
   const { colors } = useTheme();
-  const [busy, start] = useTransition();
+  const [busy, run] = useTask();
   return (
     <Row
       {...row}
@@ -23,10 +24,7 @@ export function TaskRow({
           row.trailing
         )
       }
-      onPress={() => {
-        const running = task();
-        start(async () => void (await running));
-      }}
+      onPress={() => run(task)}
     />
   );
 }

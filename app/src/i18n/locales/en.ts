@@ -1,4 +1,6 @@
+import { crews } from './en/crews';
 export const en = {
+  ...crews,
   common: {
     back: 'Back',
     cancel: 'Cancel',
@@ -11,7 +13,7 @@ export const en = {
     more: 'More',
     loading: 'Loading',
   },
-  tabs: { today: 'Today', month: 'Month', year: 'Year', settings: 'Settings' },
+  tabs: { today: 'Today', month: 'Month', year: 'Year', crews: 'Crews', settings: 'Settings' },
   units: {
     slips: 'slips',
     pages: {

@@ -13,7 +13,7 @@ import { useWords } from '../../hooks/useWords';
 import { describePause } from '../../i18n/describe';
 import type { Store } from '../../store/store';
 import type { Tracked } from '../../store/tracked';
-import { useAsk } from '../../ui/Question';
+import { useAsk, useConfirm } from '../../ui/Question';
 import { Row, Rows } from '../../ui/Row';
 import { useToast } from '../../ui/Toast';
 import { useGate } from '../paywall/useGate';
@@ -27,6 +27,7 @@ export function HabitActions({ tracked, onMoved }: { tracked: Tracked; onMoved: 
   const today = useToday();
   const attempt = useAttempt();
   const ask = useAsk();
+  const agrees = useConfirm();
   const toast = useToast();
   const gate = useGate();
   const [pausing, setPausing] = useState(false);
@@ -38,7 +39,14 @@ export function HabitActions({ tracked, onMoved }: { tracked: Tracked; onMoved: 
   const archivable = takesSlot(habit, today);
 
   async function move(command: (store: Store, id: string) => Promise<void>, text: string) {
-    if (!(await attempt(() => command(store, id)))) return;
+    const stays =
+      habit.crewId !== null &&
+      !(await agrees(
+        t('crewSettings.leaveCrew.firstTitle'),
+        t('crewSettings.leaveCrew.firstBody'),
+        t('crewSettings.leaveCrew.action'),
+      ));
+    if (stays || !(await attempt(() => command(store, id)))) return;
     toast({ text });
     onMoved();
   }

@@ -6,6 +6,7 @@ import {
   MAX_HABIT_NAME,
   PLAIN_DRAFT,
 } from '@crews/core';
+import { useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 import { addHabit, updateHabit } from '../../commands/habits';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -27,6 +28,7 @@ import { HabitActions } from './HabitActions';
 import { KindFields } from './KindFields';
 import { ScheduleFields } from './ScheduleFields';
 import { useHabitForm } from './useHabitForm';
+import { CrewFields } from './CrewFields';
 
 export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEditor'>) {
   const { store, ports } = usePhone();
@@ -49,13 +51,16 @@ export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEdito
   );
   const { isDirty, isSubmitting, isSubmitted, isValid } = form.formState;
   const { leave, leaving } = useUnsavedGuard(isDirty);
+  const [sharing, setSharing] = useState(false);
   const hasPast = tracked !== undefined && hasMarksBefore(tracked.history, today);
 
   const save = form.handleSubmit((draft) =>
     attempt(async () => {
-      if (habitId) await updateHabit(store, habitId, draft);
-      else await addHabit(store, draft, ports.newId(), footing.weekStart);
-      leave();
+      const id = habitId ?? ports.newId();
+      await (habitId
+        ? updateHabit(store, id, draft)
+        : addHabit(store, draft, id, footing.weekStart));
+      leave(sharing ? () => navigation.replace('CrewEditor', { habitId: id }) : navigation.goBack);
     }),
   );
 
@@ -102,12 +107,20 @@ export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEdito
             render={({ field }) => <ColorPicker value={field.value} onChange={field.onChange} />}
           />
         </Card>
-        <KindFields
-          footing={footing}
-          allows={(kind) => !tracked || canBecome(tracked.habit, kind, tracked.history, today)}
-        />
-        <GoalFields />
-        <ScheduleFields footing={footing} lived={hasPast ? tracked.habit.schedules : undefined} />
+        {!tracked?.habit.crewId && (
+          <>
+            <KindFields
+              footing={footing}
+              allows={(kind) => !tracked || canBecome(tracked.habit, kind, tracked.history, today)}
+            />
+            <GoalFields />
+            <ScheduleFields
+              footing={footing}
+              lived={hasPast ? tracked.habit.schedules : undefined}
+            />
+          </>
+        )}
+        <CrewFields habit={tracked?.habit} sharing={sharing} onSharing={setSharing} />
         {tracked && (
           <Section title={t('editor.manage')}>
             <HabitActions tracked={tracked} onMoved={() => leave(navigation.popToTop)} />

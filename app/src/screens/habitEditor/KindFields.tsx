@@ -44,6 +44,17 @@ export function KindFields({
   );
 }
 
+/** The length alone, for a challenge whose kind is settled. */
+export function LengthSection({ footing }: { footing: Footing }) {
+  return (
+    <Section title={useWords().t('editor.length')}>
+      <Card>
+        <LengthFields footing={footing} />
+      </Card>
+    </Section>
+  );
+}
+
 function LengthFields({ footing }: { footing: Footing }) {
   const words = useWords();
   const { t, format } = words;

@@ -32,6 +32,8 @@ export interface HabitForm extends Omit<Draft, 'goal' | 'schedule' | 'end'> {
 /** What the fields are relative to. */
 export interface Footing {
   start: Day;
+  /** The day from which "every few days" counts. */
+  cycleStart: Day;
   weekStart: Weekday;
 }
 
@@ -80,7 +82,7 @@ function goalOf({ kind, goal }: HabitForm, { readCount }: Format): Goal {
 
 export function scheduleOf(
   { type, weekdays, timesPerWeek, everyN }: HabitForm['schedule'],
-  { start, weekStart }: Footing,
+  { cycleStart, weekStart }: Footing,
 ): Schedule {
   switch (type) {
     case 'daily':
@@ -90,7 +92,7 @@ export function scheduleOf(
     case 'timesPerWeek':
       return { type, timesPerWeek, weekStart };
     case 'everyNDays':
-      return { type, everyN, startDate: start };
+      return { type, everyN, startDate: cycleStart };
   }
 }
 

@@ -1,5 +1,6 @@
 import { draftSchema, isWeekly, type Draft, type Habit } from '@crews/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { usePhone } from '../../hooks/usePhone';
@@ -7,13 +8,21 @@ import { useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { draftFrom, formOf, type Footing, type HabitForm } from './habitForm';
 
-/** A form that submits a checked `Draft`. `edited` is the habit whose rules are being changed. */
-export function useHabitForm(initial: Draft, edited?: Pick<Habit, 'start' | 'end' | 'weekStart'>) {
+/**
+ * A form that submits a checked `Draft`. `edited` is the habit whose rules are being changed. The
+ * fields start again from `initial` when `subject` changes.
+ */
+export function useHabitForm(
+  initial: Draft,
+  edited?: Pick<Habit, 'start' | 'end' | 'weekStart'>,
+  subject?: string,
+) {
   const { ports } = usePhone();
   const { format } = useWords();
   const today = useToday();
   const footing: Footing = {
     start: edited?.start ?? today,
+    cycleStart: initial.schedule.type === 'everyNDays' ? initial.schedule.startDate : today,
     weekStart:
       (isWeekly(initial.schedule) ? initial.schedule : edited)?.weekStart ??
       ports.locale.weekStart(),
@@ -30,5 +39,7 @@ export function useHabitForm(initial: Draft, edited?: Pick<Habit, 'start' | 'end
     defaultValues: formOf(initial, footing, today, format),
     resolver: zodResolver(schema),
   });
+  const startAgain = useEffectEvent(() => form.reset(formOf(initial, footing, today, format)));
+  useEffect(() => startAgain(), [subject]);
   return { form, footing };
 }

@@ -4,6 +4,7 @@ import { Screen } from '../../ui/Screen';
 import { AppearanceSettings } from './AppearanceSettings';
 import { DataSettings } from './DataSettings';
 import { HabitSettings } from './HabitSettings';
+import { AccountSettings } from './AccountSettings';
 
 export function SettingsScreen() {
   const { t } = useWords();
@@ -12,6 +13,7 @@ export function SettingsScreen() {
       <AppearanceSettings />
       <HabitSettings />
       <DataSettings />
+      <AccountSettings />
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import { useAddHabit } from '../habitEditor/useAddHabit';
 import { DayToggle } from './DayToggle';
 import { FirstHabit } from './FirstHabit';
 import { HabitRow } from './HabitRow';
+import { NudgeNotices } from '../crews/NudgeNotice';
 
 export function TodayScreen() {
   const { t, format } = useWords();
@@ -84,6 +85,7 @@ function HabitList({ habits, day, today, onYesterday }: ListProps) {
         <View style={styles.top}>
           {isClockWrong(today) && <Notice icon={Clock} text={t('refusal.clockWrong')} />}
           <DayToggle yesterday={yesterday} onChange={onYesterday} />
+          <NudgeNotices />
         </View>
       }
       renderItem={({ item, index }) => (

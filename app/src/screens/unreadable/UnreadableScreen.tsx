@@ -7,7 +7,7 @@ import type { Ports } from '../../ports';
 import { UnreadableStore } from '../../store/failures';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { useAsk } from '../../ui/Question';
+import { useConfirm } from '../../ui/Question';
 import { SCREEN_CONTENT } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
 import { ToastHost } from '../../ui/Toast';
@@ -24,7 +24,7 @@ export function UnreadableScreen({
   const { t } = useWords();
   const { colors } = useTheme();
   const attempt = useAttempt();
-  const ask = useAsk();
+  const agrees = useConfirm();
   const reason = error instanceof UnreadableStore ? error.reason : 'damaged';
 
   const share = () =>
@@ -34,11 +34,11 @@ export function UnreadableScreen({
     }, t('unreadable.failed'));
 
   async function startAgain() {
-    const answer = await ask({
-      title: t('unreadable.startAgainTitle'),
-      body: t('unreadable.startAgainBody'),
-      answers: [{ value: 'start', label: t('unreadable.startAgain'), tone: 'danger' }],
-    });
+    const answer = await agrees(
+      t('unreadable.startAgainTitle'),
+      t('unreadable.startAgainBody'),
+      t('unreadable.startAgain'),
+    );
     if (answer && (await attempt(() => ports.database.setAside(), t('unreadable.failed'))))
       onRetry();
   }

@@ -1,0 +1,7 @@
+import Constants from 'expo-constants';
+import { z } from 'zod';
+
+/** What app.config.ts put into this build. */
+export const buildSettings = z
+  .object({ serverUrl: z.string(), googleWebClientId: z.string(), googleIosClientId: z.string() })
+  .parse(Constants.expoConfig?.extra);

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { useAccount, useBoard, usePending } from '../../hooks/useCrews';
+import { useHabits, useTracked } from '../../hooks/useStore';
+import { useWords } from '../../hooks/useWords';
+import { habitOfCrew } from '../../sync/records';
+import { Section } from '../../ui/Card';
+import { Row, Rows } from '../../ui/Row';
+import { Spinner } from '../../ui/Spinner';
+import { MemberRow } from './MemberRow';
+import { MemberSheet } from './MemberSheet';
+import { NudgeNotice } from './NudgeNotice';
+import { OwnDay } from './OwnDay';
+
+export function CrewBoard({ crewId }: { crewId: string }) {
+  const navigation = useNavigation();
+  const { t } = useWords();
+  const me = useAccount()?.id;
+  const board = useBoard(crewId);
+  const pending = usePending(crewId);
+  const tracked = useTracked(habitOfCrew(useHabits(), crewId)?.id ?? '');
+  const [opened, setOpened] = useState<string>();
+  const rows = board?.rows ?? [];
+  const own = rows.filter(({ member }) => member.userId === me);
+  const openedRow = rows.find(({ member }) => member.userId === opened);
+
+  return (
+    <>
+      <NudgeNotice crewId={crewId} />
+      {tracked && (
+        <OwnDay
+          tracked={tracked}
+          rows={rows}
+          pending={pending.some(({ name }) => name === 'mark')}
+        />
+      )}
+      {board ? (
+        <Section title={t('board.members')}>
+          <Rows>
+            {[...rows.filter((row) => !own.includes(row)), ...own].map((row) => (
+              <MemberRow
+                key={row.member.userId}
+                crew={board.crew}
+                row={row}
+                pending={pending.some(
+                  ({ input }) => 'to' in input && input.to === row.member.userId,
+                )}
+                onOpen={() => setOpened(row.member.userId)}
+              />
+            ))}
+            {rows.length === 1 && (
+              <Row
+                icon={UserPlus}
+                title={t('board.inviteFirst')}
+                onPress={() => navigation.navigate('Invite', { crewId })}
+              />
+            )}
+          </Rows>
+        </Section>
+      ) : (
+        <Spinner />
+      )}
+      {board && openedRow && (
+        <MemberSheet board={board} row={openedRow} onClose={() => setOpened(undefined)} />
+      )}
+    </>
+  );
+}

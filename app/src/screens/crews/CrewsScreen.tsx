@@ -1,0 +1,99 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { StyleSheet, View } from 'react-native';
+import { useAccount, useMemberships } from '../../hooks/useCrews';
+import { useToday } from '../../hooks/useStore';
+import { useWords } from '../../hooks/useWords';
+import type { TabRoutes } from '../../navigation/routes';
+import { Button, IconButton } from '../../ui/Button';
+import { Segmented } from '../../ui/Choices';
+import { EmptyState } from '../../ui/EmptyState';
+import { TabHeader } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { useStartCrew } from '../crewEditor/useStartCrew';
+import { CrewBoard } from './CrewBoard';
+import { CrewNotices } from './CrewNotices';
+import { describeCrewHabit } from './describeCrew';
+
+export function CrewsScreen({ route, navigation: tab }: BottomTabScreenProps<TabRoutes, 'Crews'>) {
+  const navigation = useNavigation();
+  const words = useWords();
+  const { t } = words;
+  const today = useToday();
+  const account = useAccount();
+  const startCrew = useStartCrew();
+  const crews = useMemberships().map(({ crew }) => crew);
+  const wanted = route.params?.crewId;
+  const crew = crews.find(({ id }) => id === wanted) ?? crews[0];
+  const join = () => navigation.navigate('Join', {});
+  const notices = (
+    <CrewNotices
+      missing={crew?.id === wanted ? undefined : wanted}
+      onMissingSeen={() => tab.setParams({ crewId: undefined })}
+    />
+  );
+
+  if (!crew) {
+    return (
+      <Screen inTabs header={<TabHeader title={t('tabs.crews')} />}>
+        {notices}
+        <EmptyState title={t('crews.emptyTitle')} body={t('crews.emptyBody')} />
+        <Button label={t('crews.join')} onPress={join} />
+        <Button tone="quiet" label={t('crews.start')} onPress={() => startCrew()} />
+        {!account && (
+          <Button
+            tone="plain"
+            label={t('crews.returning')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const crewId = crew.id;
+  const header = (
+    <TabHeader title={crew.name} subtitle={describeCrewHabit(words, crew.habit, today)}>
+      <IconButton
+        icon={UserPlus}
+        label={t('invite.title')}
+        onPress={() => navigation.navigate('Invite', { crewId })}
+      />
+      <IconButton
+        icon={Ellipsis}
+        label={t('crewSettings.title')}
+        onPress={() => navigation.navigate('CrewSettings', { crewId })}
+      />
+    </TabHeader>
+  );
+  return (
+    <Screen inTabs header={header}>
+      {crews.length > 1 && (
+        <Segmented
+          label={t('tabs.crews')}
+          value={crewId}
+          onChange={(id) => tab.setParams({ crewId: id })}
+          options={crews.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      {notices}
+      <CrewBoard key={crewId} crewId={crewId} />
+      <View style={styles.more}>
+        <Button small tone="quiet" label={t('crews.join')} onPress={join} />
+        <Button small tone="quiet" label={t('crews.start')} onPress={() => startCrew()} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  more: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 8,
+    paddingTop: 8,
+  },
+});

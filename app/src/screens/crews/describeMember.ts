@@ -1,0 +1,47 @@
+import type { BoardDay, BoardRow, Crew } from '@crews/contract';
+import { ruleOn, type Day, type Status } from '@crews/core';
+import {
+  describeOutcome,
+  describeProgress,
+  describeStreak,
+  joinPhrases,
+} from '../../i18n/describe';
+import type { Words } from '../../i18n/words';
+
+/** The glyph for a member's day, or null where nothing was due. */
+export function glyphOf({ outcome }: BoardDay): Status | null {
+  switch (outcome) {
+    case 'open':
+      return 'unmarked';
+    case 'lapsed':
+      return 'missed';
+    case 'unscheduled':
+    case 'upcoming':
+    case 'outside':
+      return null;
+    default:
+      return outcome;
+  }
+}
+
+export function describeBoardDay(
+  words: Words,
+  crew: Crew,
+  { date, outcome, count }: BoardDay,
+): string {
+  const goal = ruleOn(crew.habit.goals, date);
+  return outcome === 'open' && goal.type === 'count' && count
+    ? describeProgress(words, goal, count)
+    : describeOutcome(words, goal, outcome);
+}
+
+/** "Done · 23-day streak · Friday there" */
+export function describeMember(words: Words, crew: Crew, row: BoardRow, viewersToday: Day): string {
+  const { date } = row.today;
+  return joinPhrases(
+    describeBoardDay(words, crew, row.today),
+    row.streak.current > 0 && describeStreak(words, row.streak),
+    date !== viewersToday &&
+      words.t('board.there', { weekday: words.format.date(date, 'weekday') }),
+  );
+}

@@ -1,0 +1,123 @@
+import {
+  closureOf,
+  decideMark,
+  isBreakGoal,
+  ruleOn,
+  type Day,
+  type MarkAction,
+  type Streak,
+} from '@crews/core';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useMarking } from '../../hooks/useMarking';
+import { useWords } from '../../hooks/useWords';
+import { describeStreak } from '../../i18n/describe';
+import { entryOn, needsRepair, type Tracked } from '../../store/tracked';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { TOUCH, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { HabitCircle } from './HabitCircle';
+
+interface HabitOnDay {
+  tracked: Tracked;
+  day: Day;
+  today: Day;
+}
+
+interface Props extends HabitOnDay {
+  streak: Streak;
+  title: string;
+  state?: string;
+  warning?: string;
+  /** The habit is not due, so its card steps back. */
+  quiet?: boolean;
+}
+
+export function HabitCard({ streak, title, state, warning, quiet, ...onDay }: Props) {
+  const navigation = useNavigation();
+  const words = useWords();
+  const { colors } = useTheme();
+  const { tracked, day } = onDay;
+  const { id: habitId } = tracked.habit;
+  const open = () =>
+    needsRepair(tracked)
+      ? navigation.navigate('HabitEditor', { habitId })
+      : navigation.navigate('HabitDay', { habitId, day });
+
+  return (
+    <Card style={[styles.card, quiet && [styles.quiet, { borderColor: colors.line }]]}>
+      <View style={styles.row}>
+        <HabitCircle {...onDay} />
+        <Touchable
+          label={[title, state, warning, describeStreak(words, streak)].filter(Boolean).join(', ')}
+          onPress={open}
+          style={styles.summary}
+        >
+          <Text variant="heading" color={quiet ? 'muted' : 'ink'}>
+            {title}
+          </Text>
+          {state ? (
+            <Text variant="detail" color="muted">
+              {state}
+            </Text>
+          ) : null}
+          {warning ? (
+            <Text variant="emphasis" color="warning">
+              {warning}
+            </Text>
+          ) : null}
+        </Touchable>
+        <View style={styles.streak}>
+          <Text variant="figure" color={quiet || streak.current === 0 ? 'muted' : 'ink'}>
+            {words.format.number(streak.current)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {words.t(`streak.${streak.unit}.unit`, { count: streak.current })}
+          </Text>
+        </View>
+      </View>
+      {!quiet && <LogOne {...onDay} />}
+    </Card>
+  );
+}
+
+const ONE_MORE: MarkAction = { type: 'add', amount: 1 };
+
+/** A break habit's second control. It says beforehand whether one more is a slip. */
+function LogOne({ tracked, day, today }: HabitOnDay) {
+  const { t } = useWords();
+  const { mark } = useMarking();
+  const { habit } = tracked;
+  const goal = ruleOn(habit.goals, day);
+  if (!isBreakGoal(goal) || closureOf(habit, day, today)) return null;
+  const slips = decideMark(goal, entryOn(tracked, day), ONE_MORE).status === 'missed';
+  return (
+    <View style={styles.log}>
+      <Button
+        small
+        tone="quiet"
+        label={slips ? t('mark.logSlip') : t('mark.logOne')}
+        spokenLabel={t(slips ? 'mark.logSlipFor' : 'mark.logOneFor', { name: habit.name })}
+        onPress={() => mark(habit, day, ONE_MORE)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  quiet: { backgroundColor: 'transparent', borderWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 1, paddingVertical: 12 },
+  streak: {
+    minWidth: TOUCH,
+    alignSelf: 'stretch',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingStart: 10,
+    paddingEnd: 16,
+  },
+  log: { alignSelf: 'flex-start', marginStart: 74, marginEnd: 16, marginTop: -14, marginBottom: 8 },
+});

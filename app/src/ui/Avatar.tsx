@@ -1,0 +1,35 @@
+import { firstCharacter, type HabitColor } from '@crews/core';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { RADIUS, useTheme } from './theme';
+
+export function Avatar({
+  name,
+  color,
+  size = 40,
+}: {
+  name: string;
+  color: HabitColor;
+  size?: number;
+}) {
+  const { colors } = useTheme();
+  return (
+    <View
+      aria-hidden
+      style={[styles.avatar, { width: size, height: size, backgroundColor: colors.habit[color] }]}
+    >
+      <Text
+        variant="figure"
+        color="card"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.48, lineHeight: size * 0.7 }}
+      >
+        {firstCharacter(name.trim()).toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { borderRadius: RADIUS.round, alignItems: 'center', justifyContent: 'center' },
+});

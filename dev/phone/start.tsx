@@ -1,16 +1,24 @@
 import { createApp } from '@crews/app/src/createApp';
 import { active } from '@crews/app/src/platform/active';
 import { haptics } from '@crews/app/src/platform/haptics';
+import { network } from '@crews/app/src/platform/network';
+import { textSharing } from '@crews/app/src/platform/textSharing';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { createRoot } from 'react-dom/client';
 import { dataControls } from './dataControls';
+import { serverUrl } from './devServer';
 import { Panel } from './panel/Panel';
+import { isSecondPhone } from './secondPhone';
 import { clock, clockControls } from './standIns/clock';
 import { database, databaseControls, finishReset } from './standIns/database';
 import { files } from './standIns/files';
 import { locale } from './standIns/locale';
 import { pickers } from './standIns/pickers';
+import { identity, person } from './standIns/identity';
+import { openLink } from './standIns/openLink';
+import { scanner } from './standIns/scanner';
+import { secrets } from './standIns/secrets';
 
 export async function start() {
   if (await finishReset()) return;
@@ -20,17 +28,32 @@ export async function start() {
     clock,
     database,
     files,
-    // A browser logs an error for a vibration before the first touch.
-    haptics: (feel) => navigator.userActivation.hasBeenActive && haptics(feel),
+    // A browser logs an error for a vibration before the first touch, or from a frame.
+    haptics: (feel) => !isSecondPhone && navigator.userActivation.hasBeenActive && haptics(feel),
     locale,
     pickers,
+    serverUrl,
+    network,
+    secrets,
+    identity,
+    scanner,
+    textSharing: { ...textSharing, share: textSharing.copy },
+    openSystemSettings: () => document.querySelector('#panel > details')?.setAttribute('open', ''),
     newId: randomUUID,
   });
   registerRootComponent(App);
 
   const data = dataControls(opened);
   // What the panel can do, for the console and the browser tests.
-  Object.assign(window, { dev: { clock: clockControls, database: databaseControls, data } });
+  Object.assign(window, {
+    dev: {
+      clock: clockControls,
+      database: databaseControls,
+      data,
+      person,
+      link: { open: openLink },
+    },
+  });
   const panel = document.getElementById('panel');
   if (panel) createRoot(panel).render(<Panel data={data} />);
 }

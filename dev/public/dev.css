@@ -99,6 +99,16 @@ body {
   cursor: pointer;
 }
 
+#second {
+  position: fixed;
+  top: 0;
+  right: calc(100% + 24px);
+  width: 390px;
+  height: 100%;
+  border: 0;
+  border-radius: 28px;
+}
+
 @media (min-width: 720px) and (pointer: fine) {
   html {
     display: flex;
@@ -109,6 +119,9 @@ body {
     width: 390px;
     height: min(844px, 100% - 24px);
     margin-right: 314px;
+  }
+  body:has(#second) {
+    margin-left: 414px;
   }
   #root {
     border-radius: 28px;

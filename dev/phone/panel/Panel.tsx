@@ -1,6 +1,7 @@
 import type { DataControls } from '../dataControls';
 import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';
+import { CrewSection } from './CrewSection';
 
 /** Beside the phone where there is room, and folded into a small tab where there is not. */
 export function Panel({ data }: { data: DataControls }) {
@@ -9,6 +10,7 @@ export function Panel({ data }: { data: DataControls }) {
       <summary>Dev panel</summary>
       <DataSection data={data} />
       <ClockSection />
+      <CrewSection />
     </details>
   );
 }

@@ -1,0 +1,10 @@
+export { writeCsv } from './csvExport';
+export { matchHabits, planImport, suggestChoices } from './importPlan';
+export type { HabitImport, ImportChoice, Match } from './importPlan';
+export type { ImportDatabase, OpenDatabase } from './loop/backup';
+export type { HabitPreview, ImportFormat, ImportPreview } from './preview';
+export { readImport, type ImportOptions, type ImportResult } from './readImport';
+export { DATE_ORDERS, IMPORT_LIMITS } from './refusals';
+export type { Answers, DateOrder, Question, Refusal } from './refusals';
+export type { AdjustCode, Place, Remark, SkipCode } from './remarks';
+export { undoImport, type HabitUndo } from './undo';

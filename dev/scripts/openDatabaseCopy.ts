@@ -4,6 +4,23 @@ import { join } from 'node:path';
 import type { OpenDatabase } from '@crews/core/import/index';
 import Database from 'libsql';
 
+/** libsql aborts the whole process on text that is not UTF-8, so text is fetched as bytes. */
+function select(database: Database.Database, sql: string): unknown[] {
+  const columns = database
+    .prepare(sql)
+    .columns()
+    .map(({ name }) => name);
+  const asBytes = columns.map(
+    (it) => `iif(typeof("${it}") = 'text', CAST("${it}" AS BLOB), "${it}")`,
+  );
+  const rows = database
+    .prepare(`SELECT ${asBytes.join()} FROM (${sql})`)
+    .raw()
+    .all() as unknown[][];
+  const decoded = (value: unknown) => (Buffer.isBuffer(value) ? value.toString() : value);
+  return rows.map((row) => Object.fromEntries(columns.map((name, at) => [name, decoded(row[at])])));
+}
+
 /** libsql opens only files, so the bytes go into a temporary one. */
 export const openDatabaseCopy: OpenDatabase = async (bytes) => {
   const folder = await mkdtemp(join(tmpdir(), 'crews-import-'));
@@ -13,7 +30,7 @@ export const openDatabaseCopy: OpenDatabase = async (bytes) => {
     await writeFile(path, bytes);
     const database = new Database(path);
     return {
-      all: async (sql) => database.prepare(sql).all(),
+      all: async (sql) => select(database, sql),
       close: async () => {
         database.close();
         await discard();

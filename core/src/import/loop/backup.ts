@@ -10,7 +10,7 @@ import { addLoopHabit, CODES, loopMark } from './values';
 
 /** A private, throwaway copy of a SQLite file. Any call may reject. */
 export interface ImportDatabase {
-  /** The rows, as objects keyed by column name. */
+  /** The rows of a SELECT, as objects keyed by column name. */
   all(sql: string): Promise<unknown[]>;
   close(): Promise<void>;
 }
@@ -19,7 +19,8 @@ export type OpenDatabase = (bytes: Uint8Array) => Promise<ImportDatabase>;
 
 type Query = ImportDatabase['all'];
 
-const PAGE = 5000;
+const BATCH = 5000;
+const SMALLEST_SQLITE_PAGE = 512;
 
 const PALETTE = `red orange amber amber yellow lime green green teal cyan sky blue indigo violet
   purple pink`.split(/\s+/);
@@ -84,7 +85,7 @@ function addHabit(row: z.output<typeof habitSchema>, reading: Reading): SourceHa
 async function readTables(query: Query, reading: Reading): Promise<void> {
   const ofHabits = await selection(query, 'Habits', habitSchema, ['id', 'name', 'freq_den']);
   const ofMarks = await selection(query, 'Repetitions', repetitionSchema, ['habit', 'timestamp']);
-  const [verdict] = await query('PRAGMA quick_check(1)');
+  const [verdict] = await query('SELECT quick_check FROM pragma_quick_check LIMIT 1');
   if (json.fieldOf(verdict, 'quick_check') !== 'ok') refuse({ code: 'damagedDatabase' });
 
   const [size] = await query('SELECT count(*) AS count FROM Repetitions');
@@ -99,14 +100,14 @@ async function readTables(query: Query, reading: Reading): Promise<void> {
   }
 
   let after = '';
-  for (let read = 0; read < count; read += PAGE) {
+  for (let read = 0; read < count; read += BATCH) {
     // The id travels as text, since it may be too large for a JavaScript number.
-    const page = await query(
+    const batch = await query(
       `SELECT CAST(_rowid_ + 0 AS TEXT) AS place, ${ofMarks} FROM Repetitions ${after}
-       ORDER BY _rowid_ LIMIT ${PAGE}`,
+       ORDER BY _rowid_ LIMIT ${BATCH}`,
     );
-    after = `WHERE _rowid_ > ${String(json.fieldOf(page[page.length - 1], 'place'))}`;
-    await reading.progress.each(page, (item) => {
+    after = `WHERE _rowid_ > ${String(json.fieldOf(batch[batch.length - 1], 'place'))}`;
+    await reading.progress.each(batch, (item) => {
       const row = json.readItem(repetitionSchema, item, reading.skipped);
       if (!row) return;
       // Loop stores midnight in UTC, wherever the phone was.
@@ -130,6 +131,8 @@ export async function readLoopBackup(
   reading: Reading,
 ): Promise<void> {
   const damaged = () => refuse({ code: 'damagedDatabase' });
+  // SQLite would fill up a last page that is cut short with zeros, and read those.
+  if (bytes.length % SMALLEST_SQLITE_PAGE !== 0) damaged();
   const database = await open(withoutWriteAheadLog(bytes)).catch(damaged);
   try {
     await readTables((sql) => database.all(sql).catch(damaged), reading);

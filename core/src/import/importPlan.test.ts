@@ -1,0 +1,150 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { toIsoDate } from '../days';
+import { standingOf } from '../habit';
+import { aHabit, STOP } from '../habit.fixture';
+import { historyOf } from '../history';
+import { streakOf } from '../streak';
+import { anEntry, lettersByName, lettersOf, MOMENT, previewOf, TODAY } from './files.fixture';
+import { matchHabits, planImport, suggestChoices, undoImport } from './index';
+
+const FIRST = TODAY - 20;
+
+/** A Beaver export with a letter a day: `F` is done, `r` skipped, `n` only a note. */
+function fileOf(habits, { everyN = 1, ...options } = {}) {
+  const period = { period_type: 'D', period_count: everyN, target_count: 1 };
+  const recordOf = (letter, index) => ({
+    day: toIsoDate(FIRST + index),
+    done: 'Fr'.includes(letter),
+    text: { r: '#skip', n: 'Note' }[letter],
+  });
+  const list = Object.entries(habits).map(([name, letters]) => ({
+    name,
+    period,
+    records: [...letters].map(recordOf),
+  }));
+  return previewOf({ habits: list }, options);
+}
+
+/** Writes a plan or an Undo as the phone's store would. */
+function apply(here, steps) {
+  const store = new Map(here.map((local) => [local.habit.id, local]));
+  for (const { habit, change, entries = [], remove = [], restore = [] } of steps) {
+    const all = [...(store.get(habit.id)?.entries ?? []), ...entries, ...restore];
+    const dated = new Map(all.map((entry) => [entry.date, entry]));
+    for (const day of remove) dated.delete(day);
+    if (change === 'removed') store.delete(habit.id);
+    else
+      store.set(habit.id, { habit, entries: [...dated.values()].sort((a, b) => a.date - b.date) });
+  }
+  return [...store.values()];
+}
+
+function planAll(preview, here, moment = MOMENT) {
+  const choices = preview.habits.map(({ habit }) => ({ id: habit.id, active: true }));
+  return planImport(preview, choices, here, moment);
+}
+
+test('the user picks which habits come and which stay active', async () => {
+  const preview = await fileOf({ A: 'F', B: 'FFF', C: 'FF', D: 'F' });
+  const habits = [aHabit({ order: 0 }), aHabit({ order: 7 })];
+  const choices = suggestChoices(preview, habits, 'free', TODAY);
+  expect(choices.map(({ active }) => active)).toEqual([false, true, true, false]);
+  const plan = planImport(
+    preview,
+    choices.slice(0, 2),
+    habits.map((habit) => ({ habit, entries: [] })),
+    MOMENT,
+  );
+  expect(plan.map(({ habit }) => [habit.name, habit.order, standingOf(habit, TODAY)])).toEqual([
+    ['A', 8, 'archived'],
+    ['B', 9, 'active'],
+  ]);
+});
+
+test('a newer file adds only the new days, even after a rename here', async () => {
+  const [first] = apply([], planAll(await fileOf({ Run: 'FrF' }), []));
+  const here = apply(
+    [first],
+    [{ habit: { ...first.habit, name: 'Jog' }, entries: [anEntry(FIRST + 3, 'unmarked')] }],
+  );
+  const plan = planAll(await fileOf({ Run: 'FFFFF', Swim: 'F' }), here);
+  expect(plan[0]).toMatchObject({
+    change: 'kept',
+    entries: [{ date: FIRST + 4 }],
+    conflicts: [FIRST + 1, FIRST + 3],
+  });
+  expect(lettersByName({ habits: apply(here, plan) })).toEqual({ Jog: 'FrF.F', Swim: 'F' });
+});
+
+test('a newer file keeps the streak under the rhythm that the habit has here', async () => {
+  const earlier = { today: FIRST + 4, now: 1 };
+  const here = apply(
+    [],
+    planAll(await fileOf({ Run: 'F..F' }, { everyN: 3, ...earlier }), [], earlier),
+  );
+  const newer = await fileOf({ Run: 'F..F.F..F..F..F..F' }, { everyN: 3 });
+  const [{ habit, entries }] = apply(here, planAll(newer, here));
+  expect(streakOf(habit, historyOf(entries), TODAY).since).toBe(FIRST);
+});
+
+test('a habit of the same name and kind takes on the past, unless the user keeps them apart', async () => {
+  const preview = await fileOf({ READ: 'FF' });
+  const { id } = preview.habits[0].habit;
+  const here = [{ habit: aHabit({ start: FIRST + 2 }), entries: [anEntry(FIRST + 2, 'minimum')] }];
+  expect(
+    apply(here, planAll(preview, here)).map((it) => [it.habit.name, it.habit.start, lettersOf(it)]),
+  ).toEqual([['Read', FIRST, 'FFm']]);
+  const apart = apply(
+    here,
+    planImport(preview, [{ id, active: true, separate: true }], here, MOMENT),
+  );
+  expect(apply(apart, planAll(preview, apart)).map(lettersOf)).toEqual(['m', 'FF']);
+  expect(matchHabits(preview, [aHabit({ kind: 'break', goal: STOP })]).size).toBe(0);
+});
+
+test('Undo keeps what was marked or noted since, and the habit that holds it', async () => {
+  const plan = planAll(await fileOf({ Run: 'FFFF', Swim: 'FF' }), []);
+  const since = [{ ...plan[0].entries[2], note: 'Best run' }, anEntry(FIRST + 4, 'minimum')];
+  const here = apply(apply([], plan), [{ habit: plan[0].habit, entries: since }]);
+  expect(apply(here, undoImport(plan, here, MOMENT))).toMatchObject([
+    { habit: { name: 'Run', start: FIRST + 2 }, entries: since },
+  ]);
+});
+
+test('whatever the files: own marks stay, a repeat adds nothing, and Undo gives back what was', () => {
+  const anyLetters = fc.string({
+    unit: fc.constantFrom(...'FFrn....'),
+    maxLength: 20,
+    size: 'max',
+  });
+  const unstamped = (store) => store.map((it) => ({ ...it, habit: { ...it.habit, updatedAt: 0 } }));
+  return fc.assert(
+    fc.asyncProperty(
+      anyLetters,
+      anyLetters,
+      fc.integer({ min: 1, max: 7 }),
+      fc.uniqueArray(fc.nat(10)),
+      async (older, newer, everyN, own) => {
+        const entries = own
+          .sort((a, b) => a - b)
+          .map((offset) => anEntry(FIRST + 10 + offset, 'missed', { updatedAt: 1 }));
+        let here = own.length > 0 ? [{ habit: aHabit({ start: FIRST + 10 }), entries }] : [];
+        for (const letters of [older, newer]) {
+          const plan = planAll(await fileOf({ Read: letters }, { everyN }), here);
+          const after = apply(here, plan);
+          expect(after[0].entries.filter(({ source }) => source === 'manual')).toEqual(entries);
+          expect(unstamped(apply(after, undoImport(plan, after, MOMENT)))).toEqual(unstamped(here));
+          const later = { today: TODAY + 3, now: MOMENT.now + 1 };
+          const repeat = planAll(
+            await fileOf({ Read: letters }, { everyN, ...later }),
+            after,
+            later,
+          );
+          expect(repeat).toMatchObject([{ change: 'kept', entries: [] }]);
+          here = after;
+        }
+      },
+    ),
+  );
+});

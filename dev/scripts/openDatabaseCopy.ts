@@ -4,21 +4,21 @@ import { join } from 'node:path';
 import type { OpenDatabase } from '@crews/core/import/index';
 import Database from 'libsql';
 
-/** libsql aborts the whole process on text that is not UTF-8, so text is fetched as bytes. */
+/**
+ * libsql aborts the whole process on text that is not UTF-8, in a value or in what `columns()` says
+ * of a damaged table. So a view gives the column names, and text is fetched as bytes.
+ */
 function select(database: Database.Database, sql: string): unknown[] {
-  const columns = database
-    .prepare(sql)
-    .columns()
-    .map(({ name }) => name);
+  const rowsOf = (query: string) => database.prepare(query).raw().all() as unknown[][];
+  database.exec(`DROP VIEW IF EXISTS temp.result; CREATE TEMP VIEW result AS ${sql}`);
+  const columns = rowsOf("SELECT name FROM pragma_table_info('result')").map(String);
   const asBytes = columns.map(
-    (it) => `iif(typeof("${it}") = 'text', CAST("${it}" AS BLOB), "${it}")`,
+    (it) => `iif(typeof("${it}") = 'text', CAST("${it}" AS BLOB), "${it}") AS "${it}"`,
   );
-  const rows = database
-    .prepare(`SELECT ${asBytes.join()} FROM (${sql})`)
-    .raw()
-    .all() as unknown[][];
   const decoded = (value: unknown) => (Buffer.isBuffer(value) ? value.toString() : value);
-  return rows.map((row) => Object.fromEntries(columns.map((name, at) => [name, decoded(row[at])])));
+  return rowsOf(`SELECT ${asBytes.join()} FROM temp.result`).map((row) =>
+    Object.fromEntries(columns.map((name, at) => [name, decoded(row[at])])),
+  );
 }
 
 /** libsql opens only files, so the bytes go into a temporary one. */

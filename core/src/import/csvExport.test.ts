@@ -61,7 +61,7 @@ test('it survives a spreadsheet that sorts it, adds a row and saves it the Germa
       name,
       date.split('-').reverse().join('.'),
       status,
-      count.replace('.', ','),
+      count.replace('1234.5', '1.234,5'),
       ...rest,
     ],
   );

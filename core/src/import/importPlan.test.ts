@@ -10,17 +10,18 @@ import { matchHabits, planImport, suggestChoices, undoImport } from './index';
 
 const FIRST = TODAY - 20;
 
-/** A Beaver export with a letter a day: `F` is done, `r` skipped, `n` only a note. */
+/** A Table Habit export with a letter a day, where `n` is only a note. */
 function fileOf(habits, { everyN = 1, ...options } = {}) {
-  const period = { period_type: 'D', period_count: everyN, target_count: 1 };
   const recordOf = (letter, index) => ({
-    day: toIsoDate(FIRST + index),
-    done: 'Fr'.includes(letter),
-    text: { r: '#skip', n: 'Note' }[letter],
+    record_date: FIRST + index,
+    record_type: { F: 1, x: 1, r: 2 }[letter] ?? 0,
+    record_value: letter === 'F' ? 1 : 0,
+    reason: letter === 'n' ? 'Note' : '',
   });
+  const frequency = { freq_type: everyN === 7 ? 1 : 3, freq_custom: `[1,${everyN}]` };
   const list = Object.entries(habits).map(([name, letters]) => ({
     name,
-    period,
+    ...frequency,
     records: [...letters].map(recordOf),
   }));
   return previewOf({ habits: list }, options);
@@ -88,6 +89,23 @@ test('a newer file keeps the streak under the rhythm that the habit has here', a
   expect(streakOf(habit, historyOf(entries), TODAY).since).toBe(FIRST);
 });
 
+test('a newer HabitKit file carries a clean run on, though it holds no new slip', async () => {
+  const exportedOn = (offset) =>
+    previewOf({
+      habits: [
+        { id: 'a', name: 'Sweets', isInverse: true },
+        { id: 'b', name: 'Run' },
+      ],
+      completions: Object.entries({ a: FIRST, b: FIRST + offset }).map(([habitId, day]) => ({
+        habitId,
+        date: `${toIsoDate(day)}T12:00:00Z`,
+        timezoneOffsetInMinutes: 0,
+      })),
+    });
+  const here = apply([], planAll(await exportedOn(2), []));
+  expect(lettersOf(apply(here, planAll(await exportedOn(5), here))[0])).toBe('xFFFFF');
+});
+
 test('a habit of the same name and kind takes on the past, unless the user keeps them apart', async () => {
   const preview = await fileOf({ READ: 'FF' });
   const { id } = preview.habits[0].habit;
@@ -114,7 +132,7 @@ test('Undo keeps what was marked or noted since, and the habit that holds it', a
 
 test('whatever the files: own marks stay, a repeat adds nothing, and Undo gives back what was', () => {
   const anyLetters = fc.string({
-    unit: fc.constantFrom(...'FFrn....'),
+    unit: fc.constantFrom(...'FFrnxx...'),
     maxLength: 20,
     size: 'max',
   });
@@ -135,7 +153,7 @@ test('whatever the files: own marks stay, a repeat adds nothing, and Undo gives 
           const after = apply(here, plan);
           expect(after[0].entries.filter(({ source }) => source === 'manual')).toEqual(entries);
           expect(unstamped(apply(after, undoImport(plan, after, MOMENT)))).toEqual(unstamped(here));
-          const later = { today: TODAY + 3, now: MOMENT.now + 1 };
+          const later = { today: TODAY + 30, now: MOMENT.now + 1 };
           const repeat = planAll(
             await fileOf({ Read: letters }, { everyN, ...later }),
             after,
@@ -146,5 +164,6 @@ test('whatever the files: own marks stay, a repeat adds nothing, and Undo gives 
         }
       },
     ),
+    { examples: [['', 'FFFFFFFFxnnx..x', 7, [0]]] },
   );
 });

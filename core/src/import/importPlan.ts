@@ -34,7 +34,7 @@ export interface HabitImport {
   /** The start before the import, or null for an added habit. */
   formerStart: Day | null;
   entries: Entry[];
-  /** Stand-ins from an earlier import, such as added rest days, that `entries` write over. */
+  /** What an earlier import only implied, such as an added rest day, and `entries` write over. */
   replaced: Entry[];
   /** Days where the file differs from what is here, which stays. */
   conflicts: Day[];
@@ -86,40 +86,39 @@ function withStanding(habit: Habit, active: boolean, today: Day): Habit {
   return takesSlot(habit, today) ? pauseHabit(habit, 'archive', today, null) : habit;
 }
 
-function join(local: HabitWithEntries, incoming: HabitPreview, moment: Moment): HabitImport[] {
+/** `newest` is the last day that the file says anything about, for any habit. */
+function join(
+  local: HabitWithEntries,
+  incoming: HabitPreview,
+  newest: Day,
+  moment: Moment,
+): HabitImport[] {
   const here = new Map(local.entries.map((entry) => [entry.date, entry]));
+  const { entries, excused } = incoming.beforeRests;
   const offered = {
     // As the older of the two, it lends its past and changes nothing else.
     habit: { ...incoming.habit, id: local.habit.id, updatedAt: 0 },
-    entries: incoming.entries.filter(
-      ({ date }) => (here.get(date)?.source ?? 'import') === 'import',
-    ),
+    entries: entries.filter(({ date }) => (here.get(date)?.source ?? 'import') === 'import'),
   };
   return mergeHabits([local], [offered]).map(({ habit, change, entries: later }) => {
-    // Which days a file implies depends on today, and that alone is no reason to add any.
-    const hasNews = later.some((entry) => !isImplied(entry)) || change === 'updated';
-    const canRest = (day: Day) => incoming.excused.has(day) && !here.has(day);
-    const news = hasNews ? later.filter((entry) => !isBareRest(entry)) : [];
+    // What a file implies up to today grows by the day, and that alone is no reason to add more.
+    const hasNews = change === 'updated' || later.some((it) => !isImplied(it) || it.date < newest);
+    const news = hasNews ? later : [];
+    const written = new Set(news.map(({ date }) => date));
+    const canRest = (day: Day) => excused.has(day) && (written.has(day) || !here.has(day));
     const all = [...local.entries, ...news];
     const rests = hasNews ? restDaysFor(habit, all, canRest, moment.today) : [];
-    const written = new Set(news);
-    const updatedAt = change === 'kept' ? habit.updatedAt : nextStamp(moment.now, habit);
     return {
-      habit: { ...habit, updatedAt },
+      habit: change === 'kept' ? habit : { ...habit, updatedAt: nextStamp(moment.now, habit) },
       change,
       formerStart: local.habit.start,
       entries: withRestDays(news, rests),
       replaced: news.flatMap(({ date }) => here.get(date) ?? []),
-      conflicts: incoming.entries
-        .filter((entry) => !written.has(entry) && differs(entry, here.get(entry.date)))
+      conflicts: entries
+        .filter((entry) => !written.has(entry.date) && differs(entry, here.get(entry.date)))
         .map(({ date }) => date),
     };
   });
-}
-
-/** The preview's rest days suit the file's schedule, and the habit here may have another. */
-function isBareRest(entry: Entry): boolean {
-  return entry.status === 'rest' && isImplied(entry) && entry.note === '';
 }
 
 function differs(entry: Entry, kept: Entry | undefined): boolean {
@@ -137,6 +136,7 @@ export function planImport(
   const habits = here.map(({ habit }) => habit);
   const matches = matchHabits(preview, habits);
   const chosen = new Map(choices.map((choice) => [choice.id, choice]));
+  const newest = Math.max(...preview.habits.map(({ last }) => last ?? 0));
   let order = nextOrder(habits);
 
   return preview.habits.flatMap((incoming): HabitImport[] => {
@@ -144,7 +144,8 @@ export function planImport(
     if (!choice) return [];
     const match = matches.get(choice.id);
     const local = here.find(({ habit }) => habit === match?.habit);
-    if (local && !(choice.separate && match?.by === 'name')) return join(local, incoming, moment);
+    const keptApart = choice.separate && match?.by === 'name';
+    if (local && !keptApart) return join(local, incoming, newest, moment);
     const habit = withStanding({ ...incoming.habit, order: order++ }, choice.active, moment.today);
     const { entries } = incoming;
     return [{ habit, change: 'added', formerStart: null, entries, replaced: [], conflicts: [] }];

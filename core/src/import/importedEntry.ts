@@ -17,10 +17,13 @@ export function importedEntry(date: Day, { status, count }: Mark, note: string):
   return { date, status, count, note, source: 'import', updatedAt };
 }
 
-/** A mark that the file only implies, laid over what it does say about the day. */
+/**
+ * A mark that the file only implies, laid over what it does say about the day. It takes that entry's
+ * stamp, or the same file would bring the entry back.
+ */
 export function impliedEntry(date: Day, status: Status, said?: Entry): Entry {
-  const { count = null, note = '' } = said ?? {};
-  return { date, status, count, note, source: 'import', updatedAt: stampOf(date, false) };
+  const { count = null, note = '', updatedAt = stampOf(date, false) } = said ?? {};
+  return { date, status, count, note, source: 'import', updatedAt };
 }
 
 export function isImplied({ date, status, updatedAt }: Entry): boolean {

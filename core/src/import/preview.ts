@@ -40,8 +40,8 @@ export interface HabitPreview extends HabitWithEntries, Remarked {
   first: Day | null;
   last: Day | null;
   streak: Streak;
-  /** For `planImport`, which keeps the streak under the schedule of a habit that is here already. */
-  excused: ReadonlySet<Day>;
+  /** For `planImport`, since a habit that is here already may need its rest days elsewhere. */
+  beforeRests: { entries: Entry[]; excused: ReadonlySet<Day> };
 }
 
 /** Its own remarks are those that concern no one habit. */
@@ -132,7 +132,7 @@ function previewHabit(source: SourceHabit, birth: Birth, reading: Reading): Habi
     first: recorded[0]?.date ?? null,
     last: recorded[recorded.length - 1]?.date ?? null,
     streak: streakOf(habit, historyOf(entries), today),
-    excused,
+    beforeRests: { entries: found, excused },
     skipped: source.skipped.list,
     adjusted: source.adjusted.list,
   };

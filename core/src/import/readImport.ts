@@ -120,7 +120,8 @@ function refuseIfNothingCame({ habits, skipped }: Reading): void {
   if (habits.some(({ entries }) => entries.size > 0)) return;
   const place = [skipped, ...habits.map((habit) => habit.skipped)]
     .flatMap(({ list }) => list)
-    .find(({ code }) => code.endsWith('Unreadable') || code === 'dateInFuture')?.places[0];
+    .find(({ code }) => code.endsWith('Unreadable') || code === 'dateInFuture' || code === 'column')
+    ?.places[0];
   if (place) refuse({ code: 'nothingReadable', ...place });
   if (habits.length === 0) refuse({ code: 'noHabits' });
 }

@@ -97,18 +97,16 @@ export class SourceHabit {
 
   record(day: Day, source: SourceMark, note?: string | null, line: number | null = null): void {
     const mark = this.judge(day, source, line);
-    let text = note ? storable(note) : '';
+    const text = note ? storable(note) : '';
     if ((sameMark(mark, NO_MARK) && text === '') || !this.accepts(day, line)) return;
     const earlier = this.entries.get(day);
     if (!earlier) this.reading.countMarks(1);
     else if (!sameMark(earlier, mark) && RANKS[earlier.status] > 0 && RANKS[mark.status] > 0) {
       this.skipped.add('duplicateDay', toIsoDate(day), line);
     }
-    if (earlier?.note) text = earlier.note + (earlier.note.includes(text) ? '' : `\n${text}`);
-    const fitted = text && shorten(text, MAX_NOTE);
-    if (fitted !== text) this.adjusted.add('noteShortened', toIsoDate(day), line);
+    const kept = text === '' ? (earlier?.note ?? '') : this.fitNote(day, earlier?.note, text, line);
     const best = earlier && !isBetter(mark, earlier) ? earlier : mark;
-    this.entries.set(day, importedEntry(day, best, fitted));
+    this.entries.set(day, importedEntry(day, best, kept));
     if (day > this.reading.newest) this.reading.newest = day;
   }
 
@@ -116,6 +114,19 @@ export class SourceHabit {
   unreadable(value: string, line: number | null = null): SourceMark {
     this.skipped.add('valueUnreadable', value, line);
     return {};
+  }
+
+  private fitNote(
+    day: Day,
+    earlier: string | undefined,
+    text: string,
+    line: number | null,
+  ): string {
+    if (earlier?.includes(text)) return earlier;
+    const whole = earlier ? `${earlier}\n${text}` : text;
+    const fitted = earlier && earlier.length >= MAX_NOTE - 1 ? earlier : shorten(whole, MAX_NOTE);
+    if (fitted !== whole) this.adjusted.add('noteShortened', toIsoDate(day), line);
+    return fitted;
   }
 
   private accepts(day: Day, line: number | null): boolean {

@@ -1,13 +1,16 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { fitsLength } from '../text';
 
+/** Far more than any name holds. Normalising a pile of accents takes quadratic time. */
+const MAX_NORMALISED = 1000;
+
 /** Without the characters that no name or note may hold. */
 export function storable(text: string): string {
   return text.replace(/[^\P{Cc}\t\n\r]|\p{Cs}/gu, '').trim();
 }
 
 export function oneLine(text: string): string {
-  return storable(text).normalize('NFC').replace(/\s+/g, ' ');
+  return storable(text.slice(0, MAX_NORMALISED)).normalize('NFC').replace(/\s+/g, ' ');
 }
 
 /** Cuts between characters as a person sees them, and ends with an ellipsis. */
@@ -29,6 +32,7 @@ export function nameKey(name: string): string {
 /** A heading or keyword without its case, accents, width, spacing and punctuation. */
 export function keyword(text: string): string {
   return text
+    .slice(0, MAX_NORMALISED)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/ı/g, 'i')

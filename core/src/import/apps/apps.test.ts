@@ -156,16 +156,16 @@ test('Table Habit: limits, rests, deleted records and deleted habits', async () 
         records: records([1, 0], [1, 2], [1, 3]),
       },
       { name: 'Gone', status: 2, ...daily },
-      { name: 'Odd', daily_goal: 'n/a', ...daily },
+      { name: 'Odd', daily_goal: 'n/a', ...daily, records: records([1, 1]) },
     ],
   });
   const [{ habit }] = preview.habits;
-  expect(lettersByName(preview)).toEqual({ Read: 'F.r.m', Cola: 'FFx' });
+  expect(lettersByName(preview)).toEqual({ Read: 'F.r.m', Cola: 'FFx', Odd: 'F' });
   expect(rulesOf([...habit.goals, ...habit.schedules])).toEqual([pages(20, 5), weekly(3)]);
   expect(standingOf(habit, TODAY)).toBe('archived');
   expect(remarksOf(preview)).toEqual({
     habitDeleted: ['Gone'],
-    habitUnreadable: ['Odd: daily_goal: n/a'],
+    valueUnreadable: ['Odd: daily_goal: n/a'],
   });
 });
 

@@ -1,5 +1,5 @@
-import { fitsKind } from '../../editing';
 import { latestChange } from '../../dated';
+import { fitsKind } from '../../editing';
 import { STATUSES } from '../../entry';
 import { setupSchema, withoutFormulaGuard, type Setup } from '../csvExport';
 import type { Reading } from '../reading';
@@ -28,7 +28,12 @@ export async function readCrewsCsv(table: Table, reading: Reading): Promise<void
   const ids = columnOf(table, 'Habit ID');
   const setups = columnOf(table, 'Setup');
   const statusOf = (word: string) => STATUSES.find((status) => status === markWordOf(word));
-  const markOf = writtenMarks(statuses, statusOf, columnOf(table, 'Count'));
+  const markOf = await writtenMarks(
+    table,
+    { status: 'Status', amount: 'Count' },
+    statusOf,
+    reading,
+  );
 
   const keyOf = remembering(nameKey);
   const idsByName = new Map<string, string>();

@@ -1,6 +1,6 @@
 import type { Reading } from '../reading';
 import { datedRows } from '../table/datedRows';
-import { numberReader } from '../table/numbers';
+import { numberReaderOf } from '../table/numbers';
 import { cellOf, columnOf, requiredColumn, type Table } from '../table/table';
 import { keyword, nameKey, remembering } from '../wording';
 
@@ -14,9 +14,7 @@ export async function readHabitBull(table: Table, reading: Reading): Promise<voi
   const categories = columnOf(table, 'HabitCategory');
   const comments = columnOf(table, 'CommentText');
   const rows = await datedRows(table, requiredColumn(table, 'CalendarDate'), reading);
-  const samples = new Set<string>();
-  await reading.progress.each(rows, (row) => samples.add(cellOf(row, values)));
-  const readNumber = numberReader(samples, table.delimiter, reading);
+  const readNumber = await numberReaderOf(table, values, reading);
   const [keyOfName, keyOfText] = [remembering(nameKey), remembering(keyword)];
 
   reading.adjusted.add('scheduleUnknown');

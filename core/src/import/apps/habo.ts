@@ -38,10 +38,14 @@ export function haboHabits(file: unknown): unknown[] {
   return Array.isArray(file) ? file : json.listOf(file, 'habits');
 }
 
+function countEvents(habit: unknown): number {
+  const events = json.fieldOf(habit, 'events');
+  return typeof events === 'object' ? Object.keys(events ?? {}).length : 0;
+}
+
 export async function readHabo(file: unknown, reading: Reading): Promise<void> {
   const items = haboHabits(file);
-  const sizes = items.map((item) => Object.keys(json.fieldOf(item, 'events') ?? {}).length);
-  const records = sizes.reduce((sum, size) => sum + size, 0);
+  const records = items.reduce((sum: number, item) => sum + countEvents(item), 0);
   const described = json.readHabits(habitSchema, items, records, reading);
   const [typeOf, dayOf] = [remembering(keyword), remembering(json.writtenDay)];
 

@@ -35,22 +35,41 @@ export function writtenDay(timestamp: string): Day | null {
   return parseIsoDate(timestamp.trim().slice(0, 10));
 }
 
-/** An item that does not fit its schema is listed, with the field at fault, and costs only itself. */
+/** The field at fault and what it holds, such as `period.period_count: many`. */
+function describeFault(item: unknown, { issues }: z.ZodError): string {
+  const path = issues[0]?.path ?? [];
+  const found = path.reduce((inner: unknown, key) => fieldOf(inner, String(key)), item);
+  const shown = typeof found === 'object' && found !== null ? '…' : String(found ?? '');
+  const name = fieldOf(item, 'name') ?? fieldOf(item, 'title');
+  return [typeof name === 'string' && name, z.core.toDotPath(path), shown]
+    .filter(Boolean)
+    .join(': ');
+}
+
+/** A record that does not fit its schema is listed, and costs only itself. */
 export function readItem<Schema extends z.ZodType>(
   schema: Schema,
   item: unknown,
   skipped: Remarks<SkipCode>,
-  code: 'habitUnreadable' | 'recordUnreadable' = 'recordUnreadable',
 ): z.output<Schema> | undefined {
   const { data, error } = schema.safeParse(item);
+  if (error) skipped.add('recordUnreadable', describeFault(item, error));
+  return data;
+}
+
+/** One odd setting must not cost a habit its history, so it is read again without that. */
+function readHabit<Schema extends z.ZodType>(
+  schema: Schema,
+  habit: unknown,
+  skipped: Remarks<SkipCode>,
+): z.output<Schema> | undefined {
+  const { data, error } = schema.safeParse(habit);
   if (!error) return data;
-  const path = error.issues[0]?.path ?? [];
-  const found = path.reduce((inner: unknown, key) => fieldOf(inner, String(key)), item);
-  const shown = typeof found === 'object' && found !== null ? '…' : String(found ?? '');
-  const name = code === 'habitUnreadable' && (fieldOf(item, 'name') ?? fieldOf(item, 'title'));
-  const parts = [typeof name === 'string' && name, z.core.toDotPath(path), shown];
-  skipped.add(code, parts.filter(Boolean).join(': '));
-  return undefined;
+  const blanks = Object.fromEntries(error.issues.map(({ path }) => [String(path[0]), null]));
+  const mended = schema.safeParse({ ...(typeof habit === 'object' && habit), ...blanks }).data;
+  const isHabit = mended !== undefined && error.issues.every(({ path }) => path.length > 0);
+  skipped.add(isHabit ? 'valueUnreadable' : 'habitUnreadable', describeFault(habit, error));
+  return isHabit ? mended : undefined;
 }
 
 /** The habits that fit the schema. `records` is how many marks the file holds for all of them. */
@@ -64,7 +83,7 @@ export function readHabits<Schema extends z.ZodType>(
   checkLimit('tooManyMarks', records);
   reading.progress.begin('marks', records);
   return habits
-    .map((habit) => readItem(schema, habit, reading.skipped, 'habitUnreadable'))
+    .map((habit) => readHabit(schema, habit, reading.skipped))
     .filter((habit) => habit !== undefined);
 }
 

@@ -16,8 +16,8 @@ export async function readStreaks(table: Table, reading: Reading): Promise<void>
   const ids = requiredColumn(table, 'task_id');
   const titles = requiredColumn(table, 'title');
   const notes = columnOf(table, 'notes');
-  const types = requiredColumn(table, 'entry_type');
-  const markOf = writtenMarks(types, statusOf, columnOf(table, 'quantity'));
+  const headings = { status: 'entry_type', amount: 'quantity' };
+  const markOf = await writtenMarks(table, headings, statusOf, reading);
   const rows = await datedRows(table, requiredColumn(table, 'entry_date'), reading);
   const keyOf = remembering(nameKey);
 

@@ -1,14 +1,11 @@
 import type { Reading } from '../reading';
-import { ask, checkLimit, refuse } from '../refusals';
+import { ask, refuse } from '../refusals';
 import { placeOf } from '../remarks';
+import type { Column } from '../sheet/columns';
 import { datedRows } from '../table/datedRows';
 import { spellDate } from '../table/dateSpellings';
 import { cellOf, columnOf, widthOf, type Row, type Table } from '../table/table';
-import { keyword } from '../wording';
 import { CODES, loopValueOf, recordLoopColumn } from './values';
-
-/** How often each text occurs in a column. */
-type Tally = ReadonlyMap<string, number>;
 
 const OWN_WORD = /^(yes[ _]?(manual|auto)$|entry\(timestamp)/i;
 const SCORE = /^[01][.,]\d{4}$/;
@@ -29,28 +26,20 @@ function runsBackwards({ rows }: Table, dates: number): boolean {
  * Tells Loop's Checkmarks.csv from someone's own sheet, which has the same shape. It matters,
  * because to Loop 1 is no tick and 5000 is five.
  */
-export function isFromLoop(table: Table, tallies: readonly Tally[], reading: Reading): boolean {
+export function isFromLoop(table: Table, surveyed: readonly Column[], reading: Reading): boolean {
   const dates = columnOf(table, 'Date');
-  const cells = tallies.flatMap((tally, column) => (column === dates ? [] : [...tally]));
-  if (dates < 0 || cells.length === 0) return false;
-  if (cells.every(([text]) => SCORE.test(text))) refuse({ code: 'useWholeZip' });
-  if (cells.some(([text]) => OWN_WORD.test(text))) return true;
+  const columns = surveyed.filter(({ index }) => index !== dates);
+  const texts = columns.flatMap(({ tally }) => [...tally.keys()]);
+  if (dates < 0 || texts.length === 0) return false;
+  if (texts.every((text) => SCORE.test(text))) refuse({ code: 'useWholeZip' });
+  if (texts.some((text) => OWN_WORD.test(text))) return true;
 
-  const codes = new Set<number>();
-  let fitting = 0;
-  let columns = 0;
-  tallies.forEach((tally, column) => {
-    const values = [...tally].map(([text, count]) => ({ value: codeOf(text), count }));
-    if (column === dates || values.every(({ value }) => Number.isNaN(value))) return;
-    columns++;
-    for (const { value, count } of values) {
-      codes.add(value);
-      const isCode = value >= CODES.unknown && value <= CODES.skip;
-      if (isCode || value >= LEAST_LIKELY_AMOUNT) fitting += count;
-    }
-  });
   // Loop fills every cell, and fills in a 1 only around a 2.
-  const share = fitting / (columns * table.rows.length);
+  const counts = columns.map(countLoopValues).filter((count) => count > 0);
+  const marked = columns.filter(({ holds }) => holds === 'marks').length;
+  const cells = Math.max(counts.length, marked, 1) * table.rows.length;
+  const share = counts.reduce((sum, count) => sum + count, 0) / cells;
+  const codes = new Set(texts.map(loopValueOf));
   if (codes.has(CODES.yesauto) && !codes.has(CODES.yesmanual)) return false;
   if (codes.has(CODES.unknown)) return share >= 0.75;
   if (share < 1 || !runsBackwards(table, dates)) return false;
@@ -60,9 +49,17 @@ export function isFromLoop(table: Table, tallies: readonly Tally[], reading: Rea
   return reading.answers.fromLoop ?? ask({ code: 'fromLoop' });
 }
 
-/** People type "no" and "skip" too, so of Loop's words only UNKNOWN speaks for it. */
-function codeOf(text: string): number {
-  return /^(no|skip)$/.test(keyword(text)) ? NaN : loopValueOf(text);
+/** How many of a column's cells Loop could have written, going by those that were tallied. */
+function countLoopValues({ tally, filled }: Column): number {
+  let tallied = 0;
+  let fitting = 0;
+  for (const [text, count] of tally) {
+    const value = loopValueOf(text);
+    const isCode = value >= CODES.unknown && value <= CODES.skip;
+    tallied += count;
+    if (isCode || value >= LEAST_LIKELY_AMOUNT) fitting += count;
+  }
+  return fitting && (fitting * filled) / tallied;
 }
 
 /** Loop 2.0 wrote `Entry(timestamp=…, value=2)`, and the comma parts it into two cells. */
@@ -75,16 +72,15 @@ function withBareValues(row: Row): Row {
 }
 
 /** Older versions leave a comma in a name unquoted. The space after it shows where to mend it. */
-function mendNames({ header, delimiter }: Table, width: number): Row {
+function mendNames({ header, delimiter, rows }: Table): Row {
+  const width = rows.reduce((widest, row) => Math.max(widest, widthOf(row)), 0);
   if (widthOf(header) <= width) return header;
   const cells: string[] = [];
   for (const cell of header.cells.slice(0, widthOf(header))) {
     cells.push(cell.startsWith(' ') && cells.length > 1 ? `${cells.pop()},${cell}` : cell);
   }
-  if (cells.length !== width) {
-    refuse({ code: 'columnsUnclear', ...placeOf(header.cells.join(delimiter), header.line) });
-  }
-  return { line: header.line, cells };
+  if (cells.length === width) return { line: header.line, cells };
+  return refuse({ code: 'columnsUnclear', ...placeOf(header.cells.join(delimiter), header.line) });
 }
 
 export async function readCheckmarks(table: Table, reading: Reading): Promise<void> {
@@ -94,9 +90,7 @@ export async function readCheckmarks(table: Table, reading: Reading): Promise<vo
   }
   const bare: Row[] = [];
   await reading.progress.each(table.rows, (row) => bare.push(withBareValues(row)));
-  const width = bare.reduce((widest, row) => Math.max(widest, widthOf(row)), 0);
-  checkLimit('tooManyHabits', width - 1);
-  const header = mendNames(table, width);
+  const header = mendNames({ ...table, rows: bare });
   const dates = columnOf({ header }, 'Date');
   const rows = await datedRows({ header, rows: bare }, dates, reading, true);
 

@@ -144,6 +144,14 @@ test.each([
   expect(countsOf(preview.habits[1])).toEqual([1.5]);
 });
 
+test("years of different amounts are still Loop's", async () => {
+  const rows = Array.from(
+    { length: 900 },
+    (_, back) => `${toIsoDate(TODAY - back)},${back * 1000 || -1}`,
+  );
+  expect(countsOf((await previewOf(lines('Date,Steps', rows))).habits[0])[0]).toBe(899);
+});
+
 test('automatic days become Rest only where the streak needs them', async () => {
   const rows = [...'211212'].map((code, index) => `${toIsoDate(TODAY - 1 - index)},${code},`);
   const preview = await previewOf(lines('Date,Sweep, then mop,', rows));

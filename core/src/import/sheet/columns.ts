@@ -10,6 +10,8 @@ export interface Column {
   heading: ReturnType<typeof headingOf>;
   /** How often each text occurs, for the first so many different ones. */
   tally: Map<string, number>;
+  /** The cells that hold anything, tallied or not. */
+  filled: number;
   holds: 'nothing' | 'marks' | 'text';
   /** The digits of the numbers in the tally. */
   numbers: string[];
@@ -24,20 +26,25 @@ export async function surveyColumns({ header, rows }: Table, reading: Reading): 
   const width = widthOf(header);
   checkLimit('tooManyHabits', width - OTHER_COLUMNS);
   reading.progress.begin('marks', rows.length * (2 * width + 2));
-  const tallies = Array.from({ length: width }, () => new Map<string, number>());
+  const tallies = Array.from({ length: width }, () => ({
+    tally: new Map<string, number>(),
+    filled: 0,
+  }));
   await reading.progress.each(
     rows,
     (row) =>
-      tallies.forEach((tally, index) => {
+      tallies.forEach((column, index) => {
         const text = cellOf(row, index);
-        const count = tally.get(text) ?? 0;
-        if (text !== '' && (count > 0 || tally.size < MAX_TALLIED)) tally.set(text, count + 1);
+        if (text === '') return;
+        const count = column.tally.get(text) ?? 0;
+        if (count > 0 || column.tally.size < MAX_TALLIED) column.tally.set(text, count + 1);
+        column.filled++;
       }),
     width,
   );
 
   const columns: Column[] = [];
-  for (const [index, tally] of tallies.entries()) {
+  for (const [index, { tally, filled }] of tallies.entries()) {
     const numbers: string[] = [];
     let lead = 0;
     for (const [text, count] of tally) {
@@ -47,7 +54,7 @@ export async function surveyColumns({ header, rows }: Table, reading: Reading): 
     }
     const name = cellOf(header, index);
     const holds = tally.size === 0 ? 'nothing' : lead >= 0 ? 'marks' : 'text';
-    columns.push({ index, name, heading: headingOf(name), tally, holds, numbers });
+    columns.push({ index, name, heading: headingOf(name), tally, filled, holds, numbers });
     await reading.progress.spend(tally.size);
   }
   return columns;
@@ -56,7 +63,7 @@ export async function surveyColumns({ header, rows }: Table, reading: Reading): 
 /** The unit in a heading such as `Run (km)` or `Minutes`, for a column with amounts. */
 export function unitIn({ name, numbers }: Column): string | undefined {
   if (numbers.every((digits) => digits === '0' || digits === '1')) return undefined;
-  return /[([](\p{L}{1,20})\.?[)\]]$/u.exec(name)?.[1] ?? unitOf(name);
+  return /[([](\p{L}{1,20})\.?[)\]]$/u.exec(name.normalize('NFKC'))?.[1] ?? unitOf(name);
 }
 
 export function noteUnused(columns: readonly Column[], line: number, reading: Reading): void {

@@ -18,8 +18,10 @@ export function rolesOf(columns: readonly Column[]): Roles | undefined {
     columns.filter((column) => !column.heading && column.holds === holds);
   const [marks, texts] = [unknown('marks'), unknown('text')];
   const [status, amount] = [headed('status'), headed('amount')];
+  // Many columns of marks are habits themselves, and an "Activity" beside them is a remark.
+  if (marks.length > 2 && !status && !amount) return undefined;
   const habit =
-    columns.find(({ heading, holds }) => heading === 'habit' && holds !== 'marks') ??
+    columns.find(({ heading, holds }) => heading === 'habit' && holds === 'text') ??
     (marks.length === 0 && texts.length === 1 && (status ?? amount) ? texts[0] : undefined);
   return (
     habit && {

@@ -74,6 +74,12 @@ test.each([
   expect(preview.habits.map(({ first }) => first)).toEqual([day('2027-03-13'), day('2027-03-13')]);
 });
 
+test('a text column beside many columns of ticks does not make a log', async () => {
+  const preview = await previewOf(lines('Date,Activity,A,B,C', '2027-03-14,Swim,x,no,x'));
+  expect(lettersByName(preview)).toEqual({ A: 'F', B: 'x', C: 'F' });
+  expect(remarksOf(preview).column).toEqual(['Activity']);
+});
+
 test('ticks as people type them', async () => {
   expect(
     lettersOf(
@@ -92,6 +98,7 @@ test('a number follows the decimal sign that the file shows, and a guess is list
   const guessed = await columnOf(['8,500', '900']);
   expect([countsOf(guessed), guessed.remarks.readAsThousands]).toEqual([[8500, 900], ['8,500']]);
   expect((await columnOf(['8,500'], ';')).remarks.readAsDecimal).toEqual(['8,500']);
+  expect(countsOf(await columnOf(['$5', '2.5 $']))).toEqual([5, 2.5]);
   const timed = await columnOf(['20 min', '30 minutes', '1 h']);
   expect([countsOf(timed), timed.remarks.valueUnreadable]).toEqual([[20, 30, null], ['1 h']]);
   expect(timed.habit.goals[0].rule.unit).toBe('minutes');

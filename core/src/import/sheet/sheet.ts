@@ -67,14 +67,7 @@ export async function readSheet(
   const table = turned ? transpose(written) : written;
   const dates = turned ? 0 : layout;
   const surveyed = await surveyColumns(table, reading);
-  if (
-    !turned &&
-    isFromLoop(
-      table,
-      surveyed.map(({ tally }) => tally),
-      reading,
-    )
-  ) {
+  if (!turned && isFromLoop(table, surveyed, reading)) {
     await readCheckmarks(table, reading);
     return 'loopCheckmarks';
   }

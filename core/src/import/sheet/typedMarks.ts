@@ -6,17 +6,18 @@ import { keyword, remembering } from '../wording';
 
 type Word = NonNullable<ReturnType<typeof markWordOf>>;
 
-/** A word, or a number with perhaps a unit after it, as in `20 min`. */
+/** A word, or a number with perhaps a unit, as in `20 min` or `$5`. */
 type Typed = Word | { digits: string; unit: string } | null;
 
 const MAX_MARK_LENGTH = 40;
+const AMOUNT = /^(\p{Sc})?(.*\p{Nd})\s*(\p{Sc}|\p{L}[\p{L}\p{M}]*)?\.?$/u;
 
 export function spellMark(text: string): Typed {
   if (text.length > MAX_MARK_LENGTH) return null;
   const word = markWordOf(text);
   if (word) return word;
-  const [, digits = '', unit = ''] = /^(.*\p{Nd})\s*(\p{L}[\p{L}\p{M}]*)?\.?$/u.exec(text) ?? [];
-  return Number.isNaN(anyNumber(digits)) ? null : { digits, unit };
+  const [, currency, digits = '', after = ''] = AMOUNT.exec(text) ?? [];
+  return Number.isNaN(anyNumber(digits)) ? null : { digits, unit: currency ?? after };
 }
 
 /** An x is a tick, unless it is the only other thing beside a proper one, as in ✓ x ✓ or ○ × ○. */
@@ -34,6 +35,7 @@ export function typedMarks(
   readNumber: ReadNumber,
 ): (text: string, line: number) => SourceMark {
   const spell = remembering(spellMark);
+  // Without an English plural's ending, so that 1 glass and 2 glasses agree.
   const unitKey = remembering((unit) => unitOf(unit) ?? keyword(unit).replace(/e?s+(es)?$|e$/, ''));
   const x = meaningOfX(habit, new Set([...texts].map(spell)));
   return (text, line) => {

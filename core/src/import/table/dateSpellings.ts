@@ -15,7 +15,8 @@ const ISO = /^(\d{4})-(\d\d)-(\d\d)(?:$|[T ]\d\d?:)/;
 const TIME = /(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\b)?(?:\D{0,4}[+-][\d:]+)?/i;
 
 function dayFrom(year: string, month: string | number, date: string): Day | null {
-  const whole = (digits: string) => parseCount(digits, { decimal: '.', group: ',' });
+  const whole = (digits: string) =>
+    Number(digits) || parseCount(digits, { decimal: '.', group: ',' });
   if ((year.length !== 2 && year.length !== 4) || date.length > 2) return null;
   const century = year.length === 4 ? 0 : whole(year) < 70 ? 2000 : 1900;
   return existingDay(century + whole(year), whole(String(month)), whole(date));

@@ -1,6 +1,7 @@
 import { parseCount } from '../../counts';
 import type { Reading } from '../reading';
 import { remembering } from '../wording';
+import { cellOf, type Table } from './table';
 
 const POINT = { decimal: '.', group: ',' };
 const COMMA = { decimal: ',', group: '.' };
@@ -56,4 +57,14 @@ export function numberReader(
     }
     return read(text);
   };
+}
+
+export async function numberReaderOf(
+  table: Table,
+  column: number,
+  reading: Reading,
+): Promise<ReadNumber> {
+  const samples = new Set<string>();
+  await reading.progress.each(table.rows, (row) => samples.add(cellOf(row, column)));
+  return numberReader(samples, table.delimiter, reading);
 }

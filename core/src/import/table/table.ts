@@ -17,9 +17,8 @@ export interface Table {
   rows: Row[];
 }
 
-const CHUNK = 64 * 1024;
-/** A row this long is a quote that never closes, and would be scanned again with every chunk. */
-const MAX_ROW = 4 * CHUNK;
+/** Text is decoded and split a slice at a time, and no row may be longer than one. */
+const SLICE = 256 * 1024;
 const CELLS_PER_MARK = 15;
 const OPENING_ROWS = 40;
 const MAX_APP_COLUMNS = 30;
@@ -50,10 +49,10 @@ export function requiredColumn(table: Table, heading: string): number {
 export async function decodeText(bytes: Uint8Array, progress: Progress): Promise<string> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const parts: string[] = [];
-  for (let from = 0; from < bytes.length; from += CHUNK) {
-    const chunk = bytes.subarray(from, from + CHUNK);
+  for (let from = 0; from < bytes.length; from += SLICE) {
+    const chunk = bytes.subarray(from, from + SLICE);
     try {
-      parts.push(decoder.decode(chunk, { stream: from + CHUNK < bytes.length }));
+      parts.push(decoder.decode(chunk, { stream: from + SLICE < bytes.length }));
     } catch {
       refuse({ code: 'notUtf8' });
     }
@@ -64,12 +63,12 @@ export async function decodeText(bytes: Uint8Array, progress: Progress): Promise
 
 /** Cells are trimmed, so a line feed serves for Windows' line ends too, and for a mix of both. */
 function newlineOf(text: string): '\r' | '\n' {
-  return /\r*\n|\r/.exec(text.slice(0, MAX_ROW))?.[0] === '\r' ? '\r' : '\n';
+  return /\r*\n|\r/.exec(text.slice(0, SLICE))?.[0] === '\r' ? '\r' : '\n';
 }
 
 /** The first rows under each delimiter that a spreadsheet may have used, to find the header in. */
 export function openingsOf(text: string): Pick<Table, 'delimiter' | 'rows'>[] {
-  const opening = text.slice(0, MAX_ROW);
+  const opening = text.slice(0, SLICE);
   const newline = newlineOf(opening);
   return ['\t', ';', ','].map((sign) => {
     // A quote opens a cell only right after the delimiter, so a space before it must be part of that.
@@ -83,46 +82,39 @@ export function openingsOf(text: string): Pick<Table, 'delimiter' | 'rows'>[] {
 }
 
 /** Every row that holds anything. A stray quote swallows the rows after it, so it is refused. */
-export function parseRows(text: string, delimiter: string, progress: Progress): Promise<Row[]> {
+export async function parseRows(
+  text: string,
+  delimiter: string,
+  progress: Progress,
+): Promise<Row[]> {
+  const newline = newlineOf(text);
   const rows: Row[] = [];
-  let lines = 0;
+  let line = 0;
   let widest = 0;
-  let unfinished = 0;
+  for (let from = 0; from < text.length;) {
+    const slice = text.slice(from, from + SLICE);
+    const parsed: Papa.ParseStepResult<string[]>[] = [];
+    Papa.parse<string[]>(slice, { delimiter, newline, step: (row) => parsed.push(row) });
+    // The slice's last row is cut short, so the next slice begins with it.
+    const isLast = from + SLICE >= text.length;
+    if (!isLast) parsed.pop();
+    const used = isLast ? slice.length : parsed[parsed.length - 1]?.meta.cursor;
+    if (!used) refuse({ code: 'brokenRow', ...placeOf(slice, line + 1) });
 
-  const take = async ({ data, errors }: Papa.ParseResult<string[]>) => {
-    // An error past the last row is in one that the next chunk completes.
-    const broken = errors.find(({ row = 0 }) => row < data.length)?.row;
-    unfinished = data.length === 0 ? unfinished + CHUNK : 0;
-    if (broken !== undefined || unfinished > MAX_ROW) {
-      const value = data[broken ?? 0]?.join(delimiter) ?? '';
-      refuse({ code: 'brokenRow', ...placeOf(value, lines + (broken ?? 0) + 1) });
-    }
-    for (const cells of data) {
-      const row = { line: ++lines, cells };
+    for (const { data: cells, errors } of parsed) {
+      const row = { line: ++line, cells };
+      if (errors.length > 0) refuse({ code: 'brokenRow', ...placeOf(cells.join(delimiter), line) });
       if (widthOf(row) === 0) continue;
       rows.push(row);
       if (cells.length > widest) widest = cells.length;
     }
     checkLimit('tooManyMarks', rows.length * Math.max(1, widest / CELLS_PER_MARK));
-    await progress.spend(Math.min(text.length, CHUNK) / BYTES_PER_WORK);
-  };
-
-  return new Promise((resolve, reject) => {
-    // The library's types allow `chunk` for files alone, though it slices a string just as well.
-    const config = {
-      delimiter,
-      newline: newlineOf(text),
-      chunkSize: CHUNK,
-      chunk: (results: Papa.ParseResult<string[]>, parser: Papa.Parser) => {
-        parser.pause();
-        take(results)
-          .then(() => parser.resume())
-          .catch(reject);
-      },
-      complete: () => resolve(rows),
-    };
-    Papa.parse<string[]>(text, config);
-  });
+    // Excel may write out every empty row of its sheet, which has just over a million.
+    checkLimit('tooManyMarks', line / 2);
+    from += used;
+    await progress.spend(used / BYTES_PER_WORK);
+  }
+  return rows;
 }
 
 /** Titles and other rows above the header are no part of the table. */
@@ -151,7 +143,7 @@ export function findHeader(
   const isHeader = ({ cells }: Row) =>
     cells.slice(0, MAX_APP_COLUMNS).filter((cell) => wanted.has(keyword(cell))).length >= 2;
   for (const { delimiter, rows } of openings) {
-    const header = rows.find((row) => row.cells.length > 1 && isHeader(row));
+    const header = rows.find(isHeader);
     if (header) return { delimiter, header };
   }
   return undefined;

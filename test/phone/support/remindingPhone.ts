@@ -1,0 +1,15 @@
+import { wordsFor } from '@crews/app/src/i18n/words';
+import { variable } from '@crews/app/src/store/watched';
+import { EMPTY_CENTRE, notificationCentre } from '@crews/dev/phone/standIns/notificationCentre.ts';
+
+export const wordsIn = (tag) => wordsFor({ tags: () => [tag], uses24HourClock: () => true });
+
+/** What `startReminders` needs around a store. Pass an earlier `centre.state` to restart it. */
+export function remindingPhone(
+  { store, clock },
+  state = variable({ ...EMPTY_CENTRE, permission: 'granted' }),
+) {
+  const { port: notifications, controls: centre } = notificationCentre(state, clock);
+  const ports = { clock, notifications, active: variable(true), haptics() {} };
+  return { store, ports, words: variable(wordsIn('en-GB')), cue: variable(null), centre };
+}

@@ -1,0 +1,46 @@
+import type { Palette, Scheme } from '../palette';
+
+export const BLOSSOM: Record<Scheme, Palette> = {
+  light: {
+    background: '#FDE6EB',
+    card: '#FFF9FA',
+    raised: '#FFF9FA',
+    ink: '#47192D',
+    muted: '#714B5A',
+    track: '#F3D7DE',
+    line: '#E0BFC7',
+    warning: '#854A00',
+    danger: '#A51F1B',
+    habit: {
+      coral: '#CD4745',
+      teal: '#04857D',
+      indigo: '#6953C5',
+      amber: '#BA6601',
+      violet: '#8D4EA7',
+      green: '#58860E',
+      rose: '#BF3F78',
+      sky: '#3676C6',
+    },
+  },
+  dark: {
+    background: '#290D1B',
+    card: '#371828',
+    raised: '#683E52',
+    ink: '#FDE8ED',
+    muted: '#C5ADB3',
+    track: '#482436',
+    line: '#583144',
+    warning: '#F3BE55',
+    danger: '#FF9C8C',
+    habit: {
+      coral: '#FFB7B0',
+      teal: '#61DCD1',
+      indigo: '#BAB4FF',
+      amber: '#FFBF8C',
+      violet: '#E1A6FB',
+      green: '#AAD97A',
+      rose: '#FFABC9',
+      sky: '#A2CAFF',
+    },
+  },
+};

@@ -1,0 +1,46 @@
+import type { Palette, Scheme } from '../palette';
+
+export const CLAY: Record<Scheme, Palette> = {
+  light: {
+    background: '#F7E1D4',
+    card: '#FAF2EE',
+    raised: '#FAF2EE',
+    ink: '#4A1B0E',
+    muted: '#734D43',
+    track: '#EED3C3',
+    line: '#DBBBA8',
+    warning: '#854A00',
+    danger: '#A51F1B',
+    habit: {
+      coral: '#AB4F37',
+      teal: '#0E7764',
+      indigo: '#5950A1',
+      amber: '#9C631E',
+      violet: '#7A4A88',
+      green: '#5C7323',
+      rose: '#A3455C',
+      sky: '#316DA1',
+    },
+  },
+  dark: {
+    background: '#2C160F',
+    card: '#3A2219',
+    raised: '#6A493E',
+    ink: '#FEEADE',
+    muted: '#C6AFA1',
+    track: '#4B2E24',
+    line: '#5B3C32',
+    warning: '#F3BE55',
+    danger: '#FF9C8C',
+    habit: {
+      coral: '#F1987F',
+      teal: '#6FBDAA',
+      indigo: '#9F9AE9',
+      amber: '#E0A86F',
+      violet: '#C294CF',
+      green: '#A1B972',
+      rose: '#EB8FA1',
+      sky: '#7DB4E6',
+    },
+  },
+};

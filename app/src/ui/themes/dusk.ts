@@ -1,0 +1,46 @@
+import type { Palette, Scheme } from '../palette';
+
+export const DUSK: Record<Scheme, Palette> = {
+  light: {
+    background: '#EEE9FF',
+    card: '#FBFAFE',
+    raised: '#FBFAFE',
+    ink: '#2D234D',
+    muted: '#585375',
+    track: '#E2DAFB',
+    line: '#CBC2E9',
+    warning: '#854A00',
+    danger: '#A51F1B',
+    habit: {
+      coral: '#D22E49',
+      teal: '#047E82',
+      indigo: '#5C4BD1',
+      amber: '#B36300',
+      violet: '#8047B6',
+      green: '#258816',
+      rose: '#BB2E8B',
+      sky: '#2570CD',
+    },
+  },
+  dark: {
+    background: '#180E31',
+    card: '#231941',
+    raised: '#4C4175',
+    ink: '#F0EBFF',
+    muted: '#B6B0CB',
+    track: '#312653',
+    line: '#3F3464',
+    warning: '#F3BE55',
+    danger: '#FF9C8C',
+    habit: {
+      coral: '#FF9C9F',
+      teal: '#12CED3',
+      indigo: '#A3A3FE',
+      amber: '#FFA75A',
+      violet: '#C896FF',
+      green: '#7CCF70',
+      rose: '#FF89CF',
+      sky: '#87BAFF',
+    },
+  },
+};

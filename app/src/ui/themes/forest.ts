@@ -1,0 +1,46 @@
+import type { Palette, Scheme } from '../palette';
+
+export const FOREST: Record<Scheme, Palette> = {
+  light: {
+    background: '#E3F0DF',
+    card: '#F6FBF5',
+    raised: '#F6FBF5',
+    ink: '#00351B',
+    muted: '#3E614B',
+    track: '#D4E4CF',
+    line: '#BBCEB5',
+    warning: '#854A00',
+    danger: '#A51F1B',
+    habit: {
+      coral: '#A4562F',
+      teal: '#237662',
+      indigo: '#42599E',
+      amber: '#8E6B20',
+      violet: '#6E518E',
+      green: '#4F7638',
+      rose: '#9F495D',
+      sky: '#1E7296',
+    },
+  },
+  dark: {
+    background: '#051B10',
+    card: '#0E271B',
+    raised: '#335242',
+    ink: '#E7F3E3',
+    muted: '#ACB9A7',
+    track: '#1A3627',
+    line: '#274435',
+    warning: '#F3BE55',
+    danger: '#FF9C8C',
+    habit: {
+      coral: '#F0A47F',
+      teal: '#7EC2AE',
+      indigo: '#90A9EE',
+      amber: '#D7B677',
+      violet: '#BB9FDC',
+      green: '#9CC187',
+      rose: '#ED98A8',
+      sky: '#7ABEE1',
+    },
+  },
+};

@@ -1,0 +1,46 @@
+import type { Palette, Scheme } from '../palette';
+
+export const GRAPHITE: Record<Scheme, Palette> = {
+  light: {
+    background: '#EFF0F2',
+    card: '#FFFFFF',
+    raised: '#FFFFFF',
+    ink: '#000000',
+    muted: '#4D4D4D',
+    track: '#E1E3E5',
+    line: '#CACCCF',
+    warning: '#854A00',
+    danger: '#A51F1B',
+    habit: {
+      coral: '#C82800',
+      teal: '#04766D',
+      indigo: '#4338E1',
+      amber: '#9B6403',
+      violet: '#7D2EBC',
+      green: '#317D01',
+      rose: '#BD016B',
+      sky: '#026FAA',
+    },
+  },
+  dark: {
+    background: '#000000',
+    card: '#181818',
+    raised: '#404040',
+    ink: '#FFFFFF',
+    muted: '#B3B4B6',
+    track: '#252525',
+    line: '#333333',
+    warning: '#F3BE55',
+    danger: '#FF9C8C',
+    habit: {
+      coral: '#FF947D',
+      teal: '#03C9BA',
+      indigo: '#8FA0FF',
+      amber: '#F8A301',
+      violet: '#C48CFF',
+      green: '#6FCC4A',
+      rose: '#FF82B2',
+      sky: '#5CBAFF',
+    },
+  },
+};

@@ -1,0 +1,46 @@
+import type { Palette, Scheme } from '../palette';
+
+export const HONEY: Record<Scheme, Palette> = {
+  light: {
+    background: '#FEF0C6',
+    card: '#FFFBEF',
+    raised: '#FFFBEF',
+    ink: '#3F2500',
+    muted: '#6C5335',
+    track: '#F4E2AE',
+    line: '#E0CB8C',
+    warning: '#854A00',
+    danger: '#A51F1B',
+    habit: {
+      coral: '#BC4E1C',
+      teal: '#027E67',
+      indigo: '#5255B8',
+      amber: '#A16A00',
+      violet: '#814B9B',
+      green: '#587C13',
+      rose: '#B53F5C',
+      sky: '#0276AD',
+    },
+  },
+  dark: {
+    background: '#221903',
+    card: '#2F250A',
+    raised: '#5C4E2D',
+    ink: '#FAEEC9',
+    muted: '#C2B487',
+    track: '#3E3315',
+    line: '#4D4122',
+    warning: '#F3BE55',
+    danger: '#FF9C8C',
+    habit: {
+      coral: '#FFB498',
+      teal: '#76D7BC',
+      indigo: '#ABB5FF',
+      amber: '#FABF6E',
+      violet: '#D9A6F4',
+      green: '#AED37D',
+      rose: '#FFA8B6',
+      sky: '#85CDFF',
+    },
+  },
+};

@@ -1,0 +1,46 @@
+import type { Palette, Scheme } from '../palette';
+
+export const OCEAN: Record<Scheme, Palette> = {
+  light: {
+    background: '#D9F1FD',
+    card: '#F6FCFF',
+    raised: '#F6FCFF',
+    ink: '#092C4F',
+    muted: '#415A76',
+    track: '#C7E5F4',
+    line: '#ABCFE0',
+    warning: '#854A00',
+    danger: '#A51F1B',
+    habit: {
+      coral: '#CD4D41',
+      teal: '#038586',
+      indigo: '#4063CA',
+      amber: '#AB7403',
+      violet: '#735BB9',
+      green: '#1E8E49',
+      rose: '#B8468C',
+      sky: '#017FBE',
+    },
+  },
+  dark: {
+    background: '#01172C',
+    card: '#07233B',
+    raised: '#2B4D6D',
+    ink: '#DDF3FD',
+    muted: '#9FB9C5',
+    track: '#12314D',
+    line: '#1F405E',
+    warning: '#F3BE55',
+    danger: '#FF9C8C',
+    habit: {
+      coral: '#FFA396',
+      teal: '#53CECE',
+      indigo: '#8FAFFF',
+      amber: '#F1B55A',
+      violet: '#B7A4FE',
+      green: '#78D290',
+      rose: '#FE91CF',
+      sky: '#70C4FF',
+    },
+  },
+};

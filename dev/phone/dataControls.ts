@@ -1,16 +1,41 @@
 import { restoreBackup } from '@crews/app/src/commands/backup';
-import { changeHabits } from '@crews/app/src/commands/habits';
 import { PLAN } from '@crews/app/src/commands/plan';
 import type { Phone } from '@crews/app/src/phone';
+import { GROUNDS } from '@crews/app/src/pro/settlePlan';
+import { DAY_MS } from '@crews/contract/zones';
 import { DEFAULT_SETTINGS, type Day, type HabitWithEntries, type Plan } from '@crews/core';
 import { demoHabits, manyHabits } from '../demo/habits';
+import { purchaseControls } from './standIns/purchases';
 
 export type DataControls = ReturnType<typeof dataControls>;
 
 /** Puts data on the phone through the same commands that the screens use. */
 export function dataControls(opened: () => Promise<Phone>) {
+  const askStore = async () => (await opened()).pro.refresh();
+
+  /** Pro is a lifetime purchase, so that moving the clock does not end it. */
   async function setPlan(plan: Plan) {
-    await changeHabits((await opened()).store, (tx) => tx.putSlot(PLAN, plan));
+    const { pro, store } = await opened();
+    purchaseControls.set({ reachable: true });
+    if (plan === 'pro') purchaseControls.buy('pro_lifetime');
+    else {
+      purchaseControls.refund();
+      const { account } = store.slot(GROUNDS).get();
+      await pro.recordAccount({ ...account, purchase: null, referralUntil: null });
+    }
+    await askStore();
+    if (store.slot(PLAN).get() !== plan) throw new Error(`The plan did not become ${plan}`);
+  }
+
+  /** Tells the phone of a referral as the server would. */
+  async function giftWeek() {
+    const { pro, store } = await opened();
+    const { purchase, referralUntil, grantsLeft } = store.slot(GROUNDS).get().account;
+    await pro.recordAccount({
+      purchase,
+      referralUntil: Math.max(referralUntil ?? 0, store.moment().now) + 7 * DAY_MS,
+      grantsLeft: Math.max(0, (grantsLeft ?? 4) - 1),
+    });
   }
 
   async function load(habits: HabitWithEntries[]) {
@@ -24,7 +49,9 @@ export function dataControls(opened: () => Promise<Phone>) {
   }
 
   return {
+    askStore,
     setPlan,
+    giftWeek,
     load,
     loadDemo: () => loadWithPro(demoHabits),
     loadMany: () => loadWithPro((today) => manyHabits({ habits: 50, years: 10, today, seed: 1 })),

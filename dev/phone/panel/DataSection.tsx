@@ -16,6 +16,8 @@ export function DataSection({ data }: { data: DataControls }) {
         <legend>Plan (loading data grants Pro)</legend>
         <button onClick={() => data.setPlan('pro')}>Grant Pro</button>
         <button onClick={() => data.setPlan('free')}>End Pro</button>
+        <button onClick={data.giftWeek}>Gift 7 days</button>
+        <button onClick={data.askStore}>Ask the store now</button>
       </fieldset>
       <fieldset>
         <legend>Faults</legend>

@@ -1,14 +1,16 @@
-import { DEFAULT_SETTINGS, type Settings } from '@crews/core';
+import type { Settings } from '@crews/core';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PLAN } from './commands/plan';
 import { SETTINGS } from './commands/settings';
 import { PhoneContext } from './hooks/usePhone';
 import { useWatched } from './hooks/useWatched';
@@ -19,9 +21,9 @@ import { openPhone, type Phone } from './phone';
 import type { Ports } from './ports';
 import { UnreadableScreen } from './screens/unreadable/UnreadableScreen';
 import { variable } from './store/watched';
-import { PAPER } from './ui/palette';
 import { QuestionProvider } from './ui/Question';
 import { ThemeContext } from './ui/theme';
+import { FREE_THEME, themeInForce, THEMES, type ThemeName } from './ui/themes';
 import { ToastProvider } from './ui/Toast';
 
 /** Opens the store at once, and returns the root component. `opened` is for work with no screen. */
@@ -55,7 +57,7 @@ export function createApp(ports: Ports) {
     if (!ready) return null;
     if ('phone' in opened) return <OpenApp phone={opened.phone} />;
     return (
-      <Surroundings words={wordsFor(ports.locale)} settings={DEFAULT_SETTINGS}>
+      <Surroundings words={wordsFor(ports.locale)} appearance="system" themeName={FREE_THEME}>
         <QuestionProvider>
           <UnreadableScreen error={opened.error} ports={ports} onRetry={open} />
         </QuestionProvider>
@@ -68,10 +70,12 @@ export function createApp(ports: Ports) {
 
 function OpenApp({ phone }: { phone: Phone }) {
   const words = useWatched(phone.words);
-  const settings = useWatched(phone.store.slot(SETTINGS));
+  const { appearance, theme } = useWatched(phone.store.slot(SETTINGS));
+  const plan = useWatched(phone.store.slot(PLAN));
+  const themeName = useWatched(phone.pro.triedTheme) ?? themeInForce(theme, plan);
   return (
     <PhoneContext value={phone}>
-      <Surroundings words={words} settings={settings}>
+      <Surroundings words={words} appearance={appearance} themeName={themeName}>
         <Navigation />
       </Surroundings>
     </PhoneContext>
@@ -81,16 +85,27 @@ function OpenApp({ phone }: { phone: Phone }) {
 /** What any screen needs around it, with or without a store. */
 function Surroundings({
   words,
-  settings,
+  appearance,
+  themeName,
   children,
 }: {
   words: Words;
-  settings: Settings;
+  appearance: Settings['appearance'];
+  themeName: ThemeName;
   children: ReactNode;
 }) {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = settings.appearance === 'system' ? system : settings.appearance;
-  const theme = useMemo(() => ({ scheme, colors: PAPER[scheme] }) as const, [scheme]);
+  const scheme = appearance === 'system' ? system : appearance;
+  const colors = THEMES[themeName][scheme];
+  const theme = useMemo(() => ({ scheme, colors }) as const, [scheme, colors]);
+
+  // The keyboard, pickers and share sheet follow the choice. A browser's cannot be told to.
+  useEffect(() => {
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+  // The window shows behind screens as they slide, and behind the keyboard.
+  useEffect(() => void setBackgroundColorAsync(colors.background), [colors.background]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -9,38 +9,54 @@ import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
+import { Section } from '../../ui/Card';
+import { Row, Rows } from '../../ui/Row';
+import { RADIUS, useTheme } from '../../ui/theme';
+import type { PaywallReason } from './useGate';
 
-const FEATURES = [
-  ['habits', InfinityIcon, 'coral'],
-  ['crews', Users, 'teal'],
-  ['reminders', Bell, 'amber'],
-  ['timer', Timer, 'indigo'],
-  ['order', ListOrdered, 'green'],
-  ['themes', Palette, 'violet'],
-  ['health', HeartPulse, 'rose'],
-  ['recaps', GalleryHorizontalEnd, 'sky'],
-  ['widgets', LayoutGrid, 'coral'],
-] as const;
+export const FEATURES = {
+  habits: { Icon: InfinityIcon, color: 'coral' },
+  crews: { Icon: Users, color: 'teal' },
+  reminders: { Icon: Bell, color: 'amber' },
+  timer: { Icon: Timer, color: 'indigo' },
+  order: { Icon: ListOrdered, color: 'green' },
+  themes: { Icon: Palette, color: 'violet' },
+  health: { Icon: HeartPulse, color: 'rose' },
+  recaps: { Icon: GalleryHorizontalEnd, color: 'sky' },
+  widgets: { Icon: LayoutGrid, color: 'coral' },
+} as const;
+
+type Feature = keyof typeof FEATURES;
+
+export function featureFor(reason: PaywallReason): Feature {
+  if (reason === 'joinedCrews' || reason === 'ownCrews') return 'crews';
+  return reason === 'locked' ? 'habits' : reason;
+}
 
 export function ProFeatures() {
   const { t } = useWords();
   const { colors } = useTheme();
   return (
-    <Card role="list">
-      {FEATURES.map(([feature, Icon, color]) => (
-        <View key={feature} role="listitem" style={styles.feature}>
-          <Icon size={20} color={colors.habit[color]} />
-          <Text style={styles.text}>{t(`paywall.features.${feature}`)}</Text>
-        </View>
-      ))}
-    </Card>
+    <Section title={t('pro.everything')} note={t('pro.promise')}>
+      <Rows>
+        {(Object.keys(FEATURES) as Feature[]).map((feature) => {
+          const { Icon, color } = FEATURES[feature];
+          return (
+            <Row
+              key={feature}
+              title={t(`pro.features.${feature}.title`)}
+              detail={t(`pro.features.${feature}.detail`)}
+              leading={
+                <View style={[styles.disc, { backgroundColor: colors.habit[color] }]}>
+                  <Icon size={19} color={colors.card} />
+                </View>
+              }
+            />
+          );
+        })}
+      </Rows>
+    </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  feature: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ disc: { padding: 8.5, borderRadius: RADIUS.round } });

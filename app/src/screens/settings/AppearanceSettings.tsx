@@ -1,30 +1,31 @@
-import { APPEARANCES } from '@crews/core';
-import { changeSettings, SETTINGS } from '../../commands/settings';
-import { useAttempt } from '../../hooks/useAttempt';
-import { usePhone } from '../../hooks/usePhone';
+import { useNavigation } from '@react-navigation/native';
+import Palette from 'lucide-react-native/icons/palette';
+import { PLAN } from '../../commands/plan';
+import { SETTINGS } from '../../commands/settings';
 import { useSlot } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { Card, Section } from '../../ui/Card';
-import { Segmented } from '../../ui/Choices';
+import { Row, Rows } from '../../ui/Row';
+import { themeInForce } from '../../ui/themes';
+import { AppearanceChoice } from '../themes/AppearanceChoice';
 
 export function AppearanceSettings() {
-  const { store } = usePhone();
+  const navigation = useNavigation();
   const { t } = useWords();
-  const attempt = useAttempt();
-  const settings = useSlot(SETTINGS);
+  const theme = themeInForce(useSlot(SETTINGS).theme, useSlot(PLAN));
   return (
     <Section title={t('settings.appearance')}>
-      <Card>
-        <Segmented
-          label={t('settings.appearance')}
-          value={settings.appearance}
-          onChange={(appearance) => attempt(() => changeSettings(store, { appearance }))}
-          options={APPEARANCES.map((value) => ({
-            value,
-            label: t(`settings.appearances.${value}`),
-          }))}
+      <Rows>
+        <Card>
+          <AppearanceChoice />
+        </Card>
+        <Row
+          icon={Palette}
+          title={t('themes.title')}
+          detail={t(`themes.names.${theme}`)}
+          onPress={() => navigation.navigate('Themes')}
         />
-      </Card>
+      </Rows>
     </Section>
   );
 }

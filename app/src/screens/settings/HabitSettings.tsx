@@ -1,6 +1,7 @@
 import { runningPause, takesSlot } from '@crews/core';
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
@@ -12,6 +13,7 @@ import { useWords } from '../../hooks/useWords';
 import { Section } from '../../ui/Card';
 import { Row, Rows } from '../../ui/Row';
 import { PauseSheet } from '../habitEditor/PauseSheet';
+import { ProRow } from '../paywall/ProRow';
 
 export function HabitSettings() {
   const navigation = useNavigation();
@@ -29,6 +31,12 @@ export function HabitSettings() {
   return (
     <Section title={t('settings.habits')}>
       <Rows>
+        <ProRow
+          reason="order"
+          icon={ListOrdered}
+          title={t('order.title')}
+          onPress={() => navigation.navigate('Order')}
+        />
         <Row
           icon={Archive}
           title={t('archive.title')}

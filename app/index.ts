@@ -15,6 +15,9 @@ import { network } from './src/platform/network';
 import { scanner } from './src/platform/scanner';
 import { secrets } from './src/platform/secrets';
 import { textSharing } from './src/platform/textSharing';
+import { purchases } from './src/platform/purchases';
+import { notifications } from './src/platform/notifications';
+import { health } from './src/platform/health';
 
 const { App } = createApp({
   active,
@@ -31,6 +34,9 @@ const { App } = createApp({
   scanner,
   textSharing,
   openSystemSettings: () => void Linking.openSettings(),
+  purchases,
+  notifications,
+  health,
   newId: randomUUID,
 });
 

@@ -6,6 +6,9 @@ import { openStore, type Store } from './store/store';
 import { variable, type Variable, type Watched } from './store/watched';
 import type { Toast } from './ui/Toast';
 import { startCrews } from './sync/startCrews';
+import { startPro } from './pro/startPro';
+import { startReminders } from './reminders/startReminders';
+import { startHealth } from './health/startHealth';
 
 interface Cue {
   open?: Destination;
@@ -30,6 +33,9 @@ export async function openPhone(ports: Ports) {
   const cue = variable<Cue | null>(null);
   const base: PhoneBase = { ports, store, words: variable(wordsFor(ports.locale)), cue };
   const parts = {
+    health: startHealth(base),
+    reminders: startReminders(base),
+    pro: startPro(base),
     crews: startCrews(base),
   };
 

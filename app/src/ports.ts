@@ -3,6 +3,9 @@ import type { ComponentType } from 'react';
 import type { Sql } from './store/sql';
 import type { Watched } from './store/watched';
 import type { Identity, Network, Scanner, Secrets, TextSharing } from './sync/crewPorts';
+import type { Purchases } from './pro/purchases';
+import type { Notifications } from './reminders/notifications';
+import type { Health } from './health/health';
 
 /** All that the app asks of the device. An entry point builds these and calls `createApp`. */
 export interface Ports {
@@ -23,6 +26,9 @@ export interface Ports {
   textSharing: TextSharing;
   /** Opens the phone's settings for this app, where a denied permission can be given. */
   openSystemSettings: () => void;
+  purchases: Purchases;
+  notifications: Notifications;
+  health: Health;
   newId: () => string;
 }
 

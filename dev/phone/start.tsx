@@ -19,6 +19,9 @@ import { identity, person } from './standIns/identity';
 import { openLink } from './standIns/openLink';
 import { scanner } from './standIns/scanner';
 import { secrets } from './standIns/secrets';
+import { purchases, purchaseControls } from './standIns/purchases';
+import { notifications, notificationControls } from './standIns/notifications';
+import { health, healthControls } from './standIns/health';
 
 export async function start() {
   if (await finishReset()) return;
@@ -39,6 +42,9 @@ export async function start() {
     scanner,
     textSharing: { ...textSharing, share: textSharing.copy },
     openSystemSettings: () => document.querySelector('#panel > details')?.setAttribute('open', ''),
+    purchases,
+    notifications,
+    health,
     newId: randomUUID,
   });
   registerRootComponent(App);
@@ -49,6 +55,9 @@ export async function start() {
     dev: {
       clock: clockControls,
       database: databaseControls,
+      health: healthControls,
+      notifications: notificationControls,
+      purchases: purchaseControls,
       data,
       person,
       link: { open: openLink },

@@ -116,6 +116,7 @@ body {
     justify-content: center;
   }
   body {
+    border-radius: 28px;
     width: 390px;
     height: min(844px, 100% - 24px);
     margin-right: 314px;

@@ -26,6 +26,6 @@ export function winningStamp(
   stored: { updatedAt: number } | null,
   now: number,
 ): number | null {
-  if (sent > now) return nextStamp(now, stored);
+  if (sent > now) return nextStamp(now, stored?.updatedAt);
   return sent > (stored?.updatedAt ?? -1) ? sent : null;
 }

@@ -6,17 +6,10 @@ import {
   type Backup,
   type HabitWithEntries,
 } from '@crews/core';
-import { DAMAGED_HABITS } from '../store/habitRecord';
-import type { Collection } from '../store/records';
 import type { Reader, Store } from '../store/store';
+import { DEVICE_RECORDS } from './deviceRecords';
 import { changeHabits } from './habits';
-import { PLAN } from './plan';
 import { SETTINGS } from './settings';
-import { OUTBOX } from '../sync/outbox';
-import { ACCOUNT, LINKS } from '../sync/records';
-
-/** What the export shows its owner besides habits and settings. Restore reads none of it. */
-const DEVICE_RECORDS: Collection<unknown>[] = [PLAN, DAMAGED_HABITS, ACCOUNT, LINKS, OUTBOX];
 
 export async function readEverything(reader: Reader): Promise<HabitWithEntries[]> {
   const all = [];

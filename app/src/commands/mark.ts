@@ -60,7 +60,10 @@ export function markDay(store: Store, request: MarkRequest): Promise<Marked> {
 
 export function undoMark(store: Store, { habitId, tappedOn, before }: Marked): Promise<Marked> {
   const action = { type: 'set', mark: before } as const;
-  return markDay(store, { habitId, tappedOn, day: before.date, source: before.source, action });
+  // Undo is no manual clearing: a day that was untouched is left for health data to fill.
+  const untouched = before.updatedAt === 0 && store.tracked(habitId).get()?.habit.health;
+  const source = untouched ? 'health' : before.source;
+  return markDay(store, { habitId, tappedOn, day: before.date, source, action });
 }
 
 /** Habit Day's Save. A note can go on any day; a mark obeys the edit window. */

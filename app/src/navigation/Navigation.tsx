@@ -22,6 +22,9 @@ import { FollowCues } from './FollowCues';
 import { linkingOf } from './linking';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
+import { ThemesScreen } from '../screens/themes/ThemesScreen';
+import { OrderScreen } from '../screens/order/OrderScreen';
+import { TimerScreen } from '../screens/timer/TimerScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -71,6 +74,9 @@ export function Navigation() {
         <Stack.Screen name="CrewSettings" component={CrewSettingsScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Archive" component={ArchiveScreen} />
+        <Stack.Screen name="Themes" component={ThemesScreen} />
+        <Stack.Screen name="Order" component={OrderScreen} />
+        <Stack.Screen name="Timer" component={TimerScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
           <Stack.Screen name="HabitEditor" component={HabitEditorScreen} />
           <Stack.Screen name="Challenge" component={ChallengeScreen} />

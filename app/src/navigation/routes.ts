@@ -19,6 +19,9 @@ export type Routes = {
   History: { habitId: string };
   Challenge: { habitId: string };
   Archive: undefined;
+  Timer: { habitId: string };
+  Order: undefined;
+  Themes: undefined;
   SignIn: undefined;
   Profile: undefined;
   Join: { code?: string };

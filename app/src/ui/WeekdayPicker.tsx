@@ -44,18 +44,18 @@ export function WeekdayPicker({ label, weekStart, value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -8, justifyContent: 'center' },
+  week: { flexDirection: 'row', marginHorizontal: -12, justifyContent: 'center' },
   day: {
-    minWidth: TOUCH,
     minHeight: TOUCH,
-    flexGrow: 1,
+    flex: 1,
     maxWidth: 56,
     alignItems: 'center',
     justifyContent: 'center',
   },
   face: {
-    minWidth: 40,
-    minHeight: 40,
+    width: '88%',
+    maxWidth: 40,
+    aspectRatio: 1,
     borderRadius: RADIUS.round,
     alignItems: 'center',
     justifyContent: 'center',

@@ -109,7 +109,8 @@ function join(
     const all = [...local.entries, ...news];
     const rests = hasNews ? restDaysFor(habit, all, canRest, moment.today) : [];
     return {
-      habit: change === 'kept' ? habit : { ...habit, updatedAt: nextStamp(moment.now, habit) },
+      habit:
+        change === 'kept' ? habit : { ...habit, updatedAt: nextStamp(moment.now, habit.updatedAt) },
       change,
       formerStart: local.habit.start,
       entries: withRestDays(news, rests),

@@ -33,7 +33,7 @@ function startingOn(habit: Habit, start: Day, now: number): Habit {
     goals: rulesSince(habit.goals, start),
     schedules: rulesSince(habit.schedules, start),
     pauses: habit.pauses.filter(({ to }) => (to ?? Infinity) >= start),
-    updatedAt: nextStamp(now, habit),
+    updatedAt: nextStamp(now, habit.updatedAt),
   };
 }
 

@@ -2,6 +2,9 @@ import type { DataControls } from '../dataControls';
 import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';
 import { CrewSection } from './CrewSection';
+import { PurchaseSection } from './PurchaseSection';
+import { NotificationSection } from './NotificationSection';
+import { HealthSection } from './HealthSection';
 
 /** Beside the phone where there is room, and folded into a small tab where there is not. */
 export function Panel({ data }: { data: DataControls }) {
@@ -11,6 +14,9 @@ export function Panel({ data }: { data: DataControls }) {
       <DataSection data={data} />
       <ClockSection />
       <CrewSection />
+      <PurchaseSection />
+      <NotificationSection />
+      <HealthSection />
     </details>
   );
 }

@@ -1,5 +1,9 @@
+import { reminders } from './en/reminders';
+import { pro } from './en/pro';
 import { crews } from './en/crews';
 export const en = {
+  ...reminders,
+  ...pro,
   ...crews,
   common: {
     back: 'Back',
@@ -346,23 +350,6 @@ export const en = {
       oversized: 'It is larger than the limit of {{megabytes, number}} MB.',
       invalid: 'It has a value that cannot be right, at {{where}}.',
     },
-  },
-  paywall: {
-    title: 'Pro',
-    reasons: { habits: 'The free plan holds {{limit, number}} habits' },
-    intro: 'Pro has room for all of them, and more.',
-    features: {
-      habits: 'Unlimited habits',
-      crews: 'Start a crew, or join a second',
-      reminders: 'Reminders for each habit',
-      timer: 'A timer for minute habits',
-      order: 'Your own habit order',
-      themes: 'Seven more colour themes',
-      health: 'Steps, sleep and workouts filled in',
-      recaps: 'Stories of your months and years',
-      widgets: 'Year and Lock Screen widgets',
-    },
-    makeRoom: 'Or archive one. Its history stays.',
   },
   unreadable: {
     title: 'Your habits cannot be opened',

@@ -29,6 +29,7 @@ import { CountCard } from './CountCard';
 import { DayChoices } from './DayChoices';
 import { DayRing } from './DayRing';
 import { useDayForm } from './useDayForm';
+import { TimerButton } from '../timer/TimerButton';
 
 export function HabitDayScreen(props: ScreenProps<'HabitDay'>) {
   const { store } = usePhone();
@@ -110,6 +111,9 @@ function HabitDay({ navigation, route, tracked }: ScreenProps<'HabitDay'> & { tr
         onChange={(status) => form.act({ type: 'choose', status })}
       />
       {goal.type !== 'check' && <CountCard goal={goal} form={form} disabled={closure !== null} />}
+      {day === today && !closure && (
+        <TimerButton habitId={habitId} goal={goal} disabled={form.unsaved} />
+      )}
       {(takesNotes || form.note !== '') && (
         <Input
           multiline

@@ -29,6 +29,8 @@ import { KindFields } from './KindFields';
 import { ScheduleFields } from './ScheduleFields';
 import { useHabitForm } from './useHabitForm';
 import { CrewFields } from './CrewFields';
+import { HealthFields } from './HealthFields';
+import { ReminderFields } from './ReminderFields';
 
 export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEditor'>) {
   const { store, ports } = usePhone();
@@ -120,6 +122,8 @@ export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEdito
             />
           </>
         )}
+        <HealthFields />
+        <ReminderFields weekStart={footing.weekStart} />
         <CrewFields habit={tracked?.habit} sharing={sharing} onSharing={setSharing} />
         {tracked && (
           <Section title={t('editor.manage')}>

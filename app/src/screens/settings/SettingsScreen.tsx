@@ -5,13 +5,19 @@ import { AppearanceSettings } from './AppearanceSettings';
 import { DataSettings } from './DataSettings';
 import { HabitSettings } from './HabitSettings';
 import { AccountSettings } from './AccountSettings';
+import { ProSettings } from './ProSettings';
+import { ReminderSettings } from './ReminderSettings';
+import { HealthSettings } from './HealthSettings';
 
 export function SettingsScreen() {
   const { t } = useWords();
   return (
     <Screen inTabs header={<TabHeader title={t('tabs.settings')} />}>
+      <ProSettings />
       <AppearanceSettings />
       <HabitSettings />
+      <ReminderSettings />
+      <HealthSettings />
       <DataSettings />
       <AccountSettings />
     </Screen>

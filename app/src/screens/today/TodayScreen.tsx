@@ -19,6 +19,8 @@ import { DayToggle } from './DayToggle';
 import { FirstHabit } from './FirstHabit';
 import { HabitRow } from './HabitRow';
 import { NudgeNotices } from '../crews/NudgeNotice';
+import { LapseNotice } from '../paywall/LapseNotice';
+import { RunningTimers } from '../timer/RunningTimers';
 
 export function TodayScreen() {
   const { t, format } = useWords();
@@ -84,6 +86,8 @@ function HabitList({ habits, day, today, onYesterday }: ListProps) {
       ListHeaderComponent={
         <View style={styles.top}>
           {isClockWrong(today) && <Notice icon={Clock} text={t('refusal.clockWrong')} />}
+          <LapseNotice />
+          <RunningTimers />
           <DayToggle yesterday={yesterday} onChange={onYesterday} />
           <NudgeNotices />
         </View>

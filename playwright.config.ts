@@ -5,7 +5,7 @@ import { launchOptions } from './test/browser/support/chromium';
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
-  globalSetup: './test/browser/support/serveApp.ts',
+  globalSetup: ['./test/browser/support/migrateTemplate.ts', './test/browser/support/serveApp.ts'],
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   workers: Math.min(4, availableParallelism()),

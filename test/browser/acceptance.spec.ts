@@ -73,7 +73,7 @@ test('acceptance 5: the fifth habit opens the Paywall, and archiving makes room'
   await phone.press('Add habit');
   await expect(phone.heading('Pro')).toBeVisible();
   await expect(phone.text('Unlimited habits')).toBeVisible();
-  await phone.press('Archive Run');
+  await phone.press('Archive a habit instead', 'Archive Run');
   await phone.field('Name').fill('Swim');
   await phone.press('Save');
   await expect(phone.row('Swim')).toBeVisible();
@@ -82,7 +82,7 @@ test('acceptance 5: the fifth habit opens the Paywall, and archiving makes room'
   await phone.tab('Settings');
   await phone.press('Archived and completed', 'Run');
   await expect(phone.button(/^Run, 2027: 2 done, 1 minimum/)).toBeVisible();
-  await phone.press('Unarchive', 'Archive Swim');
+  await phone.press('Unarchive', 'Archive a habit instead', 'Archive Swim');
   await phone.tab('Today');
   await phone.expectRow('Run', 'Not yet, 3-day streak');
 });

@@ -49,13 +49,13 @@ export async function signOut({ crews }: Phone): Promise<void> {
 
 /** Erases the person on the server. Their habits stay on the phone, as solo habits. */
 export function deleteAccount({ crews, store }: Phone): Promise<void> {
-  return crews.inTurn(async ({ client, userId }) => {
+  return crews.inTurn(async ({ client, userId, token }) => {
     await client.deleteAccount();
     await store.write((tx) => {
       for (const [crewId, link] of tx.records(LINKS))
         if (link.userId === userId) unlink(tx, crewId);
       dropQueued(tx, (queued) => queued.userId === userId);
     });
-    await crews.sessions.end();
+    await crews.sessions.forget(token);
   });
 }

@@ -36,6 +36,11 @@ const queuedSchema = z.object({
   action: actionSchema,
   /** Given and stored before the first try, so that every later try is a repeat. */
   actionId: z.string().nullable(),
+  /**
+   * The action that this one replaced, if that may be on its way. It is sent again first, so that a
+   * copy of it that arrives late is a repeat and cannot undo this one.
+   */
+  replaced: z.object({ action: actionSchema, actionId: z.string() }).nullable(),
   /** Why the server turned it down for good. It stays until the user has seen that. */
   refused: refusalSchema.shape.code.nullable(),
 });
@@ -54,10 +59,15 @@ function keyOf(
 }
 
 export function enqueue(tx: Transaction, userId: string, action: CrewAction): void {
-  tx.putRecord(OUTBOX, keyOf(userId, action.name, action.input), {
+  const key = keyOf(userId, action.name, action.input);
+  const last = tx.record(OUTBOX, key);
+  const tried =
+    last?.actionId && !last.refused ? { action: last.action, actionId: last.actionId } : null;
+  tx.putRecord(OUTBOX, key, {
     userId,
     action,
     actionId: null,
+    replaced: last?.replaced ?? tried,
     refused: null,
   });
 }

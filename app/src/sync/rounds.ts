@@ -69,7 +69,7 @@ export function createRounds(base: PhoneBase, sessions: Sessions) {
       return await work();
     } catch (error) {
       if (visit && error instanceof Refusal && error.code === 'unauthenticated')
-        await sessions.end(visit.token);
+        await sessions.forget(visit.token);
       throw error;
     }
   }

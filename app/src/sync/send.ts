@@ -90,35 +90,43 @@ export async function sendOutbox(
   }
 
   let settled = true;
-  for (const [key, queued] of waiting()) {
-    const { action, actionId } = queued;
-    if (actionId === null || store.record(OUTBOX, key).get()?.actionId !== actionId) continue;
-    let refused: Queued['refused'] = null;
-    let consequence: Consequence = 'stale';
-    try {
-      consequence = await perform(visit, action, actionId);
-    } catch (error) {
-      if (
-        !(error instanceof Refusal) ||
-        error.code === 'unauthenticated' ||
-        error.code === 'rateLimited'
-      )
-        throw error;
-      if (isTemporary(error)) {
-        settled = false;
-        continue;
-      }
-      if (!isMoot(action, error)) refused = error.code;
-    }
-    await write(async (tx) => {
-      // Unless the user has replaced it with a newer action meanwhile.
-      if (tx.record(OUTBOX, key)?.actionId === actionId) {
-        if (refused) tx.putRecord(OUTBOX, key, { ...queued, refused });
-        else tx.deleteRecord(OUTBOX, key);
-      }
-      if (consequence !== 'stale') await consequence(tx);
-    });
-    if (consequence === 'stale') onStale(action.input.crewId);
-  }
+  for (const [key] of waiting()) settled = (await sendQueued(visit, key, onStale)) && settled;
   return settled;
+}
+
+/** Any failure but the server's verdict on this very action ends the whole round. */
+function verdictOf(error: unknown): Refusal {
+  if (error instanceof Refusal && error.code !== 'unauthenticated' && error.code !== 'rateLimited')
+    return error;
+  throw error;
+}
+
+async function sendQueued(
+  visit: Visit,
+  key: string,
+  onStale: (crewId: string) => void,
+): Promise<boolean> {
+  const queued = visit.store.record(OUTBOX, key).get();
+  // One that has no id yet is newer than this round, and the next round sends it.
+  if (!queued?.actionId) return true;
+  const { action, actionId } = queued.replaced ?? {
+    action: queued.action,
+    actionId: queued.actionId,
+  };
+  const outcome = await perform(visit, action, actionId).catch(verdictOf);
+  if (isTemporary(outcome)) return false;
+
+  await visit.write(async (tx) => {
+    const current = tx.record(OUTBOX, key);
+    if (current?.replaced?.actionId === actionId) {
+      tx.putRecord(OUTBOX, key, { ...current, replaced: null });
+    } else if (current?.actionId === actionId) {
+      if (outcome instanceof Refusal && !isMoot(action, outcome))
+        tx.putRecord(OUTBOX, key, { ...current, refused: outcome.code });
+      else tx.deleteRecord(OUTBOX, key);
+    }
+    if (typeof outcome === 'function') await outcome(tx);
+  });
+  if (typeof outcome !== 'function') onStale(action.input.crewId);
+  return queued.replaced ? sendQueued(visit, key, onStale) : true;
 }

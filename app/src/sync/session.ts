@@ -90,10 +90,14 @@ export function createSessions({ secrets, network, serverUrl, clock }: Ports, st
         await store.write((tx) => setAccount(tx, account));
       }),
 
-    /** With a token, only if that is still the session's. */
-    end: (token?: string) =>
+    end: () => inTurn(end),
+
+    /** For a session that the server has ended, if it is still the current one. */
+    forget: (token: string) =>
       inTurn(async () => {
-        if (token === undefined || token === (await readVault()).current?.token) await end();
+        if (token !== (await readVault()).current?.token) return;
+        await changeVault(() => ({ current: null }));
+        await end();
       }),
 
     async visit(): Promise<Visit | null> {

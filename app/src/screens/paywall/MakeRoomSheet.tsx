@@ -33,25 +33,28 @@ export function MakeRoomSheet({ keep, onClose }: { keep: number; onClose: () => 
     >
       <View style={styles.flush}>
         <Rows>
-          {habits.map((habit) => (
-            <Row
-              key={habit.id}
-              title={habit.name}
-              detail={standingOf(habit, today) === 'locked' ? t('today.locked') : null}
-              leading={
-                <StatusGlyph status="unmarked" color={colors.habit[habit.color]} size={22} />
-              }
-              trailing={
-                <Button
-                  small
-                  tone="quiet"
-                  label={t('archive.action')}
-                  spokenLabel={t('archive.actionFor', { name: habit.name })}
-                  onPress={() => archive(habit.id)}
-                />
-              }
-            />
-          ))}
+          {/* Archiving a crew's habit means leaving the crew, which its Editor asks about. */}
+          {habits
+            .filter(({ crewId }) => crewId === null)
+            .map((habit) => (
+              <Row
+                key={habit.id}
+                title={habit.name}
+                detail={standingOf(habit, today) === 'locked' ? t('today.locked') : null}
+                leading={
+                  <StatusGlyph status="unmarked" color={colors.habit[habit.color]} size={22} />
+                }
+                trailing={
+                  <Button
+                    small
+                    tone="quiet"
+                    label={t('archive.action')}
+                    spokenLabel={t('archive.actionFor', { name: habit.name })}
+                    onPress={() => archive(habit.id)}
+                  />
+                }
+              />
+            ))}
         </Rows>
       </View>
       <Button tone="plain" label={t('common.cancel')} onPress={onClose} />

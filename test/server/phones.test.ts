@@ -1,0 +1,194 @@
+import { signOut } from '@crews/app/src/commands/account';
+import { exportBackup, restoreBackup } from '@crews/app/src/commands/backup';
+import { actInCrew, joinCrew, leaveCrew } from '@crews/app/src/commands/crews';
+import { pauseHabits, resumeHabits } from '@crews/app/src/commands/habits';
+import { markDay } from '@crews/app/src/commands/mark';
+import { ACCOUNT, BOARDS } from '@crews/app/src/sync/records';
+import { DAY_MS, SOCKET } from '@crews/contract';
+import { HOLD, readBackup } from '@crews/core';
+import { coffees, lived } from '@crews/core/habit.fixture';
+import { afterEach, expect, test, vi } from 'vitest';
+import { OFFLINE, ONLINE, syncingPhone } from './syncingPhone';
+import { outcome, useWorld } from './world';
+
+const world = useWorld();
+const phoneOf = async (person, options) => (await syncingPhone(world, options)).signInAs(person);
+const onServer = async (person, crewId) => (await person.ownDays({ crewId, cursor: 0 })).days;
+const tokenOf = (phone) => JSON.parse(phone.keychain.get('session')).current.token;
+
+function pass(days, ...phones) {
+  world.now += days * DAY_MS;
+  for (const { clock } of phones) clock.set(new Date(world.now).toISOString());
+}
+
+afterEach(() => vi.useRealTimers());
+
+test('a new phone gets the crew with its days and pauses, and a backup adds the time before', async () => {
+  const { crewId, code, rows } = await world.crew({ zones: ['UTC'] });
+  const ben = await world.person();
+  const own = lived({ days: 'FFF.', today: '2027-02-09' });
+  const old = await phoneOf(ben, { habits: [own] });
+  await joinCrew(old, code, own.habit.id);
+  await old.mark(crewId, HOLD);
+  pass(1, old);
+  await pauseHabits(old.store, [own.habit.id], null);
+  await old.sync();
+  expect((await rows())[1]).toMatchObject({ today: { outcome: 'rest' }, nudge: null });
+
+  const fresh = await phoneOf(ben);
+  expect(await fresh.days(crewId)).toMatchObject([{ status: 'minimum', count: 2 }]);
+  await restoreBackup(fresh.store, readBackup(await exportBackup(old.store)).backup);
+  expect(await fresh.days(crewId)).toEqual(await old.days(crewId));
+  expect(await exportBackup(old.store)).not.toContain(tokenOf(old));
+
+  pass(2, old, fresh);
+  await resumeHabits(fresh.store, [fresh.habit(crewId).id]);
+  await fresh.sync();
+  await old.sync();
+  expect(old.habit(crewId).pauses).toMatchObject([
+    { from: world.today() - 2, to: world.today() - 1 },
+  ]);
+  expect(await onServer(ben, crewId)).toHaveLength(1);
+});
+
+test('one account’s outbox is never sent as another’s, and an offline sign-out arrives later', async () => {
+  const {
+    crewId,
+    people: [ana, ben],
+  } = await world.crew();
+  const phone = await phoneOf(ana);
+  const anasToken = tokenOf(phone);
+  phone.wire = OFFLINE;
+  await phone.mark(crewId);
+  await signOut(phone);
+  expect(phone.store.records(BOARDS).get().size).toBe(0);
+
+  phone.wire = ONLINE;
+  await phone.signInAs(ben);
+  expect(await outcome(world.phone(anasToken).account())).toBe('unauthenticated');
+  expect([
+    await onServer(ana, crewId),
+    await onServer(ben, crewId),
+    await phone.days(crewId),
+  ]).toEqual([[], [], []]);
+
+  await phone.signInAs(ana);
+  expect(await onServer(ana, crewId)).toMatchObject([{ status: 'full' }]);
+});
+
+test('neither a refused action nor a failing one holds up the rest', async () => {
+  const {
+    crewId,
+    people: [ana, ben],
+  } = await world.crew();
+  const phone = await phoneOf(ben);
+  const fault = { ok: false, text: async () => '{"code":"serverFault"}' };
+  phone.wire = async (deliver, url) => (url.endsWith('/nudges') ? fault : deliver());
+  await actInCrew(phone.store, { name: 'replaceInviteCodes', input: { crewId } });
+  await actInCrew(phone.store, {
+    name: 'nudge',
+    input: { crewId, to: ana.id, date: world.today() },
+  });
+  await phone.mark(crewId);
+  await phone.sync();
+  expect(phone.outbox().map(({ action, refused }) => [action.name, refused])).toEqual([
+    ['replaceInviteCodes', 'adminOnly'],
+    ['nudge', null],
+  ]);
+  expect(await onServer(ben, crewId)).toHaveLength(1);
+});
+
+test.each([
+  ['a break habit', { kind: 'break', goal: coffees(50) }, 'manual'],
+  ['health data', {}, 'health'],
+])('%s sends no count, even for a mark applied days late', async (_, habit, source) => {
+  const {
+    crewId,
+    people: [ana],
+  } = await world.crew({ habit });
+  const phone = await phoneOf(ana);
+  const day = world.today();
+  pass(9, phone);
+  phone.wire = OFFLINE;
+  await markDay(phone.store, {
+    habitId: phone.habit(crewId).id,
+    day,
+    tappedOn: day,
+    source,
+    action: { type: 'count', count: 33 },
+  });
+  expect(phone.outbox()[0].action.input.count).toBeNull();
+  phone.wire = ONLINE;
+  await phone.sync();
+  expect(await onServer(ana, crewId)).toMatchObject([{ date: day, status: 'full', count: null }]);
+  expect(await phone.days(crewId)).toMatchObject([{ count: 33, source }]);
+});
+
+test('leaving offline and joining again ends in the crew, with one habit', async () => {
+  const {
+    crewId,
+    code,
+    people: [, ben],
+    rows,
+  } = await world.crew();
+  const phone = await phoneOf(ben);
+  const { habitId } = await phone.mark(crewId);
+  phone.wire = OFFLINE;
+  await leaveCrew(phone.store, crewId);
+  await phone.sync();
+  phone.wire = ONLINE;
+  await joinCrew(phone, code, habitId);
+  await phone.sync();
+  expect((await rows()).map(({ today }) => today.outcome)).toEqual(['open', 'full']);
+  expect(phone.store.habits.get()).toMatchObject([{ id: habitId, crewId }]);
+});
+
+test('an active member stays signed in for years, and a session that the server ended ends here', async () => {
+  const phone = await phoneOf(await world.person());
+  for (let quarter = 0; quarter < 8; quarter++) {
+    pass(90, phone);
+    await phone.sync();
+  }
+  await world.phone(tokenOf(phone)).signOut();
+  await phone.sync();
+  expect(phone.store.slot(ACCOUNT).get()).toBeNull();
+});
+
+test('a socket that has gone silent is given up, and the board catches up', async () => {
+  const {
+    crewId,
+    people: [ana, ben],
+    mark,
+  } = await world.crew();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
+  const phone = await phoneOf(ben, { live: true });
+  const anasDay = () => phone.store.record(BOARDS, crewId).get().members[0].days[0]?.status;
+  await mark(ana, { status: 'minimum' });
+  await expect.poll(anasDay, { timeout: 20_000 }).toBe('minimum');
+  await phone.sync();
+
+  phone.sockets[0].onmessage = null;
+  await mark(ana, { status: 'full' });
+  vi.advanceTimersByTime(SOCKET.heartbeatMs * 1.5);
+  await expect.poll(anasDay, { timeout: 20_000 }).toBe('full');
+  expect(phone.sockets).toHaveLength(2);
+});
+
+test('while the socket is down, the board is read every minute', async () => {
+  const {
+    crewId,
+    people: [ana, ben],
+    mark,
+  } = await world.crew();
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  const phone = await syncingPhone(world, { live: true });
+  phone.ports.network.openSocket = () => ({ close() {} });
+  await phone.signInAs(ben);
+  await mark(ana);
+  const daysAfter = async (ms) => {
+    vi.advanceTimersByTime(ms);
+    await phone.crews.sync();
+    return phone.store.record(BOARDS, crewId).get().members[0].days.length;
+  };
+  expect([await daysAfter(59_000), await daysAfter(1000)]).toEqual([0, 1]);
+});

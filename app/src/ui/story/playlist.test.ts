@@ -1,0 +1,19 @@
+import { expect, test } from 'vitest';
+import { playlistOf, withCards } from './playlist';
+
+test.each([
+  ['the playing card is removed', 'ac', 'ac', 'c'],
+  ['an earlier card is removed', 'bc', 'bc', 'b'],
+  ['a card arrives at the front', 'dabc', 'abcd', 'b'],
+  ['the rest goes as another arrives', 'ad', 'ad', 'd'],
+  ['the rest goes', 'a', 'a', undefined],
+])('playing b of abc: %s', (_, cards, order, playing) => {
+  const { keys, at } = withCards(playlistOf([...'abc'], 'b'), [...cards]);
+  expect([keys.join(''), keys[at]]).toEqual([order, playing]);
+});
+
+test('sorting the cards again changes nothing, and an unknown start is the first card', () => {
+  const playlist = playlistOf([...'abc'], 'gone');
+  expect(playlist.at).toBe(0);
+  expect(withCards(playlist, [...'cba'])).toBe(playlist);
+});

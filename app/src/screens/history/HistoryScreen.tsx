@@ -1,28 +1,21 @@
-import {
-  attendanceOf,
-  outcomesIn,
-  wasKeptDuring,
-  yearOf,
-  yearSpan,
-  ruleOn,
-  takesSlot,
-} from '@crews/core';
+import { wasKeptDuring, yearOf, yearSpan, ruleOn, takesSlot } from '@crews/core';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flag from 'lucide-react-native/icons/flag';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { StyleSheet, View } from 'react-native';
 import { useToday, useTracked } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { describeGoal, describeSchedule, joinPhrases } from '../../i18n/describe';
 import type { ScreenProps } from '../../navigation/routes';
-import { streakOn } from '../../store/tracked';
 import { DrawingList } from '../../ui/drawing/DrawingList';
 import { Legend } from '../../ui/drawing/Legend';
-import { Figures } from '../../ui/Figures';
 import { StackHeader } from '../../ui/Header';
 import { Row, Rows } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { GAP } from '../../ui/theme';
 import { HabitActions } from '../habitEditor/HabitActions';
 import { HabitGone } from '../HabitGone';
+import { StreakFigures } from '../insights/StreakFigures';
 import { LEAST_YEAR_WIDTH, YearCard } from '../year/YearCard';
 
 /** One habit's whole life, a year to a card. */
@@ -35,10 +28,6 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
   if (!tracked) return <HabitGone />;
 
   const { habit } = tracked;
-  const { current, best, unit } = streakOn(tracked, today);
-  const { done } = attendanceOf(
-    outcomesIn(habit, tracked.history, { from: habit.start, to: today }, today),
-  );
   const years = Array.from(
     { length: yearOf(today) - yearOf(habit.start) + 1 },
     (_, ago) => yearOf(today) - ago,
@@ -50,30 +39,28 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
 
   const summary = (
     <View style={styles.summary}>
-      <Figures
-        figures={[
-          {
-            label: t('history.current'),
-            value: current,
-            unit: t(`streak.${unit}.unit`, { count: current }),
-          },
-          {
-            label: t('history.best'),
-            value: best,
-            unit: t(`streak.${unit}.unit`, { count: best }),
-          },
-          { label: t('history.total'), value: done, unit: t('streak.days.unit', { count: done }) },
-        ]}
-      />
-      {habit.end !== null && (
-        <Rows>
+      <StreakFigures tracked={tracked} today={today} />
+      <Rows>
+        <Row
+          icon={ChartColumn}
+          title={t('insights.title')}
+          detail={t('insights.detail')}
+          onPress={() => navigation.navigate('Insights', { habitId })}
+        />
+        <Row
+          icon={NotebookPen}
+          title={t('notes.title')}
+          detail={t('notes.detail')}
+          onPress={() => navigation.navigate('Notes', { habitId })}
+        />
+        {habit.end !== null && (
           <Row
             icon={Flag}
             title={t('challenge.title')}
             onPress={() => navigation.navigate('Challenge', { habitId })}
           />
-        </Rows>
-      )}
+        )}
+      </Rows>
       {!takesSlot(habit, today) && <HabitActions tracked={tracked} onMoved={navigation.popToTop} />}
     </View>
   );

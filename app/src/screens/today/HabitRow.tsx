@@ -10,7 +10,7 @@ import { entryOn, needsRepair, streakOn, type Tracked } from '../../store/tracke
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
+import { TOUCH, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { describeDay } from './describeDay';
 import { HabitCircle } from './HabitCircle';
@@ -47,29 +47,31 @@ export const HabitRow = memo(function HabitRow({ habitId, day, today, quiet }: P
           onPress={open}
           style={styles.summary}
         >
-          <View style={styles.words}>
-            <Text variant="heading" color={quiet ? 'muted' : 'ink'}>
-              {name}
+          <Text variant="heading" color={quiet ? 'muted' : 'ink'}>
+            {name}
+          </Text>
+          {state ? (
+            <Text variant="detail" color="muted">
+              {state}
             </Text>
-            {state ? (
-              <Text variant="detail" color="muted">
-                {state}
-              </Text>
-            ) : null}
-            {warning ? (
-              <Text variant="emphasis" color="warning">
-                {warning}
-              </Text>
-            ) : null}
-          </View>
-          <View style={styles.streak}>
-            <Text variant="figure" color={quiet || streak.current === 0 ? 'muted' : 'ink'}>
-              {words.format.number(streak.current)}
+          ) : null}
+          {warning ? (
+            <Text variant="emphasis" color="warning">
+              {warning}
             </Text>
-            <Text variant="caption" color="muted">
-              {words.t(`streak.${streak.unit}.unit`, { count: streak.current })}
-            </Text>
-          </View>
+          ) : null}
+        </Touchable>
+        <Touchable
+          label={words.t('run.open', { name })}
+          onPress={() => navigation.navigate('Streak', { habitId })}
+          style={styles.streak}
+        >
+          <Text variant="figure" color={quiet || streak.current === 0 ? 'muted' : 'ink'}>
+            {words.format.number(streak.current)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {words.t(`streak.${streak.unit}.unit`, { count: streak.current })}
+          </Text>
         </Touchable>
       </View>
       {!quiet && <LogOne tracked={tracked} day={day} today={today} />}
@@ -104,16 +106,14 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   quiet: { backgroundColor: 'transparent', borderWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  summary: {
-    flex: 1,
+  summary: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 1, paddingVertical: 12 },
+  streak: {
+    minWidth: TOUCH,
     alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingStart: 10,
     paddingEnd: 16,
-    paddingVertical: 12,
   },
-  words: { flex: 1, gap: 1 },
-  streak: { alignItems: 'flex-end' },
   log: { alignSelf: 'flex-start', marginStart: 74, marginEnd: 16, marginTop: -14, marginBottom: 8 },
 });

@@ -1,6 +1,8 @@
 import { wasKeptDuring, type Span } from '@crews/core';
+import { useNavigation } from '@react-navigation/native';
+import Printer from 'lucide-react-native/icons/printer';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useHabits, useToday } from '../hooks/useStore';
 import { useWords } from '../hooks/useWords';
 import { Button } from '../ui/Button';
@@ -10,6 +12,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Switcher, TabHeader } from '../ui/Header';
 import { Screen, SCREEN_CONTENT } from '../ui/Screen';
 import { useAddHabit } from './habitEditor/useAddHabit';
+import { RecapButton } from './recap/RecapButton';
 
 interface Props {
   period: 'month' | 'year';
@@ -23,6 +26,7 @@ interface Props {
 
 /** What Month and Year share: a switcher, and a card for each habit that was kept in that time. */
 export function Overview({ period, span, title, subtitle, onStep, ...cards }: Props) {
+  const navigation = useNavigation();
   const { t } = useWords();
   const today = useToday();
   const habits = useHabits();
@@ -42,10 +46,25 @@ export function Overview({ period, span, title, subtitle, onStep, ...cards }: Pr
     </TabHeader>
   );
 
+  const actions = (
+    <View style={styles.actions}>
+      <RecapButton small of={{ period, day: span.from }} />
+      {period === 'month' && (
+        <Button
+          small
+          tone="quiet"
+          icon={Printer}
+          label={t('print.open')}
+          onPress={() => navigation.navigate('Print', { month: span.from })}
+        />
+      )}
+    </View>
+  );
+
   return (
     <Screen inTabs scroll={false} header={header}>
       {kept.length > 0 ? (
-        <DrawingList items={kept} footer={<Legend />} {...cards} />
+        <DrawingList items={kept} header={actions} footer={<Legend />} {...cards} />
       ) : (
         <View style={SCREEN_CONTENT}>
           <EmptyState
@@ -59,3 +78,7 @@ export function Overview({ period, span, title, subtitle, onStep, ...cards }: Pr
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginBottom: -4 },
+});

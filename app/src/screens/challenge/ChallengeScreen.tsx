@@ -17,6 +17,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { HabitGone } from '../HabitGone';
+import { RecapButton } from '../recap/RecapButton';
 import { Confetti } from './Confetti';
 
 export function ChallengeScreen({ route }: ScreenProps<'Challenge'>) {
@@ -57,7 +58,12 @@ function Challenge({ tracked, end }: { tracked: Tracked; end: Day }) {
     <Screen
       header={<StackHeader closes title={habit.name} subtitle={period} />}
       footer={
-        closed && <Button label={t('challenge.finish')} onPress={() => navigation.goBack()} />
+        closed && (
+          <>
+            <RecapButton of={{ period: 'challenge', habitId: habit.id }} />
+            <Button label={t('challenge.finish')} onPress={() => navigation.goBack()} />
+          </>
+        )
       }
     >
       <View>

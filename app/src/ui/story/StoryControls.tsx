@@ -51,6 +51,9 @@ export function SwipeUpButton({ label, onPress }: { label: string; onPress: () =
   );
 }
 
+/** Eased, since a straight fade shows its edges. */
+const SHADE = [0.64, 0.62, 0.59, 0.52, 0.39, 0.24, 0.11, 0.03, 0];
+
 /** Keeps the header readable over a bright photo. */
 export function HeaderShade() {
   return (
@@ -58,9 +61,14 @@ export function HeaderShade() {
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id="storyShade" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor="black" stopOpacity={0.7} />
-            <Stop offset="0.55" stopColor="black" stopOpacity={0.55} />
-            <Stop offset="1" stopColor="black" stopOpacity={0} />
+            {SHADE.map((opacity, index) => (
+              <Stop
+                key={index}
+                offset={index / (SHADE.length - 1)}
+                stopColor="black"
+                stopOpacity={opacity}
+              />
+            ))}
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#storyShade)" />
@@ -80,5 +88,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
-  shade: { position: 'absolute', top: 0, start: 0, end: 0, bottom: -48, pointerEvents: 'none' },
+  shade: { position: 'absolute', top: 0, start: 0, end: 0, bottom: -150, pointerEvents: 'none' },
 });

@@ -16,11 +16,7 @@ export function useSwipe(onDown: () => void, onUp: () => void) {
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-SLOP, SLOP])
-    .onBegin(() => swiped.set(false))
-    .onStart(() => {
-      swiped.set(true);
-      setSwiping(true);
-    })
+    .onStart(() => setSwiping(true))
     .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }, released) => {
       const reach = translationY + velocityY * FLICK;
@@ -28,6 +24,8 @@ export function useSwipe(onDown: () => void, onUp: () => void) {
       if (released && reach < -FAR_ENOUGH && translationY < 0) onUp();
       pulled.set(withTiming(0));
       setSwiping(false);
+      swiped.set(true);
+      setTimeout(() => swiped.set(false));
     });
 
   const style = useAnimatedStyle(() => ({

@@ -1,0 +1,61 @@
+import { wordsFor } from '@crews/app/src/i18n/words';
+import { LINK_PREFIX } from '@crews/app/src/navigation/links';
+import { variable } from '@crews/app/src/store/watched';
+import type { Press } from '@crews/app/src/widgets/scene';
+import { unapplied, type Tap } from '@crews/app/src/widgets/taps';
+import type { Timeline, TimelineEntry } from '@crews/app/src/widgets/timeline';
+import { crewEntries } from '@crews/app/src/widgets/views/crew';
+import type { Widgets } from '@crews/app/src/widgets/widgets';
+import { localTime } from '@crews/contract/zones';
+import { demoGlance } from '../../demo/crewGlance';
+import { remembered } from '../remembered';
+import { clock } from './clock';
+import { locale } from './locale';
+
+const homeScreen = remembered<{ timeline: Timeline | null; taps: Tap[] }>('widgets', {
+  timeline: null,
+  taps: [],
+});
+/** Cuts the widgets off from the app, as on a phone where it does not run. */
+const appClosed = remembered('widgetsAppClosed', false);
+const demoCrew = remembered<TimelineEntry[] | null>('widgetsDemoCrew', null);
+const lastTap = variable<Tap | null>(null);
+
+/** Behaves as iOS does: it plays a stored timeline, and holds taps until the app takes them. */
+export const widgets: Widgets = {
+  taps: async () => (appClosed.get() ? [] : homeScreen.get().taps),
+
+  onTap(listener) {
+    const stops = [lastTap.subscribe(listener), appClosed.subscribe(listener)];
+    return () => stops.forEach((stop) => stop());
+  },
+
+  async show(timeline) {
+    if (appClosed.get()) return;
+    homeScreen.set({ timeline, taps: unapplied(homeScreen.get().taps, timeline.applied) });
+  },
+};
+
+export const widgetControls = {
+  homeScreen,
+  appClosed,
+  demoCrew,
+
+  showDemoCrew(on: boolean) {
+    const now = clock.now();
+    demoCrew.set(on ? crewEntries(wordsFor(locale), demoGlance(now), now) : null);
+  },
+
+  press({ link, offer }: Press) {
+    if (!offer) {
+      history.pushState(null, '', link.replace(LINK_PREFIX, '/'));
+      dispatchEvent(new PopStateEvent('popstate'));
+      return;
+    }
+    const at = clock.now();
+    const tappedOn = localTime(at, clock.timeZone()).day;
+    const tap = { ...offer, id: crypto.randomUUID(), at, tappedOn };
+    homeScreen.set({ ...homeScreen.get(), taps: [...homeScreen.get().taps, tap] });
+    lastTap.set(tap);
+  },
+};

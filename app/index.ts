@@ -18,8 +18,12 @@ import { textSharing } from './src/platform/textSharing';
 import { purchases } from './src/platform/purchases';
 import { notifications } from './src/platform/notifications';
 import { health } from './src/platform/health';
+import { printer } from './src/platform/printer';
+import { capture } from './src/platform/capture';
+import { screenReader } from './src/platform/screenReader';
+import { serveWidgets, widgets } from './src/platform/widgets';
 
-const { App } = createApp({
+const { App, opened } = createApp({
   active,
   clock,
   database,
@@ -37,7 +41,12 @@ const { App } = createApp({
   purchases,
   notifications,
   health,
+  printer,
+  capture,
+  screenReader,
+  widgets,
   newId: randomUUID,
 });
 
 registerRootComponent(App);
+serveWidgets(opened);

@@ -29,7 +29,7 @@ import { ToastProvider } from './ui/Toast';
 /** Opens the store at once, and returns the root component. `opened` is for work with no screen. */
 export function createApp(ports: Ports) {
   void preventAutoHideAsync();
-  const outcome = variable<{ phone: Phone } | { error: unknown } | null>(null);
+  const outcome = variable<{ phone: Phone } | { error: unknown; words: Words } | null>(null);
   let opening: Promise<Phone>;
 
   function open() {
@@ -37,7 +37,7 @@ export function createApp(ports: Ports) {
     opening = openPhone(ports);
     opening.then(
       (phone) => outcome.set({ phone }),
-      (error: unknown) => outcome.set({ error }),
+      async (error: unknown) => outcome.set({ error, words: await wordsFor(ports.locale) }),
     );
   }
   open();
@@ -57,7 +57,7 @@ export function createApp(ports: Ports) {
     if (!ready) return null;
     if ('phone' in opened) return <OpenApp phone={opened.phone} />;
     return (
-      <Surroundings words={wordsFor(ports.locale)} appearance="system" themeName={FREE_THEME}>
+      <Surroundings words={opened.words} appearance="system" themeName={FREE_THEME}>
         <QuestionProvider>
           <UnreadableScreen error={opened.error} ports={ports} onRetry={open} />
         </QuestionProvider>

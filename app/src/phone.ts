@@ -1,5 +1,6 @@
 import { followClock } from './commands/followClock';
-import { wordsFor, type Words } from './i18n/words';
+import { followLanguage } from './i18n/followLanguage';
+import type { Words } from './i18n/words';
 import type { Destination } from './navigation/routes';
 import type { Ports } from './ports';
 import { openStore, type Store } from './store/store';
@@ -9,6 +10,7 @@ import { startCrews } from './sync/startCrews';
 import { startPro } from './pro/startPro';
 import { startReminders } from './reminders/startReminders';
 import { startHealth } from './health/startHealth';
+import { startWidgets } from './widgets/startWidgets';
 
 interface Cue {
   open?: Destination;
@@ -30,9 +32,11 @@ export type Phone = Awaited<ReturnType<typeof openPhone>>;
 export async function openPhone(ports: Ports) {
   const store = await openStore(ports.database.open, ports.clock);
   const stopClock = followClock(store, ports.clock);
+  const language = await followLanguage(ports, store);
   const cue = variable<Cue | null>(null);
-  const base: PhoneBase = { ports, store, words: variable(wordsFor(ports.locale)), cue };
+  const base: PhoneBase = { ports, store, words: language.words, cue };
   const parts = {
+    widgets: startWidgets(base),
     health: startHealth(base),
     reminders: startReminders(base),
     pro: startPro(base),
@@ -44,6 +48,7 @@ export async function openPhone(ports: Ports) {
     ...parts,
     close() {
       stopClock();
+      language.stop();
       for (const part of Object.values<{ stop(): void }>(parts)) part.stop();
       return store.close();
     },

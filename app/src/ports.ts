@@ -6,6 +6,10 @@ import type { Identity, Network, Scanner, Secrets, TextSharing } from './sync/cr
 import type { Purchases } from './pro/purchases';
 import type { Notifications } from './reminders/notifications';
 import type { Health } from './health/health';
+import type { Printer } from './print/printer';
+import type { Capture } from './screens/recap/capture';
+import type { ScreenReader } from './ui/story/screenReader';
+import type { Widgets } from './widgets/widgets';
 
 /** All that the app asks of the device. An entry point builds these and calls `createApp`. */
 export interface Ports {
@@ -29,6 +33,10 @@ export interface Ports {
   purchases: Purchases;
   notifications: Notifications;
   health: Health;
+  printer: Printer;
+  capture: Capture;
+  screenReader: ScreenReader;
+  widgets: Widgets;
   newId: () => string;
 }
 

@@ -22,6 +22,10 @@ import { secrets } from './standIns/secrets';
 import { purchases, purchaseControls } from './standIns/purchases';
 import { notifications, notificationControls } from './standIns/notifications';
 import { health, healthControls } from './standIns/health';
+import { printer } from './standIns/printer';
+import { capture } from './standIns/capture';
+import { screenReader, screenReaderControls } from './standIns/screenReader';
+import { widgets, widgetControls } from './standIns/widgets';
 
 export async function start() {
   if (await finishReset()) return;
@@ -45,6 +49,10 @@ export async function start() {
     purchases,
     notifications,
     health,
+    printer,
+    capture,
+    screenReader,
+    widgets,
     newId: randomUUID,
   });
   registerRootComponent(App);
@@ -55,6 +63,8 @@ export async function start() {
     dev: {
       clock: clockControls,
       database: databaseControls,
+      widgets: widgetControls,
+      screenReader: screenReaderControls,
       health: healthControls,
       notifications: notificationControls,
       purchases: purchaseControls,

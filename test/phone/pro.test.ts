@@ -2,7 +2,6 @@ import { exportBackup, restoreBackup } from '@crews/app/src/commands/backup';
 import { addHabit, archiveHabit } from '@crews/app/src/commands/habits';
 import { markDay } from '@crews/app/src/commands/mark';
 import { PLAN } from '@crews/app/src/commands/plan';
-import { wordsFor } from '@crews/app/src/i18n/words';
 import { reorderHabits } from '@crews/app/src/pro/reorderHabits';
 import { startPro } from '@crews/app/src/pro/startPro';
 import { streakOn } from '@crews/app/src/store/tracked';
@@ -12,8 +11,9 @@ import { aDraft, day, idOf, lived } from '@crews/core/habit.fixture';
 import { createShop, NEW_SHOP } from '@crews/dev/phone/standIns/shop';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { testStore } from './support/testStore';
+import { wordsIn } from './support/english';
 
-const words = variable(wordsFor({ tags: () => ['en-GB'], uses24HourClock: () => true }));
+const words = variable(wordsIn('en-GB'));
 const BOUGHT = '2027-08-25T09:00:00Z';
 const SIXTH = idOf(5);
 

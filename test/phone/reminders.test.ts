@@ -7,8 +7,9 @@ import { entryOn } from '@crews/app/src/store/tracked';
 import { TAP, WEEKDAYS } from '@crews/core';
 import { aDraft, day, idOf, lived, pages, STOP } from '@crews/core/habit.fixture';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { remindingPhone, wordsIn } from './support/remindingPhone';
+import { remindingPhone } from './support/remindingPhone';
 import { testStore } from './support/testStore';
+import { wordsIn } from './support/english';
 
 const TODAY = day('2027-01-21');
 const at = (...times) => times.map((time) => ({ time, weekdays: [...WEEKDAYS] }));

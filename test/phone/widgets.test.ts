@@ -1,3 +1,4 @@
+import { formatFor } from '@crews/app/src/i18n/format';
 import { archiveHabit, changeHabits, deleteHabit } from '@crews/app/src/commands/habits';
 import { markDay } from '@crews/app/src/commands/mark';
 import { PLAN } from '@crews/app/src/commands/plan';
@@ -10,7 +11,8 @@ import { TAP } from '@crews/core';
 import { coffees, day, idOf, lived, pages, weekly } from '@crews/core/habit.fixture';
 import { manyHabits } from '@crews/dev/demo/habits';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { aCrew, aPhoto, widgetPhone, wordsIn } from './support/widgetPhone';
+import { aCrew, aPhoto, widgetPhone } from './support/widgetPhone';
+import { wordsIn } from './support/english';
 
 const TODAY = '2027-01-21';
 
@@ -171,9 +173,9 @@ describe('refreshing', () => {
 
     expect(await drawnAfter(() => store.write((tx) => tx.putSlot(PLAN, 'pro')))).toHaveLength(1);
     expect(await drawnAfter(() => glance.set(aCrew()))).toHaveLength(1);
-    expect(await drawnAfter(() => words.set(wordsIn('de')))).toMatchObject(
-      today({ weekday: 'Donnerstag' }),
-    );
+    expect(
+      await drawnAfter(() => words.set({ ...wordsIn('en'), format: formatFor('de', true) })),
+    ).toMatchObject(today({ weekday: 'Donnerstag' }));
     expect(await drawnAfter(() => changeSettings(store, { appearance: 'dark' }))).toMatchObject([
       { inks: { light: { card: PAPER.dark.card } } },
     ]);

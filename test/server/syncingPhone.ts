@@ -1,6 +1,5 @@
 import { signInWith } from '@crews/app/src/commands/account';
 import { markDay } from '@crews/app/src/commands/mark';
-import { wordsFor } from '@crews/app/src/i18n/words';
 import { variable } from '@crews/app/src/store/watched';
 import { OUTBOX } from '@crews/app/src/sync/outbox';
 import { habitOfCrew } from '@crews/app/src/sync/records';
@@ -11,8 +10,9 @@ import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import WebSocket from 'ws';
 import { testStore } from '../phone/support/testStore';
+import { wordsIn } from '../phone/support/english';
 
-const words = wordsFor({ tags: () => ['en'], uses24HourClock: () => true });
+const words = wordsIn('en');
 
 export const OFFLINE = () => Promise.reject(new Error('offline'));
 export const ONLINE = (deliver) => deliver();

@@ -25,6 +25,12 @@ import { Tabs } from './Tabs';
 import { ThemesScreen } from '../screens/themes/ThemesScreen';
 import { OrderScreen } from '../screens/order/OrderScreen';
 import { TimerScreen } from '../screens/timer/TimerScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
+import { NotesScreen } from '../screens/notes/NotesScreen';
+import { StreakScreen } from '../screens/streak/StreakScreen';
+import { PrintScreen } from '../screens/print/PrintScreen';
+import { RecapScreen } from '../screens/recap/RecapScreen';
+import { LanguageScreen } from '../screens/language/LanguageScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -77,6 +83,12 @@ export function Navigation() {
         <Stack.Screen name="Themes" component={ThemesScreen} />
         <Stack.Screen name="Order" component={OrderScreen} />
         <Stack.Screen name="Timer" component={TimerScreen} />
+        <Stack.Screen name="Insights" component={InsightsScreen} />
+        <Stack.Screen name="Notes" component={NotesScreen} />
+        <Stack.Screen name="Streak" component={StreakScreen} />
+        <Stack.Screen name="Print" component={PrintScreen} />
+        <Stack.Screen name="Recap" component={RecapScreen} />
+        <Stack.Screen name="Language" component={LanguageScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
           <Stack.Screen name="HabitEditor" component={HabitEditorScreen} />
           <Stack.Screen name="Challenge" component={ChallengeScreen} />

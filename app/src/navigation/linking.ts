@@ -1,6 +1,7 @@
 import { isoDay } from '@crews/core';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { PhoneBase } from '../phone';
+import { LINK_PREFIX } from './links';
 import type { Routes } from './routes';
 
 const config = {
@@ -22,7 +23,7 @@ const config = {
 } satisfies LinkingOptions<Routes>['config'];
 
 function prefixesOf({ ports }: PhoneBase): string[] {
-  return ['habitcrews://', `${ports.serverUrl}/`];
+  return [LINK_PREFIX, `${ports.serverUrl}/`];
 }
 
 function stateOf(path: string) {

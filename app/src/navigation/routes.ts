@@ -19,6 +19,12 @@ export type Routes = {
   History: { habitId: string };
   Challenge: { habitId: string };
   Archive: undefined;
+  Language: undefined;
+  Recap: { period: 'month' | 'year'; day: Day } | { period: 'challenge'; habitId: string };
+  Print: { month: Day };
+  Streak: { habitId: string };
+  Notes: { habitId: string };
+  Insights: { habitId: string };
   Timer: { habitId: string };
   Order: undefined;
   Themes: undefined;

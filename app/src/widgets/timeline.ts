@@ -48,7 +48,7 @@ function translatingOnce({ t, ...words }: Words): Words {
   const phrases: Record<string, unknown> = {};
   const apply = (_: unknown, self: unknown, values: unknown[]) =>
     (phrases[JSON.stringify(values)] ??= Reflect.apply(t, self, values));
-  return { ...words, t: new Proxy(t, { apply }) };
+  return { ...words, t: new Proxy<Words['t']>(t, { apply }) };
 }
 
 export function timelineOf(sources: Sources): Timeline {

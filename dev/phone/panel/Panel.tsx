@@ -5,6 +5,8 @@ import { CrewSection } from './CrewSection';
 import { PurchaseSection } from './PurchaseSection';
 import { NotificationSection } from './NotificationSection';
 import { HealthSection } from './HealthSection';
+import { ScreenReaderSection } from './ScreenReaderSection';
+import { WidgetSection } from './WidgetSection';
 
 /** Beside the phone where there is room, and folded into a small tab where there is not. */
 export function Panel({ data }: { data: DataControls }) {
@@ -17,6 +19,8 @@ export function Panel({ data }: { data: DataControls }) {
       <PurchaseSection />
       <NotificationSection />
       <HealthSection />
+      <ScreenReaderSection />
+      <WidgetSection />
     </details>
   );
 }

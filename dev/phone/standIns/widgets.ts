@@ -11,6 +11,7 @@ import { demoGlance } from '../../demo/crewGlance';
 import { remembered } from '../remembered';
 import { clock } from './clock';
 import { locale } from './locale';
+import { openLink } from './openLink';
 
 const homeScreen = remembered<{ timeline: Timeline | null; taps: Tap[] }>('widgets', {
   timeline: null,
@@ -41,17 +42,13 @@ export const widgetControls = {
   appClosed,
   demoCrew,
 
-  showDemoCrew(on: boolean) {
+  async showDemoCrew(on: boolean) {
     const now = clock.now();
-    demoCrew.set(on ? crewEntries(wordsFor(locale), demoGlance(now), now) : null);
+    demoCrew.set(on ? crewEntries(await wordsFor(locale), demoGlance(now), now) : null);
   },
 
   press({ link, offer }: Press) {
-    if (!offer) {
-      history.pushState(null, '', link.replace(LINK_PREFIX, '/'));
-      dispatchEvent(new PopStateEvent('popstate'));
-      return;
-    }
+    if (!offer) return openLink(link.replace(LINK_PREFIX, '/'));
     const at = clock.now();
     const tappedOn = localTime(at, clock.timeZone()).day;
     const tap = { ...offer, id: crypto.randomUUID(), at, tappedOn };

@@ -1,8 +1,6 @@
-import { wordsFor } from '@crews/app/src/i18n/words';
 import { variable } from '@crews/app/src/store/watched';
 import { EMPTY_CENTRE, notificationCentre } from '@crews/dev/phone/standIns/notificationCentre.ts';
-
-export const wordsIn = (tag) => wordsFor({ tags: () => [tag], uses24HourClock: () => true });
+import { wordsIn } from './english';
 
 /** What `startReminders` needs around a store. Pass an earlier `centre.state` to restart it. */
 export function remindingPhone(

@@ -1,11 +1,9 @@
-import { wordsFor } from '@crews/app/src/i18n/words';
 import { variable } from '@crews/app/src/store/watched';
 import { startWidgets } from '@crews/app/src/widgets/startWidgets';
 import { day } from '@crews/core/habit.fixture';
 import { onTestFinished } from 'vitest';
 import { testStore } from './testStore';
-
-export const wordsIn = (tag) => wordsFor({ tags: () => [tag], uses24HourClock: () => true });
+import { wordsIn } from './english';
 
 /** The real store with the widgets running on this port. The other options are `testStore`'s. */
 export async function widgetPhone(port, { crew = null, ...options } = {}) {

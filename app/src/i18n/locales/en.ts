@@ -1,7 +1,12 @@
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import { widgets } from './en/widgets';
+import { insights } from './en/insights';
 import { reminders } from './en/reminders';
 import { pro } from './en/pro';
 import { crews } from './en/crews';
-export const en = {
+export const texts = {
+  ...widgets,
+  ...insights,
   ...reminders,
   ...pro,
   ...crews,
@@ -321,6 +326,17 @@ export const en = {
     habits: 'Habits',
     data: 'Your data',
     dataNote: 'Your habits are stored on this phone, with no account.',
+  },
+  language: {
+    title: 'Language',
+    device: 'Same as the phone',
+    choose: 'Or always use',
+    note: 'All but English are model-translated.',
+  },
+  permissions: {
+    camera: 'The camera takes proof photos for your crew and scans invites.',
+    photos: 'Pick a photo to post as proof. Only your crew sees it.',
+    health: 'Steps, sleep and workouts fill in your habits. The numbers stay on this phone.',
   },
   backup: {
     export: 'Export',

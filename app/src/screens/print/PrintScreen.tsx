@@ -28,7 +28,7 @@ const WAYS = [
 
 export function PrintScreen({ navigation, route }: ScreenProps<'Print'>) {
   const { store, ports } = usePhone();
-  const serverUrl = 'https://crews.example';
+  const { serverUrl } = ports;
   const words = useWords();
   const { t, format } = words;
   const today = useToday();

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import Languages from 'lucide-react-native/icons/languages';
 import Palette from 'lucide-react-native/icons/palette';
 import { PLAN } from '../../commands/plan';
 import { SETTINGS } from '../../commands/settings';
 import { useSlot } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
+import { LANGUAGES } from '../../i18n/languages';
 import { Card, Section } from '../../ui/Card';
 import { Row, Rows } from '../../ui/Row';
 import { themeInForce } from '../../ui/themes';
@@ -11,7 +13,7 @@ import { AppearanceChoice } from '../themes/AppearanceChoice';
 
 export function AppearanceSettings() {
   const navigation = useNavigation();
-  const { t } = useWords();
+  const { t, language } = useWords();
   const theme = themeInForce(useSlot(SETTINGS).theme, useSlot(PLAN));
   return (
     <Section title={t('settings.appearance')}>
@@ -24,6 +26,12 @@ export function AppearanceSettings() {
           title={t('themes.title')}
           detail={t(`themes.names.${theme}`)}
           onPress={() => navigation.navigate('Themes')}
+        />
+        <Row
+          icon={Languages}
+          title={t('language.title')}
+          detail={LANGUAGES[language].name}
+          onPress={() => navigation.navigate('Language')}
         />
       </Rows>
     </Section>

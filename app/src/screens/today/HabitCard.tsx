@@ -40,7 +40,7 @@ export function HabitCard({ streak, title, state, warning, quiet, ...onDay }: Pr
   const words = useWords();
   const { colors } = useTheme();
   const { tracked, day } = onDay;
-  const { id: habitId } = tracked.habit;
+  const { id: habitId, name } = tracked.habit;
   const open = () =>
     needsRepair(tracked)
       ? navigation.navigate('HabitEditor', { habitId })
@@ -69,14 +69,18 @@ export function HabitCard({ streak, title, state, warning, quiet, ...onDay }: Pr
             </Text>
           ) : null}
         </Touchable>
-        <View style={styles.streak}>
+        <Touchable
+          label={words.t('run.open', { name })}
+          onPress={() => navigation.navigate('Streak', { habitId })}
+          style={styles.streak}
+        >
           <Text variant="figure" color={quiet || streak.current === 0 ? 'muted' : 'ink'}>
             {words.format.number(streak.current)}
           </Text>
           <Text variant="caption" color="muted">
             {words.t(`streak.${streak.unit}.unit`, { count: streak.current })}
           </Text>
-        </View>
+        </Touchable>
       </View>
       {!quiet && <LogOne {...onDay} />}
     </Card>

@@ -1,119 +1,37 @@
-import { closureOf, decideMark, isBreakGoal, ruleOn, type Day, type MarkAction } from '@crews/core';
-import { useNavigation } from '@react-navigation/native';
+import type { Day } from '@crews/core';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useMarking } from '../../hooks/useMarking';
 import { useTracked } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
-import { describeStreak } from '../../i18n/describe';
-import { entryOn, needsRepair, streakOn, type Tracked } from '../../store/tracked';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
-import { TOUCH, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { joinPhrases } from '../../i18n/describe';
+import { streakOn } from '../../store/tracked';
+import { useCrewLine } from '../crews/useCrewLine';
 import { describeDay } from './describeDay';
-import { HabitCircle } from './HabitCircle';
+import { HabitCard } from './HabitCard';
 
 interface Props {
   habitId: string;
   day: Day;
   today: Day;
-  /** The habit is not due, so its card steps back. */
-  quiet?: boolean;
+  quiet: boolean;
 }
 
-export const HabitRow = memo(function HabitRow({ habitId, day, today, quiet }: Props) {
-  const navigation = useNavigation();
+/** It watches its own habit and no other, so a mark re-renders one row. */
+export const HabitRow = memo(function HabitRow({ habitId, ...card }: Props) {
   const words = useWords();
-  const { colors } = useTheme();
   const tracked = useTracked(habitId);
+  const crew = useCrewLine(tracked?.habit.crewId, card.day);
   if (!tracked) return null;
 
-  const { name } = tracked.habit;
-  const streak = streakOn(tracked, today);
-  const { state, warning } = describeDay(words, tracked, streak, day, today);
-  const open = () =>
-    needsRepair(tracked)
-      ? navigation.navigate('HabitEditor', { habitId })
-      : navigation.navigate('HabitDay', { habitId, day });
-
+  const streak = streakOn(tracked, card.today);
+  const { state, warning } = describeDay(words, tracked, streak, card.day, card.today);
   return (
-    <Card style={[styles.card, quiet && [styles.quiet, { borderColor: colors.line }]]}>
-      <View style={styles.row}>
-        <HabitCircle tracked={tracked} day={day} today={today} />
-        <Touchable
-          label={[name, state, warning, describeStreak(words, streak)].filter(Boolean).join(', ')}
-          onPress={open}
-          style={styles.summary}
-        >
-          <Text variant="heading" color={quiet ? 'muted' : 'ink'}>
-            {name}
-          </Text>
-          {state ? (
-            <Text variant="detail" color="muted">
-              {state}
-            </Text>
-          ) : null}
-          {warning ? (
-            <Text variant="emphasis" color="warning">
-              {warning}
-            </Text>
-          ) : null}
-        </Touchable>
-        <Touchable
-          label={words.t('run.open', { name })}
-          onPress={() => navigation.navigate('Streak', { habitId })}
-          style={styles.streak}
-        >
-          <Text variant="figure" color={quiet || streak.current === 0 ? 'muted' : 'ink'}>
-            {words.format.number(streak.current)}
-          </Text>
-          <Text variant="caption" color="muted">
-            {words.t(`streak.${streak.unit}.unit`, { count: streak.current })}
-          </Text>
-        </Touchable>
-      </View>
-      {!quiet && <LogOne tracked={tracked} day={day} today={today} />}
-    </Card>
+    <HabitCard
+      {...card}
+      tracked={tracked}
+      streak={streak}
+      title={tracked.habit.name}
+      state={joinPhrases(state, crew)}
+      warning={warning}
+    />
   );
-});
-
-const ONE_MORE: MarkAction = { type: 'add', amount: 1 };
-
-/** A break habit's second control. It says beforehand whether one more is a slip. */
-export function LogOne({ tracked, day, today }: { tracked: Tracked; day: Day; today: Day }) {
-  const { t } = useWords();
-  const { mark } = useMarking();
-  const { habit } = tracked;
-  const goal = ruleOn(habit.goals, day);
-  if (!isBreakGoal(goal) || closureOf(habit, day, today)) return null;
-  const slips = decideMark(goal, entryOn(tracked, day), ONE_MORE).status === 'missed';
-  return (
-    <View style={styles.log}>
-      <Button
-        small
-        tone="quiet"
-        label={slips ? t('mark.logSlip') : t('mark.logOne')}
-        spokenLabel={t(slips ? 'mark.logSlipFor' : 'mark.logOneFor', { name: habit.name })}
-        onPress={() => mark(habit, day, ONE_MORE)}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
-  quiet: { backgroundColor: 'transparent', borderWidth: 1 },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 1, paddingVertical: 12 },
-  streak: {
-    minWidth: TOUCH,
-    alignSelf: 'stretch',
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingStart: 10,
-    paddingEnd: 16,
-  },
-  log: { alignSelf: 'flex-start', marginStart: 74, marginEnd: 16, marginTop: -14, marginBottom: 8 },
 });

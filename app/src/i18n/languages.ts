@@ -1,0 +1,28 @@
+/** Nested texts. `locales.test.ts` holds each language to the English keys. */
+export interface Texts {
+  readonly [key: string]: string | Texts;
+}
+
+/** Each with its own name for itself. Only the one in use is ever loaded. */
+export const LANGUAGES = {
+  en: { name: 'English', load: () => import('./locales/en') },
+} satisfies Record<string, { name: string; load: () => Promise<{ texts: Texts }> }>;
+
+export type Language = keyof typeof LANGUAGES;
+
+export const LANGUAGE_CODES = Object.keys(LANGUAGES) as Language[];
+
+function languageOfTag(tag: string): Language | undefined {
+  return LANGUAGE_CODES.find((code) => code === tag.split('-')[0]);
+}
+
+/** The first of these that the app has, in any regional variant, or else English. */
+export function languageFor(tags: readonly string[]): Language {
+  return tags.map(languageOfTag).find(Boolean) ?? 'en';
+}
+
+/** Dates and numbers follow the language, as it is written in the device's region. */
+export function localeFor(language: Language, tags: readonly string[]): string {
+  const tag = tags.find((it) => languageOfTag(it) === language) ?? tags[0] ?? '';
+  return language + (/-([A-Z]{2}|\d{3})\b/.exec(tag)?.[0] ?? '');
+}

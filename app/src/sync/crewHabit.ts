@@ -9,6 +9,7 @@ import {
   PLAIN_DRAFT,
   resumeHabit,
   ruleOn,
+  sameMark,
   type Day,
   type Entry,
   type Habit,
@@ -17,7 +18,7 @@ import {
 import { putRules } from '../commands/habits';
 import type { Reader } from '../store/store';
 import type { Transaction } from '../store/transaction';
-import { enqueue, isPending, shareMark } from './outbox';
+import { enqueue, isCountPrivate, isPending, shareMark } from './outbox';
 import { habitOfCrew, LINKS, MEMBERSHIPS, type Link } from './records';
 import { unlink } from './unlink';
 import { requireHabit } from '../commands/refusal';
@@ -148,17 +149,16 @@ export async function takeDays(
     const own = await tx.entry(habit.id, date);
     if (isPending(tx, userId, 'mark', { crewId, date }) || (!answers && updatedAt < own.updatedAt))
       continue;
-    const withheld = count === null && (answers || updatedAt === own.updatedAt);
-    if (status === own.status && (withheld || count === own.count)) {
-      if (updatedAt !== own.updatedAt) taken.push({ ...own, updatedAt });
-    } else {
-      // The server has no count for a break habit or health data, so one that agrees is made up.
-      const mark =
-        count === null
-          ? decideMark(ruleOn(habit.goals, date), own, { type: 'choose', status })
-          : { count };
+    // Where the server is told no count, the phone keeps its own for as long as that agrees.
+    const mark =
+      count === null && isCountPrivate(habit, own)
+        ? status === own.status
+          ? own
+          : decideMark(ruleOn(habit.goals, date), own, { type: 'choose', status })
+        : { status, count };
+    if (!sameMark(mark, own))
       taken.push({ ...own, status, count: mark.count, source: 'manual', updatedAt });
-    }
+    else if (updatedAt !== own.updatedAt) taken.push({ ...own, updatedAt });
   }
   await tx.putEntries(habit.id, taken);
 }

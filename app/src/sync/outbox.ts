@@ -81,12 +81,16 @@ export function dropQueued(tx: Transaction, unwanted: (queued: Queued) => boolea
     if (unwanted(queued)) tx.deleteRecord(OUTBOX, key);
 }
 
+export function isCountPrivate({ kind, health }: Habit, { source }: Entry): boolean {
+  return kind === 'break' || health !== null || source === 'health';
+}
+
 /** Queues what the crew may know of a day: nothing of a solo habit, or from before joining. */
-export function shareMark(tx: Transaction, { crewId, kind, health }: Habit, entry: Entry): void {
+export function shareMark(tx: Transaction, habit: Habit, entry: Entry): void {
+  const { crewId } = habit;
   const link = crewId !== null && tx.record(LINKS, crewId);
   if (!link || entry.date < link.joinedOn) return;
   const { date, status, updatedAt } = entry;
-  const countIsPrivate = kind === 'break' || health !== null || entry.source === 'health';
-  const count = countIsPrivate ? null : entry.count;
+  const count = isCountPrivate(habit, entry) ? null : entry.count;
   enqueue(tx, link.userId, { name: 'mark', input: { crewId, date, status, count, updatedAt } });
 }

@@ -16,7 +16,9 @@ export function isClockWrong(today: Day): boolean {
 /** Null when `day` can be marked. `today` is the day of the tap, however late it is applied. */
 export function closureOf(habit: Habit, day: Day, today: Day): Closure | null {
   if (isClockWrong(today)) return 'clockWrong';
-  const standing = standingOf(habit, today);
+  // A lock that began after the tap takes nothing from it.
+  const pauses = habit.pauses.filter(({ from }) => from <= today);
+  const standing = standingOf({ ...habit, pauses }, today);
   if (standing !== 'active') return standing;
   if (day < habit.start) return 'beforeStart';
   if (habit.end !== null && day > habit.end) return 'afterEnd';

@@ -122,6 +122,14 @@ test('only today and yesterday are open', () => {
   expect(closureOf(aHabit(), 0, 0)).toBe('clockWrong');
 });
 
+test('a tap that is applied late is judged by how the habit stood on its day', () => {
+  const locked = pauseHabit(aHabit(), 'plan', START + 3, null);
+  expect([2, 3].map((offset) => closureOf(locked, START + offset, START + offset))).toEqual([
+    null,
+    'locked',
+  ]);
+});
+
 test('the last day of a challenge is editable as yesterday, and then it is complete', () => {
   const end = START + 20;
   const challenge = aHabit({ kind: 'challenge', end });

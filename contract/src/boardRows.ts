@@ -63,7 +63,7 @@ export function boardRows(board: Board, viewerId: string, now: number): BoardRow
     const nudged = board.nudges.some(
       ({ from, to, date }) => from === viewerId && to === member.userId && date === theirDate,
     );
-    const needsNudge = today.outcome === 'open' && member.userId !== viewerId;
+    const needsNudge = today.outcome === 'open' && member.userId !== viewerId && !member.blocked;
     return {
       member,
       today,

@@ -52,6 +52,21 @@ test('a public request carries no token, and a hopeless one is not sent', async 
   expect(fetch.mock.calls.map(([, { headers }]) => headers)).toEqual([{}]);
 });
 
+test("a photo travels as its bytes, and a hotel's login page is not taken for one", async () => {
+  const jpeg = Uint8Array.of(0xff, 0xd8, 0xff, 0);
+  const photo = { crewId: id, photoId: id, date: 20858, size: 'full', jpeg };
+  const fetch = answering(200, { photo: null });
+  await clientWith(fetch).postPhoto(photo);
+  expect(fetch.mock.calls[0]).toMatchObject([
+    `https://crews.example/v1/crews/${id}/days/2027-02-09/photos/${id}`,
+    { body: jpeg, headers: { 'content-type': 'image/jpeg' } },
+  ]);
+  expect(await clientWith(async () => new Response(jpeg)).photoFile(photo)).toEqual(jpeg);
+  await expect(clientWith(answering(200, '<html>')).photoFile(photo)).rejects.toMatchObject({
+    reason: 'foreignReply',
+  });
+});
+
 const stalledBody = async (_, { signal }) => ({
   ok: true,
   text: () => new Promise((_, reject) => signal.addEventListener('abort', reject)),

@@ -12,6 +12,9 @@ export interface Endpoint {
   access: Access;
   params?: z.ZodObject;
   body?: z.ZodObject;
+  /** The body is a JPEG's bytes, given as the input's `jpeg`. */
+  takesJpeg?: true;
+  /** JSON, unless it is `jpegSchema`. */
   reply: z.ZodType;
   /** Besides those that any request, or any at its access level, can meet. */
   errors?: readonly ErrorCode[];
@@ -19,7 +22,8 @@ export interface Endpoint {
 
 /** The path's parameters and the body's fields, as one object. */
 export type Input<E extends Endpoint> = (E extends { params: infer P } ? z.output<P> : unknown) &
-  (E extends { body: infer B } ? z.output<B> : unknown);
+  (E extends { body: infer B } ? z.output<B> : unknown) &
+  (E extends { takesJpeg: true } ? { jpeg: Uint8Array } : unknown);
 
 export type Reply<E extends Endpoint> = z.output<E['reply']>;
 
@@ -40,6 +44,7 @@ export const idSchema = z.guid().toLowerCase();
 
 export const inCrew = z.object({ crewId: idSchema });
 export const done = z.object({});
+export const jpegSchema = z.custom<Uint8Array>((bytes) => bytes instanceof Uint8Array);
 
 /** What waits in an outbox. The phone makes the id once, and a repeat changes nothing. */
 export const action = z.object({ actionId: idSchema });

@@ -11,11 +11,16 @@ export const ERROR_STATUS = {
   /** Not even Pro allows it. */
   crewLimit: 403,
   removedFromCrew: 403,
+  accountBanned: 403,
   routeNotFound: 404,
   /** A crew that does not exist and one that the caller is not in look alike. */
   crewNotFound: 404,
   memberNotFound: 404,
   inviteNotFound: 404,
+  /** Also one that has expired, or is hidden from the caller. */
+  photoNotFound: 404,
+  /** It is gone, or the caller's own. */
+  nothingToReport: 404,
   methodNotOffered: 404,
   crewFull: 409,
   crewIdTaken: 409,
@@ -24,7 +29,18 @@ export const ERROR_STATUS = {
   dayClosed: 409,
   beforeJoin: 409,
   nudgeNotNeeded: 409,
+  photoIdTaken: 409,
+  /** The day's uploads are used up. */
+  photoLimit: 409,
+  commentLimit: 409,
+  /** Another account holds it, and Restore would move it. */
+  purchaseTaken: 409,
+  /** Too many bytes or, in a photo, too many pixels. */
   tooLarge: 413,
+  /** Not a whole JPEG. */
+  photoInvalid: 422,
+  /** Forged, another app's, unpaid, refunded or over. */
+  purchaseInvalid: 422,
   identityInvalid: 422,
   codeWrong: 422,
   /** Also a code that is used up, or was never sent. */
@@ -32,6 +48,10 @@ export const ERROR_STATUS = {
   rateLimited: 429,
   serverFault: 500,
   signInUnavailable: 503,
+  /** The App Store or Google Play. */
+  storeUnavailable: 503,
+  /** Where the photos are kept. */
+  storageUnavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
@@ -40,7 +60,7 @@ export const refusalSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   /** With `invalidRequest`. Where a user can cause the problem, it is one of core's codes. */
   fields: z.array(z.object({ path: z.string(), problem: z.string() })).optional(),
-  /** With `rateLimited`. */
+  /** With `rateLimited` and `photoLimit`. */
   retryAfterMs: z.number().optional(),
 });
 

@@ -14,6 +14,21 @@ export const SESSION = { lifeMs: 180 * DAY_MS, renewAfterMs: DAY_MS };
 export const EMAIL_CODE = { digits: 6, lifeMs: 10 * MINUTE_MS, tries: 5 };
 export const REFERRAL = { days: 7, grants: 4, windowMs: 365 * DAY_MS };
 
+export const PHOTO = {
+  lifeDays: 7,
+  /** The longer side, in pixels, of what is stored. */
+  side: 2048,
+  thumbnailSide: 480,
+  maxBytes: 8 * 1024 * 1024,
+  maxPixels: 4096 * 4096,
+  /** How long one may take to travel. */
+  transferMs: 2 * MINUTE_MS,
+};
+
+export const COMMENT = { maxLength: 300, perMemberAndPhoto: 50 };
+export const USAGE = { maxCount: 10_000, maxCrashes: 10, maxFrames: 30, keptDays: 90 };
+export const REPORTS_KEPT_DAYS = 90;
+
 export const SOCKET = {
   heartbeatMs: 30_000,
   messageBytes: 4096,
@@ -36,4 +51,7 @@ export const RATES = {
   codesPerClient: { max: 20, windowMs: HOUR_MS },
   codeTriesPerClient: { max: 60, windowMs: HOUR_MS },
   wrongInvitesPerClient: { max: 30, windowMs: HOUR_MS },
+  photosPerAccount: { max: 20, windowMs: DAY_MS },
+  purchasesPerAccount: { max: 60, windowMs: HOUR_MS },
+  usagePerClient: { max: 120, windowMs: HOUR_MS },
 } satisfies Record<string, Rate>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { api } from './api';
-import { action, done, errorsOf, type Endpoint } from './endpoint';
+import { action, done, errorsOf, jpegSchema, type Endpoint } from './endpoint';
 import { ERROR_STATUS, refusalSchema } from './errors';
 import { accountSchema, proSchema } from './features/account';
 import { nudgeSchema, reactionSchema } from './features/cheers';
@@ -11,11 +11,13 @@ import {
   membershipSchema,
 } from './features/crews';
 import { crewDaySchema } from './features/marks';
+import { commentsSchema, photoReactionSchema, photoSchema } from './features/photos';
 import { signedInSchema } from './features/signIn';
 
 const SHARED = {
   Account: accountSchema,
   Action: action,
+  Comments: commentsSchema,
   Crew: crewSchema,
   CrewDay: crewDaySchema,
   CrewHabit: crewHabitSchema,
@@ -23,6 +25,8 @@ const SHARED = {
   Done: done,
   Membership: membershipSchema,
   Nudge: nudgeSchema,
+  Photo: photoSchema,
+  PhotoReaction: photoReactionSchema,
   Pro: proSchema,
   Reaction: reactionSchema,
   Refusal: refusalSchema,
@@ -44,13 +48,15 @@ export function openApiDocument() {
   for (const [id, schema] of Object.entries(SHARED)) named.add(schema, { id });
 
   function content(schema: z.ZodType, ownName: string) {
+    if (schema === jpegSchema) return { 'image/jpeg': {} };
     const id = named.get(schema)?.id ?? ownName;
     named.add(schema, { id });
     return { 'application/json': { schema: { $ref: uri(id) } } };
   }
 
   function operation(name: string, endpoint: Endpoint) {
-    const { summary, access, params, body, reply } = endpoint;
+    const { summary, access, params, reply } = endpoint;
+    const body = endpoint.takesJpeg ? jpegSchema : endpoint.body;
     const codes = errorsOf(endpoint);
     const refusals = codes.map((code) => {
       const alike = codes.filter((other) => ERROR_STATUS[other] === ERROR_STATUS[code]);

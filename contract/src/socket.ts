@@ -3,6 +3,7 @@ import { idSchema, inCrew } from './endpoint';
 import { nudgeSchema, reactionSchema } from './features/cheers';
 import { departureSchema } from './features/crews';
 import { crewDaySchema } from './features/marks';
+import { onPhoto, photoReactionSchema, photoSchema } from './features/photos';
 
 export const SOCKET_PATH = '/v1/live';
 
@@ -34,9 +35,14 @@ const serverMessageSchema = z.discriminatedUnion('type', [
   message('mark').extend({ ...inCrew.shape, userId: idSchema, day: crewDaySchema }),
   message('reaction').extend({ ...inCrew.shape, ...reactionSchema.shape }),
   message('crewChanged').extend(inCrew.shape),
+  message('photoPosted').extend({ ...inCrew.shape, photo: photoSchema }),
+  message('photoRemoved').extend(onPhoto.shape),
+  message('photoReaction').extend({ ...onPhoto.shape, ...photoReactionSchema.shape }),
+  message('commentsChanged').extend(onPhoto.shape),
 
   message('nudge').extend({ ...inCrew.shape, ...nudgeSchema.shape }),
   message('departed').extend(departureSchema.shape),
+  message('reportsChanged').extend(inCrew.shape),
   message('accountChanged'),
   message('reload'),
 ]);

@@ -13,10 +13,21 @@ export const localeSchema = z.object({
   language: z.string().regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$/),
 });
 
+export const platformSchema = z.enum(['ios', 'android']);
+export const productSchema = z.enum(['pro_monthly', 'pro_yearly', 'pro_lifetime']);
+
+const bought = z.object({ platform: platformSchema, productId: productSchema });
+
+/** As its store last described it. A null `until` is for life. */
+const purchaseSchema = bought.extend({ until: isoInstant.nullable(), renews: z.boolean() });
+
 export const proSchema = z.object({
   plan: z.enum(['free', 'pro']),
-  /** When the Pro that the server knows of ends, or ended. */
+  /** When the Pro that the server knows of ends, or ended. With Pro, null is for life. */
   until: isoInstant.nullable(),
+  purchase: purchaseSchema.nullable(),
+  /** When the referral days end, or ended. They wait for a subscription's paid time to pass. */
+  referralUntil: isoInstant.nullable(),
   /** The referral grants of the last twelve months, oldest first. */
   grants: z.array(isoInstant),
   grantsLeft: z.int(),
@@ -35,6 +46,8 @@ export const accountSchema = z.object({
 });
 
 export type Locale = z.output<typeof localeSchema>;
+export type Platform = z.output<typeof platformSchema>;
+export type VerifiedPurchase = z.output<typeof purchaseSchema>;
 export type Pro = z.output<typeof proSchema>;
 export type Account = z.output<typeof accountSchema>;
 
@@ -60,6 +73,20 @@ export const accountEndpoints = {
       .extend({ name: displayNameSchema, color: colorSchema, acceptTerms: z.literal(true) })
       .partial(),
     reply: accountSchema,
+  },
+  verifyPurchase: {
+    summary: 'Check a purchase with its store, and tie it to this account',
+    method: 'POST',
+    path: '/v1/account/purchase',
+    access: 'account',
+    body: bought.extend({
+      /** Apple's signed transaction, or Google's purchase token. */
+      token: z.string().regex(/^[ -~]{1,16384}$/),
+      /** Takes the purchase from another account that holds it. */
+      restore: z.boolean(),
+    }),
+    reply: proSchema,
+    errors: ['purchaseInvalid', 'purchaseTaken', 'storeUnavailable', 'methodNotOffered'],
   },
   deleteAccount: {
     summary: 'Leave every crew, end every session and erase the person',

@@ -15,6 +15,8 @@ const boardMemberSchema = personSchema.extend({
   /** The member's date when the board was read. */
   today: isoDay,
   joinedOn: isoDay,
+  /** By the caller. Nobody is told that they are blocked. */
+  blocked: z.boolean(),
   checkpoint: checkpointSchema.extend({ through: isoDay, since: isoDay.nullable() }).nullable(),
   /** These two cover the last seven days and everything after the checkpoint. */
   days: z.array(crewDaySchema),

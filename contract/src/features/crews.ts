@@ -48,6 +48,7 @@ export const membershipSchema = z.object({
   /** Counts as the caller's own crew under the plan, whoever is admin. */
   founder: z.boolean(),
   inviteCode: z.string(),
+  muted: z.boolean(),
   pauses: ownPausesSchema,
   /** `ownDays` has nothing new for a phone that holds this cursor. */
   cursor: z.int(),
@@ -79,6 +80,8 @@ export const crewEndpoints = {
     reply: z.object({
       memberships: z.array(membershipSchema),
       departures: z.array(departureSchema),
+      /** By crew id, the length of each of the caller's moderation queues that is not empty. */
+      openReports: z.record(z.string(), z.int()),
     }),
   },
   startCrew: {

@@ -26,7 +26,7 @@ export type InvitePreview = z.output<typeof invitePreviewSchema>;
 
 /** In the body, so that no proxy logs it with the path. */
 const invite = z.object({ code: inviteCodeSchema });
-const actionOnMember = action.extend({ userId: idSchema });
+export const actionOnMember = action.extend({ userId: idSchema });
 
 export const memberEndpoints = {
   previewInvite: {

@@ -54,7 +54,7 @@ export const signInEndpoints = {
     access: 'public',
     body: localeSchema.extend({ identityToken: providerToken, authorizationCode: providerToken }),
     reply: signedInSchema,
-    errors: ['identityInvalid', 'methodNotOffered', 'signInUnavailable'],
+    errors: ['identityInvalid', 'accountBanned', 'methodNotOffered', 'signInUnavailable'],
   },
   signInWithGoogle: {
     summary: "Trade Google's identity token for a session",
@@ -63,7 +63,7 @@ export const signInEndpoints = {
     access: 'public',
     body: localeSchema.extend({ identityToken: providerToken }),
     reply: signedInSchema,
-    errors: ['identityInvalid', 'methodNotOffered', 'signInUnavailable'],
+    errors: ['identityInvalid', 'accountBanned', 'methodNotOffered', 'signInUnavailable'],
   },
   sendEmailCode: {
     summary: 'Email a sign-in code, which replaces any earlier one',
@@ -81,7 +81,7 @@ export const signInEndpoints = {
     access: 'public',
     body: localeSchema.extend({ email: emailSchema, code: emailCodeSchema }),
     reply: signedInSchema,
-    errors: ['codeWrong', 'codeExpired', 'methodNotOffered'],
+    errors: ['codeWrong', 'codeExpired', 'accountBanned', 'methodNotOffered'],
   },
   renewSession: {
     summary: 'A fresh token for this session. The old one stays good, so a lost reply is harmless',

@@ -1,4 +1,4 @@
-import { HOUR_MS, SOCKET } from '@crews/contract';
+import { MINUTE_MS, SOCKET } from '@crews/contract';
 import { createDb } from './db/connection';
 import { migrate } from './db/migrate';
 import { accountRoutes } from './features/account/routes';
@@ -9,11 +9,23 @@ import { createNoticeBatcher } from './features/live/notices';
 import { serveSockets } from './features/live/routes';
 import { markRoutes } from './features/marks/routes';
 import { memberRoutes } from './features/members/routes';
+import { commentRoutes } from './features/photos/comments';
+import { deleteLooseFiles } from './features/photos/files';
+import { postingRoutes } from './features/photos/posting';
+import { photoRoutes } from './features/photos/routes';
+import { purchaseRoutes } from './features/pro/purchases';
+import { deliverPush } from './features/push/delivery';
+import { pushRoutes } from './features/push/routes';
+import { blockRoutes } from './features/safety/blocks';
+import { reportRoutes } from './features/safety/reports';
 import { signInRoutes } from './features/signIn/routes';
 import { createSessionTokens } from './features/signIn/sessionTokens';
+import { serveSite } from './features/site/routes';
+import { usageRoutes } from './features/usage/routes';
 import { createHttp } from './http/createHttp';
 import { discreet } from './http/logging';
 import { createRouter } from './http/router';
+import { createJobs } from './jobs/jobs';
 import type { ServerDeps } from './ports';
 import type { Services } from './services';
 import { sweep } from './sweep';
@@ -27,6 +39,14 @@ const FEATURES = [
   markRoutes,
   boardRoutes,
   cheerRoutes,
+  postingRoutes,
+  photoRoutes,
+  commentRoutes,
+  reportRoutes,
+  blockRoutes,
+  pushRoutes,
+  purchaseRoutes,
+  usageRoutes,
 ];
 
 export type Server = Awaited<ReturnType<typeof createServer>>;
@@ -46,22 +66,33 @@ export async function createServer(deps: ServerDeps) {
     tokens: createSessionTokens(config.SESSION_SECRET, clock),
     throttle: createThrottle(db, clock, config),
     batcher: createNoticeBatcher(db, logger),
+    jobs: createJobs(db, logger),
   };
   const http = await createHttp(services);
   const sockets = await serveSockets(http, services);
   const route = createRouter(http, services);
   for (const addRoutes of FEATURES) addRoutes(route, services);
+  await serveSite(http, services);
 
-  const chores = { heartbeat: sockets.heartbeat, sweep: () => sweep(services) };
-  const repeat = (chore: keyof typeof chores, everyMs: number) =>
+  const { jobs } = services;
+  const { heartbeat } = sockets;
+  await jobs.start({
+    push: (job) => deliverPush(services, job),
+    looseFiles: () => deleteLooseFiles(services),
+    sweep: () => sweep(services),
+  });
+  const repeat = (chore: () => Promise<void>, everyMs: number) =>
     setInterval(() => {
-      chores[chore]().catch((err: unknown) => logger.error({ err }, `${chore} failed`));
+      chore().catch((err: unknown) => logger.error({ err }, 'chore failed'));
     }, everyMs);
-  const timers = [repeat('heartbeat', SOCKET.heartbeatMs), repeat('sweep', HOUR_MS)];
+  const timers = [
+    repeat(heartbeat, SOCKET.heartbeatMs),
+    repeat(() => jobs.addHourly('sweep'), MINUTE_MS),
+  ];
   http.addHook('onClose', async () => {
     timers.forEach(clearInterval);
-    await services.batcher.flush();
+    await Promise.all([services.batcher.flush(), jobs.stop()]);
   });
 
-  return { http, db, route, ...chores };
+  return { http, db, route, services, heartbeat, sweep: () => sweep(services) };
 }

@@ -1,6 +1,7 @@
 import type { Db } from './db/connection';
 import type { NoticeBatcher } from './features/live/notices';
 import type { SessionTokens } from './features/signIn/sessionTokens';
+import type { Jobs } from './jobs/jobs';
 import type { ServerDeps } from './ports';
 import type { Throttle } from './throttle';
 
@@ -10,4 +11,5 @@ export interface Services extends ServerDeps {
   tokens: SessionTokens;
   throttle: Throttle;
   batcher: NoticeBatcher;
+  jobs: Jobs;
 }

@@ -1,4 +1,4 @@
-import { RATES, Refusal } from '@crews/contract';
+import { RATES, Refusal, type ErrorCode } from '@crews/contract';
 import { sql } from 'kysely';
 import type { Config } from './config';
 import type { Db } from './db/connection';
@@ -9,12 +9,12 @@ type RateName = Exclude<keyof typeof RATES, 'requests'>;
 
 export type Throttle = ReturnType<typeof createThrottle>;
 
-/** The limits on guessing and on mail. They are counted in PostgreSQL, for all processes at once. */
+/** The limits that are counted in PostgreSQL, for all processes at once. */
 export function createThrottle(db: Db, clock: Clock, config: Config) {
   const keyOf = (rate: RateName, who: string) => keyedHash(config.SESSION_SECRET, rate, who);
   return {
     /** Counts an attempt before it is made, so that parallel ones cannot slip past. */
-    async spend(rate: RateName, who: string): Promise<void> {
+    async spend(rate: RateName, who: string, refusal: ErrorCode = 'rateLimited'): Promise<void> {
       const now = clock.now();
       const { max, windowMs } = RATES[rate];
       const running = sql`throttles.expires_at > ${now}`;
@@ -30,7 +30,7 @@ export function createThrottle(db: Db, clock: Clock, config: Config) {
         .returning(['spent', 'expiresAt'])
         .executeTakeFirstOrThrow();
       if (spent > max * (rate.endsWith('PerClient') ? config.CLIENT_RATE_FACTOR : 1)) {
-        throw new Refusal('rateLimited', { retryAfterMs: expiresAt - now });
+        throw new Refusal(refusal, { retryAfterMs: expiresAt - now });
       }
     },
 

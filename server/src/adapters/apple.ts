@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { AppleSettings } from '../config';
 import type { AppleSignIn } from '../ports';
 import { identityClaims, identityTokenReader } from './identityToken';
+import { ServiceError } from './serviceError';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
 
@@ -12,13 +13,6 @@ const TIMEOUT_MS = 5000;
 
 const grantSchema = z.object({ refresh_token: z.string(), id_token: z.string() });
 const complaintSchema = z.object({ error: z.string() });
-
-/** Its code, such as `invalid_client`, is what the operator finds in the log. */
-class AppleError extends Error {
-  constructor(readonly code: string | number) {
-    super(`Apple answered ${code}`);
-  }
-}
 
 export function appleVerifier(bundleId: string, keys: JWTVerifyGetKey): AppleSignIn['verify'] {
   const read = identityTokenReader(
@@ -55,9 +49,11 @@ export function appleSignIn(settings: AppleSettings, origin = APPLE_ISSUER): App
     });
     const text = await response.text();
     if (response.ok) return text;
-    if (response.status !== 400) throw new AppleError(response.status);
+    if (response.status !== 400) throw new ServiceError('Apple', response.status);
     const { error } = complaintSchema.parse(JSON.parse(text));
-    throw error === 'invalid_grant' ? new Refusal('identityInvalid') : new AppleError(error);
+    throw error === 'invalid_grant'
+      ? new Refusal('identityInvalid')
+      : new ServiceError('Apple', error);
   }
 
   return {

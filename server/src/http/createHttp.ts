@@ -1,4 +1,4 @@
-import { ERROR_STATUS, MAX_BODY_BYTES, RATES, Refusal } from '@crews/contract';
+import { ERROR_STATUS, MAX_BODY_BYTES, PHOTO, RATES, Refusal } from '@crews/contract';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import fastify, {
   type FastifyBaseLogger,
@@ -40,10 +40,13 @@ export async function createHttp({ config, logger, tokens }: Services): Promise<
     loggerInstance: logger as FastifyBaseLogger,
     logController: new RequestLog(),
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 30_000,
+    requestTimeout: PHOTO.transferMs,
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
     frameworkErrors: refuse,
   });
+  http.addContentTypeParser('image/jpeg', { parseAs: 'buffer' }, (_, bytes, done) =>
+    done(null, bytes),
+  );
   http.setErrorHandler(refuse);
   http.setNotFoundHandler((request, reply) => refuse(new Refusal('routeNotFound'), request, reply));
 

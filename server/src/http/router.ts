@@ -1,5 +1,7 @@
 import {
   inCrew,
+  jpegSchema,
+  PHOTO,
   Refusal,
   validOrRefused,
   type Endpoint,
@@ -11,6 +13,7 @@ import { requireAccess, type Caller } from '../access';
 import type { Db } from '../db/connection';
 import { lockAccounts, lockCrew } from '../db/locks';
 import type { Services } from '../services';
+import { createUploadGate } from './uploads';
 
 interface Call<E extends Endpoint> {
   input: Input<E>;
@@ -43,8 +46,10 @@ function callerOf({ caller }: FastifyRequest): Caller {
 
 /** Every endpoint is served through the function that this returns. */
 export function createRouter(http: FastifyInstance, { db, clock }: Services): Route {
+  const admitUpload = createUploadGate();
+
   return (endpoint, handle, { shortcut } = {}) => {
-    const { method, path, access, params, body, reply } = endpoint;
+    const { method, path, access, params, body, takesJpeg, reply } = endpoint;
 
     const crewOf = (request: FastifyRequest) =>
       access === 'member' || access === 'admin'
@@ -59,6 +64,7 @@ export function createRouter(http: FastifyInstance, { db, clock }: Services): Ro
       const call: Call<Endpoint> = {
         input: {
           ...(body && validOrRefused(body.safeParse(request.body))),
+          ...(takesJpeg && { jpeg: request.body }),
           ...(params && validOrRefused(params.safeParse(request.params))),
         },
         caller: request.caller as Caller,
@@ -79,19 +85,26 @@ export function createRouter(http: FastifyInstance, { db, clock }: Services): Ro
     http.route({
       method,
       url: path,
+      bodyLimit: takesJpeg && PHOTO.maxBytes,
       // Before the body is read, so that a stranger's is never taken in.
-      async preParsing(request) {
+      async preParsing(request, response) {
         if (shortcut) callerOf(request);
         else await admit(request, db);
+        if (!takesJpeg) return;
+        // Or the larger limit would be spent on parsing JSON.
+        if (request.headers['content-type'] !== 'image/jpeg') throw new Refusal('photoInvalid');
+        admitUpload(callerOf(request).userId, response);
       },
-      async handler(request) {
+      async handler(request, response) {
         const call = callOf(request);
         if (shortcut) {
           const quick = await shortcut(call);
           if (quick) return reply.encode(quick);
           await admit(request, db);
         }
-        return reply.encode(await handle(call));
+        const answer = reply.encode(await handle(call));
+        if (reply === jpegSchema) response.type('image/jpeg');
+        return answer;
       },
     });
   };

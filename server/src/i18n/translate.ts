@@ -11,12 +11,18 @@ type Blanks<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
   ? Name | Blanks<Rest>
   : never;
 
+const resources = { en: { translation: en } };
+
+export const LANGUAGES = Object.keys(resources);
+
 const i18n = createInstance();
 await i18n.init({
-  resources: { en: { translation: en } },
+  resources,
   fallbackLng: 'en',
   interpolation: { escapeValue: false },
 });
+
+export const directionOf = (language: string) => i18n.dir(language);
 
 /** Plain text in the nearest language that there is. A page must escape it. */
 export function translate<K extends Key>(

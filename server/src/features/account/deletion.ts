@@ -1,4 +1,4 @@
-import { Refusal } from '@crews/contract';
+import { Refusal, type Departure } from '@crews/contract';
 import type { Db } from '../../db/connection';
 import { lockCrew } from '../../db/locks';
 import type { Tables } from '../../db/tables';
@@ -9,12 +9,22 @@ import { crewIdsOf } from './queries';
 
 type Revocation = Tables['appleRevocations'];
 
-/** Returns the Apple tokens to revoke. They are queued, so that Apple being away loses none. */
-export async function eraseAccount(tx: Db, userId: string, now: number): Promise<Revocation[]> {
+/** The account must be locked. */
+export async function leaveEveryCrew(
+  tx: Db,
+  userId: string,
+  reason: Departure['reason'],
+  now: number,
+): Promise<void> {
   for (const crewId of await crewIdsOf(tx, userId)) {
     await lockCrew(tx, crewId);
-    await depart(tx, { crewId, userId }, 'left', now);
+    await depart(tx, { crewId, userId }, reason, now);
   }
+}
+
+/** Returns the Apple tokens to revoke. They are queued, so that Apple being away loses none. */
+export async function eraseAccount(tx: Db, userId: string, now: number): Promise<Revocation[]> {
+  await leaveEveryCrew(tx, userId, 'left', now);
   const revocations = await tx
     .insertInto('appleRevocations')
     .columns(['refreshToken'])

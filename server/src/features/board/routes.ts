@@ -1,4 +1,5 @@
 import { api, BOARD_DAYS, localTime, Refusal, type BoardMember, type Crew } from '@crews/contract';
+import type { Seat } from '../../access';
 import type { Db } from '../../db/connection';
 import type { Route } from '../../http/router';
 import type { Services } from '../../services';
@@ -17,9 +18,9 @@ function withoutCountedPast(member: BoardMember): BoardMember {
   };
 }
 
-async function boardMembers(db: Db, crew: Crew, now: number): Promise<BoardMember[]> {
+async function boardMembers(db: Db, crew: Crew, viewer: Seat, now: number): Promise<BoardMember[]> {
   const members = [];
-  for (const { revision, ...row } of await readMembers(db, crew.id, todaysOnEarth(now).from)) {
+  for (const { revision, ...row } of await readMembers(db, viewer, todaysOnEarth(now).from)) {
     const member = { ...row, today: localTime(now, row.timeZone).day };
     const later = laterCheckpoint(crew.habit, member);
     if (later) await saveCheckpoint(db, { crewId: crew.id, userId: row.userId, revision }, later);
@@ -30,13 +31,14 @@ async function boardMembers(db: Db, crew: Crew, now: number): Promise<BoardMembe
 
 export function boardRoutes(route: Route, { db }: Services): void {
   route(api.board, async ({ input: { crewId }, caller: { userId }, now }) => {
+    const viewer = { crewId, userId };
     const earliestToday = todaysOnEarth(now).from;
     const [{ crew }, reactions, nudges] = await Promise.all([
-      readMembership(db, { crewId, userId }),
-      reactionsSince(db, crewId, earliestToday - BOARD_DAYS + 1),
-      nudgesSince(db, { crewId, userId }, earliestToday),
+      readMembership(db, viewer),
+      reactionsSince(db, viewer, earliestToday - BOARD_DAYS + 1),
+      nudgesSince(db, viewer, earliestToday),
     ]);
-    const members = await boardMembers(db, crew, now);
+    const members = await boardMembers(db, crew, viewer, now);
     const todays = new Map(members.map((member) => [member.userId, member.today]));
     // The members were read last, so the caller was one for all that is above.
     if (!todays.has(userId)) throw new Refusal('crewNotFound');

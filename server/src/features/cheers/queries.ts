@@ -3,6 +3,7 @@ import type { Day } from '@crews/core';
 import type { Seat } from '../../access';
 import type { Db } from '../../db/connection';
 import type { CheerKey } from '../../db/tables';
+import { noBlockBetween } from '../safety/visibility';
 
 const PARTIES = ['senderId as from', 'receiverId as to', 'date'] as const;
 
@@ -15,11 +16,12 @@ export function readReaction(db: Db, key: CheerKey): Promise<Reaction | undefine
     .executeTakeFirst();
 }
 
-export function reactionsSince(db: Db, crewId: string, first: Day): Promise<Reaction[]> {
+export function reactionsSince(db: Db, { crewId, userId }: Seat, first: Day): Promise<Reaction[]> {
   return reactions(db)
     .where('crewId', '=', crewId)
     .where('date', '>=', first)
     .where('emoji', 'is not', null)
+    .where((eb) => noBlockBetween(userId, eb.ref('senderId')))
     .orderBy('updatedAt')
     .execute();
 }
@@ -36,16 +38,17 @@ export function nudgesSince(db: Db, { crewId, userId }: Seat, first: Day): Promi
     .where('crewId', '=', crewId)
     .where('date', '>=', first)
     .where((eb) => eb.or({ senderId: userId, receiverId: userId }))
+    .where((eb) => noBlockBetween(userId, eb.ref('senderId')))
     .orderBy('at')
     .execute();
 }
 
 export async function readReceiver(db: Db, { crewId, receiverId }: CheerKey, now: number) {
-  const { timeZone, ...member } = await db
+  const member = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select(['joinedOn', 'pauses', 'timeZone'])
     .where((eb) => eb.and({ crewId, userId: receiverId }))
     .executeTakeFirstOrThrow(() => new Refusal('memberNotFound'));
-  return { ...member, today: localTime(now, timeZone).day };
+  return { ...member, today: localTime(now, member.timeZone).day };
 }

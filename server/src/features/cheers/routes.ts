@@ -1,21 +1,25 @@
-import { api, memberTimetable, Refusal, type Input } from '@crews/contract';
+import { api, instantOf, memberTimetable, Refusal, type Input } from '@crews/contract';
 import { historyOf, outcomeOn } from '@crews/core';
 import type { Caller } from '../../access';
 import { isNewAction, winningStamp } from '../../actions';
 import type { Db } from '../../db/connection';
 import type { CheerKey } from '../../db/tables';
 import type { Route } from '../../http/router';
+import type { Services } from '../../services';
 import { todaysOnEarth } from '../../todays';
 import { readMembership } from '../crews/queries';
 import { announce, toCrew, toUser } from '../live/notices';
 import { readDay } from '../marks/queries';
+import { queuePushes } from '../push/delivery';
+import { shieldedFrom } from '../safety/visibility';
 import { readNudge, readReaction, readReceiver } from './queries';
 
 function keyOf({ crewId, to, date }: Input<typeof api.nudge>, { userId }: Caller): CheerKey {
   return { crewId, date, receiverId: to, senderId: userId };
 }
 
-async function requireNudgeNeeded(tx: Db, key: CheerKey, now: number): Promise<void> {
+/** Gives the end of the receiver's day. */
+async function requireNudgeNeeded(tx: Db, key: CheerKey, now: number): Promise<number> {
   const receiver = await readReceiver(tx, key, now);
   // A nudge that waited in an outbox must not land on a day that it was not meant for.
   if (key.date !== receiver.today) throw new Refusal('dayClosed');
@@ -25,9 +29,10 @@ async function requireNudgeNeeded(tx: Db, key: CheerKey, now: number): Promise<v
   const timetable = memberTimetable(crew.habit, receiver);
   const outcome = outcomeOn(timetable, historyOf(day ? [day] : []), key.date, receiver.today);
   if (outcome !== 'open' || key.senderId === key.receiverId) throw new Refusal('nudgeNotNeeded');
+  return instantOf(key.date + 1, 0, receiver.timeZone);
 }
 
-export function cheerRoutes(route: Route): void {
+export function cheerRoutes(route: Route, { jobs }: Services): void {
   route(api.react, ({ input, caller, now, change }) =>
     change(async (tx) => {
       const { crewId, to, date, emoji } = input;
@@ -47,7 +52,8 @@ export function cheerRoutes(route: Route): void {
         .values({ ...key, ...state })
         .onConflict((conflict) => conflict.constraint('reactions_pkey').doUpdateSet(state))
         .execute();
-      await announce(tx, [toCrew({ type: 'reaction', crewId, ...parties, ...state })]);
+      const shielded = await shieldedFrom(tx, { crewId, userId: caller.userId });
+      await announce(tx, [toCrew({ type: 'reaction', crewId, ...parties, ...state }, shielded)]);
       return { ...parties, ...state };
     }),
   );
@@ -58,13 +64,18 @@ export function cheerRoutes(route: Route): void {
       const earlier = await readNudge(tx, key);
       if (earlier) return earlier;
 
-      await requireNudgeNeeded(tx, key, now);
+      const expiresAt = await requireNudgeNeeded(tx, key, now);
       await tx
         .insertInto('nudges')
         .values({ ...key, at: now })
         .execute();
       const nudge = { type: 'nudge', ...input, from: caller.userId, at: now } as const;
-      await announce(tx, [toUser(nudge.to, nudge), toUser(nudge.from, nudge)]);
+      const { crewId, from, to } = nudge;
+      await announce(tx, [toUser(from, nudge)]);
+      // Across a block it looks sent, so that the sender does not learn of the block.
+      if ((await shieldedFrom(tx, { crewId, userId: from })).includes(to)) return nudge;
+      await announce(tx, [toUser(to, nudge)]);
+      await queuePushes(tx, jobs, [{ type: 'nudge', crewId, to }], { senderId: from, expiresAt });
       return nudge;
     }),
   );

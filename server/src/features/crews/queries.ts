@@ -14,7 +14,7 @@ export const crewOfMembership = sql<Crew>`(
 export async function membershipsOf(db: Db, userId: string): Promise<Membership[]> {
   const rows = await db
     .selectFrom('memberships as m')
-    .select(['joinedOn', 'founder', 'inviteCode', 'pauses', 'pausesUpdatedAt'])
+    .select(['joinedOn', 'founder', 'inviteCode', 'muted', 'pauses', 'pausesUpdatedAt'])
     .select(['revision as cursor', crewOfMembership])
     .where('userId', '=', userId)
     .orderBy('seniority')

@@ -7,11 +7,15 @@ import { announce, crewChanged } from '../live/notices';
 import { departuresOf, recordDepartures } from '../members/departures';
 import { takeSeat } from '../members/joining';
 import { requireRoomInPlan } from '../pro/crewLimits';
+import { refreshPurchases } from '../pro/purchases';
+import { queueLengths } from '../safety/queue';
 import { editCrewHabit, newCrewHabit } from './habit';
 import { memberIdsOf, membershipsOf, readMembership } from './queries';
 
-export function crewRoutes(route: Route, { db }: Services): void {
-  route(api.memberships, ({ caller: { userId } }) =>
+export function crewRoutes(route: Route, services: Services): void {
+  const { db, jobs } = services;
+
+  route(api.memberships, ({ caller: { userId }, now }) =>
     // One snapshot, so that a crew is never in both lists or in neither.
     db
       .transaction()
@@ -19,11 +23,13 @@ export function crewRoutes(route: Route, { db }: Services): void {
       .execute(async (tx) => ({
         memberships: await membershipsOf(tx, userId),
         departures: await departuresOf(tx, userId),
+        openReports: await queueLengths(tx, userId, now),
       })),
   );
 
-  route(api.startCrew, ({ input, caller: { userId }, now, change }) =>
-    change(async (tx) => {
+  route(api.startCrew, async ({ input, caller: { userId }, now, change }) => {
+    await refreshPurchases(services, userId, 'all');
+    return change(async (tx) => {
       const { crewId, name, color } = input;
       const memberships = await membershipsOf(tx, userId);
       const started = memberships.find(({ crew, founder }) => founder && crew.id === crewId);
@@ -31,7 +37,7 @@ export function crewRoutes(route: Route, { db }: Services): void {
 
       const user = await readUser(tx, userId);
       if (!isProfileComplete(user)) throw new Refusal('profileIncomplete');
-      requireRoomInPlan(user, memberships, 'start', now);
+      await requireRoomInPlan(tx, user, memberships, 'start', now);
       const today = localTime(now, user.timeZone).day;
       const habit = JSON.stringify(newCrewHabit(input.habit, input.weekStart, today));
       await tx
@@ -42,8 +48,8 @@ export function crewRoutes(route: Route, { db }: Services): void {
         .executeTakeFirstOrThrow(() => new Refusal('crewIdTaken'));
       await takeSeat(tx, { crewId, userId }, { joinedOn: today, founder: true });
       return readMembership(tx, { crewId, userId });
-    }),
-  );
+    });
+  });
 
   route(api.editCrew, ({ input, caller: { userId }, now, change }) =>
     change(async (tx) => {
@@ -67,6 +73,7 @@ export function crewRoutes(route: Route, { db }: Services): void {
       const memberIds = await memberIdsOf(tx, crewId);
       await tx.deleteFrom('crews').where('id', '=', crewId).execute();
       await recordDepartures(tx, memberIds, { crewId, reason: 'deleted', at: now });
+      await jobs.add(tx, 'looseFiles', [{}]);
       return {};
     }),
   );

@@ -5,20 +5,27 @@ import type { Db } from '../../db/connection';
 
 export const CHANNEL = 'notices';
 
-/** NOTIFY takes under 8,000 bytes. A notice holds no typed text and stays under 350. */
+/**
+ * NOTIFY takes under 8,000 bytes. A notice holds no typed text and stays under 350, but for one with
+ * exceptions, which is announced alone.
+ */
 const NOTICES_PER_PAYLOAD = 20;
 const BATCH_MS = 20;
 
-type CrewMessage = Extract<ServerMessage, { crewId: string }>;
+export type CrewMessage = Extract<ServerMessage, { crewId: string }>;
 
 /** What one server process tells all of them, itself included. */
 export type Notice =
-  | { kind: 'crew'; message: CrewMessage }
+  | { kind: 'crew'; message: CrewMessage; except?: string[] }
   | { kind: 'user'; userId: string; message: ServerMessage }
   /** With no session named, all of the person's have ended. */
   | { kind: 'signedOut'; userId: string; sessionId?: string };
 
-export const toCrew = (message: CrewMessage): Notice => ({ kind: 'crew', message });
+export const toCrew = (message: CrewMessage, except?: string[]): Notice => ({
+  kind: 'crew',
+  message,
+  except,
+});
 export const toUser = (userId: string, message: ServerMessage): Notice => ({
   kind: 'user',
   userId,

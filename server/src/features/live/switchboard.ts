@@ -73,7 +73,9 @@ export class Switchboard {
 
   deliver(notice: Notice): void {
     if (notice.kind === 'crew') {
-      return broadcast(this.byCrew.of(notice.message.crewId), notice.message);
+      const { message, except = [] } = notice;
+      const mayHear = ({ caller }: Line) => caller && !except.includes(caller.userId);
+      return broadcast(this.byCrew.of(message.crewId).filter(mayHear), message);
     }
     const lines = this.byUser.of(notice.userId);
     if (notice.kind === 'user') {

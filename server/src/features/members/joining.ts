@@ -46,7 +46,7 @@ export async function joinByInvite(tx: Db, seat: Seat, code: string, now: number
   const closed = whyClosed(crew, today);
   if (closed) throw new Refusal(closed);
   // Last, so that nobody buys Pro for a crew that would still turn them away.
-  requireRoomInPlan(user, memberships, 'join', now);
+  await requireRoomInPlan(tx, user, memberships, 'join', now);
 
   await takeSeat(tx, seat, { joinedOn: today, founder: false });
   await rewardFirstJoin(tx, user, inviterId, now);

@@ -1,35 +1,28 @@
 import { api, Refusal } from '@crews/contract';
-import type { FastifyRequest } from 'fastify';
 import type { NotNull } from 'kysely';
 import { isNewAction } from '../../actions';
 import { lockCrew } from '../../db/locks';
-import { clientAddress } from '../../http/createHttp';
 import type { Route } from '../../http/router';
 import type { Services } from '../../services';
-import { todaysOnEarth } from '../../todays';
 import { readAccount } from '../account/queries';
 import { readMembership } from '../crews/queries';
+import { refreshPurchases } from '../pro/purchases';
 import { depart, removeMember } from './departures';
-import { readInvite, replaceInviteCodes, whyClosed } from './invites';
+import { previewInvite, replaceInviteCodes, tryInvite } from './invites';
 import { joinByInvite } from './joining';
 
-export function memberRoutes(route: Route, { db, throttle }: Services): void {
-  /** Only wrong codes count, so a whole class can join from one school's address. */
-  async function tryInvite(code: string, request: FastifyRequest) {
-    const client = clientAddress(request);
-    await throttle.spend('wrongInvitesPerClient', client);
-    const invite = await readInvite(db, code);
-    await throttle.refund('wrongInvitesPerClient', client);
-    return invite;
-  }
+export function memberRoutes(route: Route, services: Services): void {
+  const { db } = services;
 
-  route(api.previewInvite, async ({ input, request, now }) => {
-    const { crew, inviterName } = await tryInvite(input.code, request);
-    return { crew, inviterName, closed: whyClosed(crew, todaysOnEarth(now).from) };
-  });
+  route(api.previewInvite, ({ input, request }) => previewInvite(services, input.code, request));
 
   route(api.joinCrew, async ({ input, caller: { userId }, request, now, change }) => {
-    const { crew, inviterId } = await tryInvite(input.code, request);
+    const { crew, inviterId } = await tryInvite(services, input.code, request);
+    // The inviter's too, since their referral days go behind their paid time.
+    await Promise.all([
+      refreshPurchases(services, userId, 'all'),
+      refreshPurchases(services, inviterId, 'stale'),
+    ]);
     const seat = { crewId: crew.id, userId };
     return change(
       async (tx) => {

@@ -1,15 +1,17 @@
 import { localTime, Refusal, type Membership } from '@crews/contract';
 import { allowanceOf, hasEnded, type Plan } from '@crews/core';
+import type { Db } from '../../db/connection';
 import type { User } from '../account/queries';
-import { planOf } from './standing';
+import { proOf } from './standing';
 
 /** Refuses one crew more than the plan allows. A finished challenge takes no place. */
-export function requireRoomInPlan(
+export async function requireRoomInPlan(
+  tx: Db,
   user: User,
   memberships: Membership[],
   wish: 'start' | 'join',
   now: number,
-): void {
+): Promise<void> {
   const today = localTime(now, user.timeZone).day;
   const running = memberships.filter(({ crew }) => !hasEnded(crew.habit, today));
   const own = running.filter(({ founder }) => founder).length;
@@ -21,5 +23,6 @@ export function requireRoomInPlan(
     return running.length - Math.min(own, ownCrews) < joinedCrews;
   }
 
-  if (!allows(planOf(user, now))) throw new Refusal(allows('pro') ? 'proRequired' : 'crewLimit');
+  const { plan } = await proOf(tx, user, now);
+  if (!allows(plan)) throw new Refusal(allows('pro') ? 'proRequired' : 'crewLimit');
 }

@@ -1,13 +1,23 @@
-import { REFERRAL, type Pro } from '@crews/contract';
-import type { Plan } from '@crews/core';
+import { DAY_MS, REFERRAL, type Pro, type VerifiedPurchase } from '@crews/contract';
 import type { Db } from '../../db/connection';
 import type { User } from '../account/queries';
 
-/** The one place where the server decides who has Pro. */
-export function planOf({ proUntil }: User, now: number): Plan {
-  return proUntil !== null && proUntil > now ? 'pro' : 'free';
+/** How long Pro outlasts a renewal that the store could not be asked about. */
+const GRACE_MS = 7 * DAY_MS;
+
+const endOf = ({ until, renews }: VerifiedPurchase) =>
+  (until ?? Infinity) + (renews ? GRACE_MS : 0);
+
+/** Those that were in force when their store last answered. */
+export function purchasesOf(db: Db, userId: string): Promise<VerifiedPurchase[]> {
+  return db
+    .selectFrom('purchases')
+    .select(['platform', 'productId', 'until', 'renews'])
+    .where((eb) => eb.and({ userId, inForce: true }))
+    .execute();
 }
 
+/** The one place where the server decides who has Pro. */
 export async function proOf(db: Db, user: User, now: number): Promise<Pro> {
   const grants = await db
     .selectFrom('referralGrants')
@@ -16,9 +26,17 @@ export async function proOf(db: Db, user: User, now: number): Promise<Pro> {
     .where('at', '>', now - REFERRAL.windowMs)
     .orderBy('at')
     .execute();
+  const [purchase = null] = (await purchasesOf(db, user.id))
+    .filter((it) => endOf(it) > now)
+    .sort((a, b) => endOf(b) - endOf(a));
+  const referralUntil = user.proUntil;
   return {
-    plan: planOf(user, now),
-    until: user.proUntil,
+    plan: purchase || (referralUntil ?? 0) > now ? 'pro' : 'free',
+    until: purchase
+      ? purchase.until && Math.max(purchase.until, referralUntil ?? 0)
+      : referralUntil,
+    purchase,
+    referralUntil,
     grants: grants.map(({ at }) => at),
     grantsLeft: Math.max(0, REFERRAL.grants - grants.length),
   };

@@ -7,12 +7,14 @@ import {
   type Locale,
   type SignedIn,
 } from '@crews/contract';
+import { lockAccounts } from '../../db/locks';
 import { clientAddress } from '../../http/createHttp';
 import type { Route } from '../../http/router';
 import { translate } from '../../i18n/translate';
 import type { Services } from '../../services';
 import { editProfile, readAccount, readUser } from '../account/queries';
 import { announce } from '../live/notices';
+import { refreshPurchases } from '../pro/purchases';
 import { issueNonce, redeemNonce } from './appleNonces';
 import { issueEmailCode, redeemEmailCode } from './emailCodes';
 import { accountFor, emailProof, type Proof } from './identities';
@@ -29,18 +31,26 @@ function asOutage(cause: unknown): never {
 export function signInRoutes(route: Route, services: Services): void {
   const { db, tokens, throttle, apple, google, mailer } = services;
 
-  function signIn(proof: Proof, { timeZone, language }: Locale, now: number): Promise<SignedIn> {
-    return db.transaction().execute(async (tx) => {
+  async function signIn(
+    proof: Proof,
+    { timeZone, language }: Locale,
+    now: number,
+  ): Promise<SignedIn> {
+    const caller = await db.transaction().execute(async (tx) => {
       const userId = await accountFor(tx, proof, { timeZone, language });
+      await lockAccounts(tx, [userId]);
+      if ((await readUser(tx, userId)).banned) throw new Refusal('accountBanned');
       await editProfile(tx, userId, { timeZone, language }, now);
       const { id: sessionId } = await tx
         .insertInto('sessions')
         .values({ userId, expiresAt: now + SESSION.lifeMs })
         .returning('id')
         .executeTakeFirstOrThrow();
-      const account = await readAccount(tx, userId, now);
-      return { account, session: await tokens.issue({ userId, sessionId }, account.email) };
+      return { userId, sessionId };
     });
+    await refreshPurchases(services, caller.userId, 'stale');
+    const account = await readAccount(db, caller.userId, now);
+    return { account, session: await tokens.issue(caller, account.email) };
   }
 
   route(api.signInMethods, async () => {

@@ -7,8 +7,10 @@ import { STREAK_CHANGED } from '@crews/server/features/board/checkpoints';
 import { newCrewHabit } from '@crews/server/features/crews/habit';
 import { announce, crewChanged } from '@crews/server/features/live/notices';
 import { takeSeat } from '@crews/server/features/members/joining';
+import type { Keeping } from '@crews/server/features/photos/files';
 import { accountFor, emailProof } from '@crews/server/features/signIn/identities';
 import { sql } from 'kysely';
+import { topUpPhotos } from './demoPhotos';
 
 const crewId = 'da770000-0000-4000-8000-000000000001';
 
@@ -132,8 +134,9 @@ async function topUp(tx: Db, actor: Actor, friends: Actor[], now: number): Promi
 }
 
 /** Makes the demo crew, or brings it up to today. Returns an invite code. */
-export function seedDemoCrew(db: Db, now: number): Promise<string> {
-  return db.transaction().execute(async (tx) => {
+export function seedDemoCrew(keeping: Keeping): Promise<string> {
+  const now = keeping.clock.now();
+  return keeping.db.transaction().execute(async (tx) => {
     await sql`select pg_advisory_xact_lock(hashtext(${crewId}))`.execute(tx);
     const members = tx
       .selectFrom('memberships')
@@ -156,6 +159,7 @@ export function seedDemoCrew(db: Db, now: number): Promise<string> {
         now,
       );
     }
+    await topUpPhotos({ ...keeping, db: tx }, crewId, actors);
     await tx.updateTable('memberships').set(STREAK_CHANGED).where('crewId', '=', crewId).execute();
     await announce(tx, [crewChanged(crewId)]);
     return (await members.executeTakeFirstOrThrow()).inviteCode;

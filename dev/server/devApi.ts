@@ -1,4 +1,12 @@
-import { clientOf, done, emailSchema, type ClientOptions, type Endpoint } from '@crews/contract';
+import {
+  clientOf,
+  deviceSchema,
+  done,
+  emailSchema,
+  pushDataSchema,
+  type ClientOptions,
+  type Endpoint,
+} from '@crews/contract';
 import { isoInstant } from '@crews/core';
 import { z } from 'zod';
 
@@ -7,6 +15,14 @@ import { z } from 'zod';
 const anyone = { method: 'POST', access: 'public' } as const;
 const person = z.object({ email: emailSchema });
 const time = z.object({ now: isoInstant });
+const push = z.object({
+  at: isoInstant,
+  device: deviceSchema,
+  title: z.string(),
+  text: z.string(),
+  data: pushDataSchema,
+  quiet: z.boolean(),
+});
 
 export const devApi = {
   identityToken: {
@@ -30,7 +46,13 @@ export const devApi = {
     body: person.extend({ days: z.int().min(1).max(36_500).optional() }),
     reply: done,
   },
-  endPro: { ...anyone, summary: 'End Pro now', path: '/dev/end-pro', body: person, reply: done },
+  endPro: {
+    ...anyone,
+    summary: 'End Pro now, bought or given',
+    path: '/dev/end-pro',
+    body: person,
+    reply: done,
+  },
   clock: {
     ...anyone,
     summary: "This server's time",
@@ -50,6 +72,20 @@ export const devApi = {
     summary: "The demo crew's invite code, after bringing the crew up to the server's today",
     path: '/dev/demo-invite',
     reply: z.object({ code: z.string() }),
+  },
+  pushes: {
+    ...anyone,
+    summary: 'The pushes that this server has sent, oldest first',
+    method: 'GET',
+    path: '/dev/pushes',
+    reply: z.object({ pushes: z.array(push) }),
+  },
+  runHourlyJob: {
+    ...anyone,
+    summary:
+      'Delete expired photos and all else whose time has passed, and answer when that is done',
+    path: '/dev/hourly-job',
+    reply: done,
   },
 } as const satisfies Record<string, Endpoint>;
 

@@ -5,16 +5,26 @@ import { accountFor, emailProof } from '@crews/server/features/signIn/identities
 import type { FakeAuth } from '../fakeAuth';
 import { seedDemoCrew } from './demoCrew';
 import { devApi } from './devApi';
-import type { Mailbox, MovableClock } from './standIns';
+import type { Mailbox, MovableClock, PushLog, TrustingStore } from './standIns';
+
+interface StandIns {
+  auth: FakeAuth;
+  mailbox: Mailbox;
+  clock: MovableClock;
+  pushLog: PushLog;
+  store: TrustingStore;
+}
 
 export function addDevRoutes(
-  { route, db }: Server,
-  { auth, mailbox, clock }: { auth: FakeAuth; mailbox: Mailbox; clock: MovableClock },
+  { route, db, services, sweep }: Server,
+  { auth, mailbox, clock, pushLog, store }: StandIns,
 ): void {
   const setProUntil = (email: string, proUntil: number) =>
     db.transaction().execute(async (tx) => {
       const userId = await accountFor(tx, emailProof(email), { timeZone: 'UTC', language: 'en' });
       await tx.updateTable('users').set({ proUntil }).where('id', '=', userId).execute();
+      const purchases = tx.deleteFrom('purchases').where('userId', '=', userId);
+      for (const { reference } of await purchases.returningAll().execute()) store.end(reference);
       await announce(tx, [accountChanged(userId)]);
       return {};
     });
@@ -33,5 +43,10 @@ export function addDevRoutes(
     clock.set(input.now);
     return { now: clock.now() };
   });
-  route(devApi.demoInvite, async ({ now }) => ({ code: await seedDemoCrew(db, now) }));
+  route(devApi.demoInvite, async () => ({ code: await seedDemoCrew(services) }));
+  route(devApi.pushes, async () => ({ pushes: pushLog.sent }));
+  route(devApi.runHourlyJob, async () => {
+    await sweep();
+    return {};
+  });
 }

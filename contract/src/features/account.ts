@@ -1,4 +1,5 @@
 import { HABIT_COLORS, isoInstant, requiredText } from '@crews/core';
+import { PRODUCTS } from '@crews/core/entitlement';
 import { z } from 'zod';
 import { done, idSchema, type Endpoint } from '../endpoint';
 import { MAX_DISPLAY_NAME } from '../limits';
@@ -14,7 +15,7 @@ export const localeSchema = z.object({
 });
 
 export const platformSchema = z.enum(['ios', 'android']);
-export const productSchema = z.enum(['pro_monthly', 'pro_yearly', 'pro_lifetime']);
+export const productSchema = z.enum(PRODUCTS);
 
 const bought = z.object({ platform: platformSchema, productId: productSchema });
 

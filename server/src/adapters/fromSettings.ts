@@ -2,14 +2,14 @@ import type { Settings } from '../config';
 import type { PhotoStorage, ServerDeps } from '../ports';
 import { apnsSender } from './apns';
 import { appleSignIn } from './apple';
+import { folderStorage } from './folder';
 import { googleSignIn } from './google';
-import { photoFolder } from './photoFolder';
 import { smtpMailer } from './smtp';
 
 // The vendors' libraries are large, so each is loaded only where its settings are given.
 
 export async function photoStorageOf({ s3, PHOTO_FOLDER }: Settings): Promise<PhotoStorage> {
-  return s3 ? (await import('./s3')).s3Storage(s3) : photoFolder(PHOTO_FOLDER);
+  return s3 ? (await import('./s3')).s3Storage(s3) : folderStorage(PHOTO_FOLDER);
 }
 
 export async function adaptersOf(settings: Settings) {

@@ -23,7 +23,7 @@ export type Queue = keyof JobData;
 /** How each process works a queue. A job that takes longer than `lostAfterS` is run again. */
 export const QUEUES = {
   push: { pollMs: 400, atOnce: 100, lostAfterS: 60 },
-  looseFiles: { pollMs: 1000, atOnce: 1, lostAfterS: 1800 },
+  looseFiles: { pollMs: 500, atOnce: 1, lostAfterS: 1800 },
   sweep: { pollMs: 60_000, atOnce: 1, lostAfterS: 1800 },
 } satisfies Record<Queue, object>;
 

@@ -66,6 +66,7 @@ export async function removeMember(tx: Db, seat: Seat, now: number): Promise<voi
     .expression(
       tx
         .selectFrom('departures')
+        .innerJoin('crews', 'crews.id', 'departures.crewId')
         .select(['crewId', 'userId'])
         .where((eb) => eb.and(seat)),
     )

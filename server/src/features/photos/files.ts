@@ -1,4 +1,5 @@
 import { MINUTE_MS, PHOTO_SIZES, Refusal, type PhotoSize } from '@crews/contract';
+import { sql } from 'kysely';
 import type { Db } from '../../db/connection';
 import type { Services } from '../../services';
 import type { EncodedPhoto } from './encoding';
@@ -90,7 +91,7 @@ export async function deleteLooseFiles({ db, clock, photoStorage }: Keeping): Pr
       .skipLocked();
     const photos = await tx
       .deleteFrom('photoFiles')
-      .where('id', 'in', loose)
+      .where('id', '=', sql<string>`any(array${loose})`)
       .returning(['crewId', 'id as photoId'])
       .execute();
     const keys = photos.flatMap((photo) => PHOTO_SIZES.map((size) => keyOf(photo, size)));
@@ -98,5 +99,5 @@ export async function deleteLooseFiles({ db, clock, photoStorage }: Keeping): Pr
     if (keys.length > 0) await photoStorage.remove(keys);
     return photos.length;
   };
-  while ((await db.transaction().execute(deleteSome)) >= DELETED_AT_ONCE);
+  while ((await db.transaction().execute(deleteSome)) === DELETED_AT_ONCE);
 }

@@ -1,10 +1,9 @@
-import { DAY_MS, REFERRAL, type Pro, type VerifiedPurchase } from '@crews/contract';
+import { REFERRAL, type Pro, type VerifiedPurchase } from '@crews/contract';
+import { GRACE_MS } from '@crews/core/entitlement';
 import type { Db } from '../../db/connection';
 import type { User } from '../account/queries';
 
-/** How long Pro outlasts a renewal that the store could not be asked about. */
-const GRACE_MS = 7 * DAY_MS;
-
+/** The store is asked once a renewal is due, so only its silence leads into the grace. */
 const endOf = ({ until, renews }: VerifiedPurchase) =>
   (until ?? Infinity) + (renews ? GRACE_MS : 0);
 

@@ -2,7 +2,7 @@ import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { PhotoStorage } from '../ports';
 
-export function photoFolder(folder: string): PhotoStorage {
+export function folderStorage(folder: string): PhotoStorage {
   return {
     async put(key, bytes) {
       const path = join(folder, key);

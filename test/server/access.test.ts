@@ -1,22 +1,29 @@
 import { api, CLOSE_CODES, errorsOf, phoneMessageSchema, SOCKET_PATH } from '@crews/contract';
 import { expect, test } from 'vitest';
 import { openSocket } from './sockets';
-import { act, LOCALE, newCrew, outcome, useWorld } from './world';
+import { soundInputs } from './soundInputs';
+import { act, outcome, useWorld } from './world';
 
 const world = useWorld();
 
 /** Written out here, so that loosening a level in the contract fails a test. */
 const LEVELS = {
   public:
-    'signInMethods appleNonce signInWithApple signInWithGoogle sendEmailCode signInWithEmail previewInvite',
-  admin: 'editCrew deleteCrew removeMember removedMembers allowBack replaceInviteCodes',
-  member: 'mark ownDays setPauses board react nudge',
+    'signInMethods appleNonce signInWithApple signInWithGoogle sendEmailCode signInWithEmail previewInvite forgetDevice sendUsage',
+  admin:
+    'editCrew deleteCrew removeMember removedMembers allowBack replaceInviteCodes moderationQueue settleReport',
+  member:
+    'mark ownDays setPauses board react nudge muteCrew photos postPhoto photoFile reactToPhoto comments postComment deleteComment deletePhoto report',
   account:
-    'account editProfile renewSession memberships startCrew joinCrew leaveCrew signOut deleteAccount',
+    'account editProfile renewSession verifyPurchase registerDevice blockedPeople block unblock memberships startCrew joinCrew leaveCrew signOut deleteAccount',
 };
 
 const shutOut = { account: 'unauthenticated', member: 'unauthenticated', admin: 'unauthenticated' };
 const outside = { member: 'crewNotFound', admin: 'crewNotFound' };
+const hidden = 'photoNotFound';
+
+const PAGES =
+  '/ /today /month /year /crews /habit/* /join/* /crew/* /pro/* /privacy /terms /delete-account';
 
 const CALLERS = [
   [
@@ -38,6 +45,17 @@ const CALLERS = [
       admin.removeMember(act({ crewId, userId: member.id })).then(() => member),
   ],
   ['a plain member', { admin: 'adminOnly' }, async ({ people }) => people[2]],
+  [
+    'a blocked member',
+    {
+      admin: 'adminOnly',
+      photoFile: hidden,
+      reactToPhoto: hidden,
+      comments: hidden,
+      postComment: hidden,
+    },
+    ({ people: [, author, member] }) => author.block(act({ userId: member.id })).then(() => member),
+  ],
 ];
 
 test('every route is in the contract, at the level that is meant', () => {
@@ -50,7 +68,10 @@ test('every route is in the contract, at the level that is meant', () => {
       .sort(),
   ).toEqual(levels.sort());
 
-  const routes = [...Object.values(api), { method: 'GET', path: SOCKET_PATH }];
+  const routes = [
+    ...Object.values(api),
+    ...[SOCKET_PATH, ...PAGES.split(' ')].map((path) => ({ method: 'GET', path })),
+  ];
   const { http } = world.server;
   expect(routes.filter(({ method, path }) => !http.hasRoute({ method, url: path }))).toEqual([]);
   expect(http.printRoutes().match(/GET|POST|PUT|PATCH|DELETE/g)).toHaveLength(routes.length);
@@ -59,6 +80,7 @@ test('every route is in the contract, at the level that is meant', () => {
 test.each(CALLERS)('every socket message and route, as %s', async (_, refusals, become) => {
   const crew = await world.crew({ zones: ['UTC', 'UTC', 'UTC'] });
   const { crewId, people } = crew;
+  const inputFor = await soundInputs(crew, people[1]);
   let caller = await become(crew);
 
   const answers = {};
@@ -78,25 +100,21 @@ test.each(CALLERS)('every socket message and route, as %s', async (_, refusals, 
       : { hello: 'ready', subscribe, unsubscribe: 'ready', ping: 'ready,pong' },
   );
 
-  const inputFor = (name) => ({
-    ...newCrew(),
-    ...crew.tap(people[1]),
-    ...LOCALE,
-    ...{ userId: people[1].id, to: people[1].id, emoji: '🔥', spans: [], cursor: 0 },
-    ...{ email: 'walker@example.com', identityToken: 'x', authorizationCode: 'x' },
-    code: name === 'signInWithEmail' ? '000000' : crew.code,
-  });
+  await world.jobsDone();
   for (const [level, names] of Object.entries(LEVELS)) {
     const before = await world.dump();
     for (const name of names.split(' ')) {
       const result = await outcome(caller[name](inputFor(name)));
       const notAboutAccess = ['ok', 'rateLimited', ...(api[name].errors ?? [])];
-      expect(refusals[level] ? [refusals[level]] : notAboutAccess, name).toContain(result);
+      const refusal = refusals[level] ?? refusals[name];
+      expect(refusal ? [refusal] : notAboutAccess, name).toContain(result);
       expect(['ok', ...errorsOf(api[name])]).toContain(result);
       if (name === 'signOut' && result === 'ok') caller = await world.signIn(caller.email);
     }
     if (refusals[level]) expect(await world.dump()).toBe(before);
   }
+  const { photos } = await people[1].photos({ crewId });
+  expect(photos, "another's photo and comment").toMatchObject([{ commentCount: 1 }]);
 });
 
 test('a socket must say hello first', async () => {

@@ -178,6 +178,7 @@ test('a removed member learns of it, and cannot rejoin until the admin allows it
   expect(await member.memberships()).toEqual({
     memberships: [],
     departures: [{ crewId, reason: 'removed', at: world.now }],
+    openReports: {},
   });
   expect(await outcome(member.joinCrew({ code }))).toBe('removedFromCrew');
   expect(await admin.removedMembers({ crewId })).toMatchObject({

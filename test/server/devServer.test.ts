@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
 import { createServer } from 'node:net';
+import { join } from 'node:path';
 import { boardRows, createClient, DAY_MS } from '@crews/contract';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { PostgresAway, startDevServer } from '../../dev/server';
 import { reserveDatabase } from './database';
-import { LOCALE, times } from './world';
+import { LOCALE, outcome, times } from './world';
 
 const database = reserveDatabase();
 afterAll(database.drop);
@@ -43,6 +46,10 @@ test('two dev servers make one database and one demo crew, which a later start t
   expect([rows[0].showedUp, rows[3].nudge]).toEqual([true, 'possible']);
   expect(rows[0].streak.current).toBeGreaterThan(60);
   expect(board.reactions.length).toBeGreaterThan(5);
+  const { photos } = await later.phone(token).photos({ crewId: crew.id });
+  expect(photos.map(({ commentCount }) => commentCount).sort()).toEqual([0, 0, 1, 1, 2]);
+  await later.dev.runHourlyJob();
+  expect(await readdir(join(later.photoFolder, 'crews', crew.id))).toHaveLength(10);
 });
 
 test('the dev routes give the emailed code, and grant and end Pro', async () => {
@@ -58,6 +65,34 @@ test('the dev routes give the emailed code, and grant and end Pro', async () => 
   });
   expect(byCode.account.pro.plan).toBe('pro');
   expect(byGoogle.account).toMatchObject({ id: byCode.account.id, pro: { plan: 'free' } });
+});
+
+test('it lists its pushes, and believes the stand-in store until Pro is ended', async () => {
+  const { dev, phone } = await start();
+  const date = Math.floor(Date.now() / DAY_MS) + 30;
+  await dev.setClock({ now: (date + 0.5) * DAY_MS });
+  const [ana, sam] = await times(2, async (index) => {
+    const email = `${['ana', 'sam'][index]}@example.com`;
+    const proof = await dev.identityToken({ email, provider: 'google' });
+    const { session, account } = await phone().signInWithGoogle({ ...LOCALE, ...proof });
+    return { ...phone(session.token), ...account };
+  });
+  await sam.registerDevice({
+    registrationId: randomUUID(),
+    platform: 'ios',
+    deviceToken: 't',
+    sandbox: true,
+  });
+  const [{ crew }] = (await ana.memberships()).memberships;
+  await ana.nudge({ crewId: crew.id, to: sam.id, date });
+  await expect
+    .poll(dev.pushes)
+    .toMatchObject({ pushes: [{ title: 'Dawn Patrol', data: { to: sam.id } }] });
+
+  const proof = { platform: 'ios', productId: 'pro_yearly', token: randomUUID(), restore: false };
+  expect(await sam.verifyPurchase(proof)).toMatchObject({ plan: 'pro' });
+  await dev.endPro(sam);
+  expect(await outcome(sam.verifyPurchase(proof))).toBe('purchaseInvalid');
 });
 
 test('only local pages may call it, and they can read its refusals', async () => {

@@ -1,18 +1,10 @@
 import { CLOSE_CODES, SOCKET } from '@crews/contract';
 import { announce, toCrew } from '@crews/server/features/live/notices';
 import { expect, test } from 'vitest';
-import { listen, openSocket } from './sockets';
+import { everythingHeard, listen, openSocket } from './sockets';
 import { act, times, useWorld } from './world';
 
 const world = useWorld();
-
-/** Notices arrive in order, so once this one is heard, every earlier one has been. */
-async function everythingHeard(socket, person) {
-  const flag = { type: 'refused', crewId: person.id };
-  await announce(world.server.db, [{ kind: 'user', userId: person.id, message: flag }]);
-  await socket.next('refused');
-  return socket.heard.splice(0).map(({ type }) => type);
-}
 
 async function roundTrip(socket) {
   socket.send({ type: 'ping' });
@@ -36,15 +28,19 @@ test('marks, reactions, nudges and changes reach the right people on another ser
   await (await world.person()).joinCrew({ code });
   await hers.next('accountChanged');
   await kenji.editProfile({ timeZone: 'UTC' });
-  expect(await everythingHeard(leas, lea)).toEqual(['mark', 'reaction', 'crewChanged']);
+  expect(await everythingHeard(world.server, leas, lea)).toEqual([
+    'mark',
+    'reaction',
+    'crewChanged',
+  ]);
 
   his.send({ type: 'unsubscribe', crewId });
   await roundTrip(his);
-  await everythingHeard(his, kenji);
+  await everythingHeard(world.server, his, kenji);
   await ana.editProfile({ timeZone: 'Asia/Tokyo' });
-  expect(await everythingHeard(leas, lea)).toEqual(['crewChanged']);
-  expect(await everythingHeard(his, kenji)).toEqual([]);
-  expect(await everythingHeard(outsider, elsewhere.people[0])).toEqual([]);
+  expect(await everythingHeard(world.server, leas, lea)).toEqual(['crewChanged']);
+  expect(await everythingHeard(world.server, his, kenji)).toEqual([]);
+  expect(await everythingHeard(world.server, outsider, elsewhere.people[0])).toEqual([]);
 });
 
 test('a burst of marks arrives whole', async () => {
@@ -75,7 +71,7 @@ test('removal, sign-out and deletion cut open sockets off at once', async () => 
   await mark(admin);
   await admins.next('mark');
   expect(await phones.next('departed')).toMatchObject({ crewId, reason: 'removed' });
-  expect(await everythingHeard(phones, member)).toEqual([]);
+  expect(await everythingHeard(world.server, phones, member)).toEqual([]);
 
   await member.signOut();
   expect(await phones.closed).toBe(CLOSE_CODES.unauthenticated);
@@ -130,7 +126,7 @@ test('a server that lost its listener checks access again, then tells its socket
   await members.next('refused');
   await mark(admin);
   await admins.next('mark');
-  expect(await everythingHeard(members, member)).not.toContain('mark');
+  expect(await everythingHeard(world.server, members, member)).not.toContain('mark');
 });
 
 test('a reader that stops reading is cut off before its backlog grows', async () => {

@@ -19,7 +19,14 @@ test('a first join gives a week to the joiner and to whoever sent the code, once
   await friend.leaveCrew(act({ crewId }));
   await friend.joinCrew({ code });
 
-  expect(pro).toEqual({ plan: 'pro', until: world.now + WEEK, grants: [world.now], grantsLeft: 3 });
+  expect(pro).toEqual({
+    plan: 'pro',
+    until: world.now + WEEK,
+    purchase: null,
+    referralUntil: world.now + WEEK,
+    grants: [world.now],
+    grantsLeft: 3,
+  });
   expect(await proOf(friend)).toEqual(pro);
   expect(await proOf(inviter), 'added to their own first week').toMatchObject({
     until: world.now + 2 * WEEK,

@@ -8,7 +8,7 @@ export const PRODUCTION_ENTRY = new URL('../../server/src/main.ts', import.meta.
 export async function startProcess(entry: URL, env: Record<string, string>) {
   const child = spawn(process.execPath, ['--import', 'tsx', fileURLToPath(entry)], {
     cwd: new URL('.', entry),
-    env: { PORT: '0', ...env },
+    env: { PORT: '0', OPERATOR_NAME: 'Tests', CONTACT_EMAIL: 'hello@example.com', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let complaints = '';
@@ -25,6 +25,7 @@ export async function startProcess(entry: URL, env: Record<string, string>) {
   });
   return {
     url,
+    pid: child.pid,
     stop() {
       child.kill();
       return exit;

@@ -1,15 +1,19 @@
+import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { createClient } from '@crews/contract';
+import { adaptersOf } from '@crews/server/adapters/fromSettings';
 import { smtpMailer } from '@crews/server/adapters/smtp';
 import { readSettings } from '@crews/server/config';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { createDevClient } from '../../dev/server/devApi';
 import { createTestDatabase } from './database';
+import { pemOf } from './localServices';
+import { certificateChain } from './localStores';
 import { PRODUCTION_ENTRY, startProcess } from './processes';
 import { listen } from './sockets';
-import { LOCALE, outcome, times } from './world';
+import { LOCALE, outcome, SITE, times } from './world';
 
 async function startSmtp() {
   const inbox = [];
@@ -75,6 +79,35 @@ test('a code is not mailed in the clear unless the setting says so', async () =>
   expect(inbox).toEqual([]);
 });
 
+test('both push senders and both stores are built from their settings', async () => {
+  const key = pemOf(generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey);
+  const account = JSON.stringify({
+    project_id: 'p',
+    client_email: 'a@example.com',
+    private_key: key,
+  });
+  const { settings } = readSettings({
+    ...SITE,
+    ...{ DATABASE_URL: 'postgres://localhost/unused', SESSION_SECRET: 'p'.repeat(32) },
+    ...{
+      GOOGLE_CLIENT_IDS: 'id',
+      APPLE_TEAM_ID: 'T',
+      APPLE_BUNDLE_ID: 'a.b',
+      ANDROID_PACKAGE: 'a.b',
+    },
+    ...{ APNS_KEY_ID: 'K', APNS_PRIVATE_KEY: key, APP_STORE_PRIVATE_KEY: key },
+    ...{ APP_STORE_APP_ID: '12', APP_STORE_ISSUER_ID: 'I', APP_STORE_KEY_ID: 'K' },
+    ...{ FCM_SERVICE_ACCOUNT: account, PLAY_SERVICE_ACCOUNT: account },
+    APP_STORE_ROOT_CERTIFICATES: (await certificateChain()).root.toString('base64'),
+  });
+  const both = { ios: expect.any(Object), android: expect.any(Object) };
+  expect(await adaptersOf(settings)).toMatchObject({
+    apple: undefined,
+    pushSenders: both,
+    stores: both,
+  });
+});
+
 test('the production entry names each missing setting', async () => {
   await expect(startProcess(PRODUCTION_ENTRY, {})).rejects.toThrow(
     /Exit 1[^]*DATABASE_URL is missing[^]*SESSION_SECRET is missing[^]*Nobody could sign in/,
@@ -86,14 +119,21 @@ test('the production entry names each missing setting', async () => {
     APPLE_KEY_ID: 'K',
     APPLE_TEAM_ID: '',
     MAIL_FROM: 'a',
+    OPERATOR_NAME: 'Us',
+    APNS_KEY_ID: 'K',
+    PLAY_SERVICE_ACCOUNT: '{}',
   };
   expect(readSettings(halfSet).problems).toEqual([
     'DATABASE_URL must look like postgres://user:password@host/database.',
     'SESSION_SECRET must have at least 32 characters.',
     'PORT must be a whole number from 0 to 65535.',
+    'CONTACT_EMAIL is missing.',
     'APPLE_BUNDLE_ID is missing.',
     'APPLE_TEAM_ID is missing.',
     'APPLE_PRIVATE_KEY is missing.',
     'SMTP_URL is missing.',
+    'APNS_PRIVATE_KEY is missing.',
+    'ANDROID_PACKAGE is missing.',
+    "PLAY_SERVICE_ACCOUNT must be the text of a service account's JSON key.",
   ]);
 });

@@ -3,7 +3,8 @@ import { api, MAX_BODY_BYTES, RATES } from '@crews/contract';
 import { expect, test } from 'vitest';
 import WebSocket from 'ws';
 import { listen } from './sockets';
-import { act, LOCALE, newCrew, outcome, tally, times, useWorld } from './world';
+import { soundInputs } from './soundInputs';
+import { act, newCrew, outcome, tally, times, useWorld } from './world';
 
 const world = useWorld();
 
@@ -33,29 +34,16 @@ function* spoiled(value) {
 test('bad input in any field of any endpoint is never a server fault', async () => {
   for (const [name, { method, path, body }] of Object.entries(api)) {
     if (!body) continue;
-    const {
-      crewId,
-      code,
-      people: [admin, member],
-      tap,
-    } = await world.crew();
-    const sound = body.encode({
-      ...tap(admin, {
-        to: member.id,
-        userId: member.id,
-        emoji: '🔥',
-        spans: [{ from: 0, to: null }],
-      }),
-      ...newCrew(),
-      ...{ ...LOCALE, email: 'a@example.com', identityToken: 'x', authorizationCode: 'x' },
-      code: name === 'signInWithEmail' ? '123456' : code,
-    });
+    const crew = await world.crew();
+    const [admin, member] = crew.people;
+    const input = (await soundInputs(crew, member))(name);
+    const sound = body.encode(input);
     const headers = { authorization: `Bearer ${admin.token}`, 'content-type': 'application/json' };
     for (const bad of spoiled(sound)) {
       const text = JSON.stringify(bad).replace(sound.actionId, act().actionId);
       const reply = await world.server.http.inject({
         method,
-        url: path.replace(':crewId', crewId),
+        url: path.replace(/:(\w+)/g, (_, param) => input[param]),
         headers,
         body: text,
       });

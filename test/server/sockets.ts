@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { phoneFrames, serverFrames, socketUrl } from '@crews/contract';
+import { announce } from '@crews/server/features/live/notices';
 import { expect, onTestFinished, vi } from 'vitest';
 import WebSocket from 'ws';
 
@@ -33,4 +34,12 @@ export async function listen(server, person, crewId, options) {
   await socket.next('ready');
   if (crewId) await socket.next('subscribed');
   return socket;
+}
+
+/** Notices arrive in order, so once this one is heard, every earlier one has been. */
+export async function everythingHeard(server, socket, person) {
+  const flag = { type: 'refused', crewId: person.id };
+  await announce(server.db, [{ kind: 'user', userId: person.id, message: flag }]);
+  await socket.next('refused');
+  return socket.heard.splice(0).map(({ type }) => type);
 }

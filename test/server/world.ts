@@ -1,17 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { boardRows, createClient, localTime, Refusal } from '@crews/contract';
+import { folderStorage } from '@crews/server/adapters/folder';
 import { createServer } from '@crews/server/createServer';
 import { createPool } from '@crews/server/db/connection';
+import { operate } from '@crews/server/operator/commands';
 import pino from 'pino';
-import { afterAll, afterEach, beforeAll, beforeEach, inject } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, inject } from 'vitest';
 import { createFakeAuth } from '../../dev/fakeAuth';
 import { createMailbox } from '../../dev/server/standIns';
+import { FakePush } from '../fakePush';
 import { createTestDatabase } from './database';
+import { JPEG } from './pictures';
 
 /** A Tuesday. */
 const START = Date.parse('2027-02-09T12:00:00Z');
 
 export const LOCALE = { timeZone: 'UTC', language: 'en' };
+export const SITE = { OPERATOR_NAME: 'Example Ltd', CONTACT_EMAIL: 'hello@example.com' };
 export const PAGES = {
   type: 'count',
   unit: 'pages',
@@ -29,6 +34,8 @@ export const READING = {
 };
 
 export const act = (fields) => ({ actionId: randomUUID(), ...fields });
+
+export const say = (photo, text) => ({ ...photo, commentId: randomUUID(), text });
 
 export const newCrew = (habit = {}) => ({
   crewId: randomUUID(),
@@ -58,14 +65,17 @@ class World {
   now = START;
   clock = { now: () => this.now };
   mailbox = createMailbox();
+  push = new FakePush();
   log = [];
   others = [];
   private phones = 0;
 
   async open() {
     this.database = await createTestDatabase(inject('template'));
-    this.pool = createPool(this.database.url, 6);
+    // Each of the file's servers listens to it.
+    this.pool = createPool(this.database.url, 6).setMaxListeners(0);
     this.auth = await createFakeAuth(this.clock);
+    this.photoStorage = folderStorage(this.database.photoFolder);
     this.server = await this.start();
   }
 
@@ -83,11 +93,15 @@ class World {
       mailer: this.mailbox,
       apple: this.auth.apple,
       google: this.auth.google,
+      photoStorage: this.photoStorage,
+      pushSenders: { ios: this.push, android: this.push },
+      stores: {},
       ...deps,
       config: {
         SESSION_SECRET: 's'.repeat(32),
         TRUSTED_PROXIES: [],
         CLIENT_RATE_FACTOR: 1,
+        site: SITE,
         ...deps.config,
       },
     });
@@ -115,7 +129,11 @@ class World {
       token: () => token,
       async fetch(url, { method, headers, body }) {
         const reply = await server.http.inject({ url, method, headers, body, remoteAddress });
-        return { ok: reply.statusCode === 200, text: async () => reply.body };
+        return {
+          ok: reply.statusCode === 200,
+          text: async () => reply.body,
+          arrayBuffer: async () => reply.rawPayload,
+        };
       },
     });
   }
@@ -160,14 +178,56 @@ class World {
       });
     const rows = async (viewer = people[0]) =>
       boardRows(await viewer.board({ crewId }), viewer.id, this.now);
+    /** Gives what was sent, which also names the photo in any other request. */
+    const post = async (person, fields) => {
+      const sent = {
+        crewId,
+        photoId: randomUUID(),
+        date: this.today(),
+        jpeg: JPEG,
+        size: 'full',
+        ...fields,
+      };
+      await person.postPhoto(sent);
+      return sent;
+    };
     return {
       crewId,
       code,
+      post,
       people,
       tap,
       rows,
       mark: (person, fields) => person.mark(tap(person, fields)),
     };
+  }
+
+  async register(person, fields) {
+    const device = {
+      registrationId: randomUUID(),
+      platform: 'ios',
+      deviceToken: randomUUID(),
+      sandbox: false,
+      ...fields,
+    };
+    await person.registerDevice(device);
+    return device;
+  }
+
+  /** Waits for every job that is due. */
+  jobsDone() {
+    const due = `select from pgboss.job where state < 'completed' and start_after <= now()`;
+    return expect.poll(async () => (await this.pool.query(due)).rowCount).toBe(0);
+  }
+
+  /** Those handed to the gateway since the last look. */
+  async pushes() {
+    await this.jobsDone();
+    return this.push.sent.splice(0);
+  }
+
+  async operate(...words) {
+    return (await operate(this.server.services, words.map(String))).join('\n');
   }
 
   /** Every row of every table, as text. */

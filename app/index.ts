@@ -22,6 +22,7 @@ import { printer } from './src/platform/printer';
 import { capture } from './src/platform/capture';
 import { screenReader } from './src/platform/screenReader';
 import { serveWidgets, widgets } from './src/platform/widgets';
+import { diagnostics } from './src/platform/diagnostics';
 
 const { App, opened } = createApp({
   active,
@@ -45,6 +46,7 @@ const { App, opened } = createApp({
   capture,
   screenReader,
   widgets,
+  diagnostics,
   newId: randomUUID,
 });
 

@@ -7,6 +7,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Appearance, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -19,6 +20,7 @@ import { wordsFor, type Words } from './i18n/words';
 import { Navigation } from './navigation/Navigation';
 import { openPhone, type Phone } from './phone';
 import type { Ports } from './ports';
+import { CrashScreen } from './screens/crash/CrashScreen';
 import { UnreadableScreen } from './screens/unreadable/UnreadableScreen';
 import { variable } from './store/watched';
 import { QuestionProvider } from './ui/Question';
@@ -76,7 +78,9 @@ function OpenApp({ phone }: { phone: Phone }) {
   return (
     <PhoneContext value={phone}>
       <Surroundings words={words} appearance={appearance} themeName={themeName}>
-        <Navigation />
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={phone.usage.crash}>
+          <Navigation />
+        </ErrorBoundary>
       </Surroundings>
     </PhoneContext>
   );

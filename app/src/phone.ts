@@ -11,6 +11,8 @@ import { startPro } from './pro/startPro';
 import { startReminders } from './reminders/startReminders';
 import { startHealth } from './health/startHealth';
 import { startWidgets } from './widgets/startWidgets';
+import { connectAccountPro } from './pro/accountPro';
+import { startUsage } from './usage/startUsage';
 
 interface Cue {
   open?: Destination;
@@ -35,12 +37,16 @@ export async function openPhone(ports: Ports) {
   const language = await followLanguage(ports, store);
   const cue = variable<Cue | null>(null);
   const base: PhoneBase = { ports, store, words: language.words, cue };
+  const crews = startCrews(base);
+  const pro = startPro(base);
   const parts = {
+    crews,
+    pro,
+    accountPro: connectAccountPro(base, pro, crews),
+    usage: startUsage(base, crews.sessions),
     widgets: startWidgets(base),
     health: startHealth(base),
     reminders: startReminders(base),
-    pro: startPro(base),
-    crews: startCrews(base),
   };
 
   return {

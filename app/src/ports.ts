@@ -10,6 +10,7 @@ import type { Printer } from './print/printer';
 import type { Capture } from './screens/recap/capture';
 import type { ScreenReader } from './ui/story/screenReader';
 import type { Widgets } from './widgets/widgets';
+import type { Diagnostics } from './usage/diagnostics';
 
 /** All that the app asks of the device. An entry point builds these and calls `createApp`. */
 export interface Ports {
@@ -37,6 +38,7 @@ export interface Ports {
   capture: Capture;
   screenReader: ScreenReader;
   widgets: Widgets;
+  diagnostics: Diagnostics;
   newId: () => string;
 }
 

@@ -50,6 +50,9 @@ export function dataControls(opened: () => Promise<Phone>) {
 
   return {
     askStore,
+    /** Opens a screen without what it needs. */
+    crash: async () =>
+      (await opened()).cue.set({ open: { name: 'HabitDay', params: undefined as never } }),
     setPlan,
     giftWeek,
     load,

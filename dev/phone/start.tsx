@@ -26,6 +26,7 @@ import { printer } from './standIns/printer';
 import { capture } from './standIns/capture';
 import { screenReader, screenReaderControls } from './standIns/screenReader';
 import { widgets, widgetControls } from './standIns/widgets';
+import { diagnostics } from './standIns/diagnostics';
 
 export async function start() {
   if (await finishReset()) return;
@@ -53,6 +54,7 @@ export async function start() {
     capture,
     screenReader,
     widgets,
+    diagnostics,
     newId: randomUUID,
   });
   registerRootComponent(App);

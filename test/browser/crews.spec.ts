@@ -147,6 +147,8 @@ for (const provider of ['Google', 'Apple']) {
     await expect(ben.row('Ana')).toBeVisible();
     for (const rewarded of [ana, await server.person('Ben')])
       expect((await rewarded.account()).pro.grants).toHaveLength(1);
+    await ben.tab('Settings');
+    await expect(ben.text(/28 Jan 2027/)).toBeVisible();
   });
 }
 
@@ -175,7 +177,6 @@ test('a crew is started from a habit and joined by its code, and no solo habit e
   await ana.press('Save');
   await expect(ana.text('Your other habits, earlier days, notes')).toBeVisible();
   await ana.field('Crew name').fill('Page turners');
-  await server.dev.grantPro({ email: emailOf('Ana') });
   await ana.press('Start the crew', 'Continue with email');
   await ana.field('Email').fill(' Ana@Example.com');
   await ana.press('Send a code');

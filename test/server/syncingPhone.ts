@@ -64,6 +64,8 @@ export async function syncingPhone(world, { live = false, ...options } = {}) {
         }, url),
     },
   };
+  phone.accountPro = { offerProof: async () => undefined };
+  phone.usage = { count: () => undefined };
   phone.crews = startCrews(phone);
   onTestFinished(() => {
     phone.crews.stop();

@@ -11,11 +11,12 @@ import { keepWithinPlan } from './plan';
 
 /** `habitId` is the habit to share, with its history; without one, the crew's becomes a new one. */
 async function enterCrew(
-  { ports, store, crews }: Phone,
+  { ports, store, crews, accountPro, usage }: Phone,
   habitId: string | undefined,
   enter: (visit: Visit) => Promise<Membership>,
 ): Promise<string> {
   if (!habitId) await store.read(async (reader) => requireFreeSlot(reader));
+  await accountPro.offerProof();
   const crewId = await crews.inTurn(async (visit) => {
     // A leave that is still waiting frees a place, and must not arrive after coming back.
     if (!(await crews.send(visit))) throw new Unreachable('network');
@@ -31,6 +32,7 @@ async function enterCrew(
       tx.deleteRecord(FAREWELLS, membership.crew.id);
       keepWithinPlan(tx);
     });
+    usage.count(membership.founder ? 'crewStarted' : 'crewJoined');
     return membership.crew.id;
   });
   await crews.sync('account', 'crews');

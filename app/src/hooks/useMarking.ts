@@ -29,13 +29,14 @@ function describeSaved(words: Words, { name, goals }: Habit, { date, status, cou
 }
 
 export function useMarking() {
-  const { store } = usePhone();
+  const { store, usage } = usePhone();
   const words = useWords();
   const toast = useToast();
   const attempt = useAttempt();
 
   function offerUndo(habit: Habit, marked: Marked) {
     if (marked.after === marked.before) return;
+    usage.count('dayMarked');
     toast({
       text: describeSaved(words, habit, marked.after),
       action: { label: words.t('common.undo'), run: () => attempt(() => undoMark(store, marked)) },

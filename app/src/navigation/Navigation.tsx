@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -20,7 +24,7 @@ import { QuestionProvider } from '../ui/Question';
 import { useTheme } from '../ui/theme';
 import { FollowCues } from './FollowCues';
 import { linkingOf } from './linking';
-import type { Routes } from './routes';
+import type { Routes, TabRoutes } from './routes';
 import { Tabs } from './Tabs';
 import { ThemesScreen } from '../screens/themes/ThemesScreen';
 import { OrderScreen } from '../screens/order/OrderScreen';
@@ -44,6 +48,7 @@ const queries = new QueryClient({
 
 export function Navigation() {
   const phone = usePhone();
+  const container = useNavigationContainerRef<Routes>();
   const [linking] = useState(() => linkingOf(phone));
   const { scheme, colors } = useTheme();
   const [ready, setReady] = useState(false);
@@ -57,9 +62,20 @@ export function Navigation() {
       text: colors.ink,
     },
   };
+
+  function countScreen() {
+    const name = container.getCurrentRoute()?.name as keyof Routes | keyof TabRoutes | undefined;
+    if (name) phone.usage.show(name === 'Tabs' ? 'Today' : name);
+  }
+
   return (
     <NavigationContainer
-      onReady={() => setReady(true)}
+      ref={container}
+      onStateChange={countScreen}
+      onReady={() => {
+        countScreen();
+        setReady(true);
+      }}
       theme={theme}
       linking={linking}
       documentTitle={{ enabled: false }}

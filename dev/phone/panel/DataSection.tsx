@@ -30,6 +30,7 @@ export function DataSection({ data }: { data: DataControls }) {
           Writes fail
         </label>
         <button onClick={databaseControls.damage}>Damage the store</button>
+        <button onClick={data.crash}>Crash a screen</button>
       </fieldset>
     </>
   );

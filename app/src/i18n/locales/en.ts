@@ -325,7 +325,8 @@ export const texts = {
     appearances: { system: 'System', light: 'Light', dark: 'Dark' },
     habits: 'Habits',
     data: 'Your data',
-    dataNote: 'Your habits are stored on this phone, with no account.',
+    dataNote:
+      'Your habits are stored on this phone. Its own backup includes them, but not your sign-in or your crews’ photos.',
   },
   language: {
     title: 'Language',
@@ -337,6 +338,18 @@ export const texts = {
     camera: 'The camera takes proof photos for your crew and scans invites.',
     photos: 'Pick a photo to post as proof. Only your crew sees it.',
     health: 'Steps, sleep and workouts fill in your habits. The numbers stay on this phone.',
+  },
+  usage: {
+    title: 'Privacy',
+    switch: 'Send usage counts and crash reports',
+    note: 'They go to our own server with no id, and never hold a habit’s name or anything you type.',
+    line: 'Anonymous usage counts and crash reports are sent.',
+    change: 'Change',
+  },
+  crash: {
+    title: 'Something went wrong',
+    body: 'Your habits and marks are safe on this phone.',
+    retry: 'Retry',
   },
   backup: {
     export: 'Export',

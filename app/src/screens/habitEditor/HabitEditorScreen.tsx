@@ -33,7 +33,7 @@ import { HealthFields } from './HealthFields';
 import { ReminderFields } from './ReminderFields';
 
 export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEditor'>) {
-  const { store, ports } = usePhone();
+  const { store, ports, usage } = usePhone();
   const words = useWords();
   const { t } = words;
   const today = useToday();
@@ -62,6 +62,7 @@ export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEdito
       await (habitId
         ? updateHabit(store, id, draft)
         : addHabit(store, draft, id, footing.weekStart));
+      if (!habitId) usage.count('habitCreated');
       leave(sharing ? () => navigation.replace('CrewEditor', { habitId: id }) : navigation.goBack);
     }),
   );

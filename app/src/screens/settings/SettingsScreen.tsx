@@ -8,6 +8,7 @@ import { AccountSettings } from './AccountSettings';
 import { ProSettings } from './ProSettings';
 import { ReminderSettings } from './ReminderSettings';
 import { HealthSettings } from './HealthSettings';
+import { UsageSettings } from './UsageSettings';
 
 export function SettingsScreen() {
   const { t } = useWords();
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       <ReminderSettings />
       <HealthSettings />
       <DataSettings />
+      <UsageSettings />
       <AccountSettings />
     </Screen>
   );

@@ -21,6 +21,7 @@ import { HabitRow } from './HabitRow';
 import { NudgeNotices } from '../crews/NudgeNotice';
 import { LapseNotice } from '../paywall/LapseNotice';
 import { RunningTimers } from '../timer/RunningTimers';
+import { UsageLine } from '../settings/UsageSettings';
 
 export function TodayScreen() {
   const { t, format } = useWords();
@@ -53,7 +54,10 @@ export function TodayScreen() {
     <Screen inTabs header={header} scroll={habits.length === 0}>
       <ChallengeFinale />
       {habits.length === 0 ? (
-        <FirstHabit />
+        <>
+          <FirstHabit />
+          <UsageLine />
+        </>
       ) : (
         <HabitList
           habits={habits}

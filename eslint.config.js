@@ -25,6 +25,25 @@ const browserOnly = [
   'Buffer',
 ].map((name) => ({ name, message: 'A phone does not have this.' }));
 
+const WORD = '/[A-Za-z]{2}/';
+const SPOKEN =
+  '/^(title|subtitle|body|detail|text|note|placeholder|caption|error|dismiss)$|[lL]abel$|accessibilityHint/';
+const written = `:matches(Literal[raw=/^['"]/][value=${WORD}], TemplateLiteral:has(> TemplateElement[value.raw=${WORD}]))`;
+
+/** Words as a child or a spoken property, directly or as one side of a choice. */
+const literalText = [
+  `JSXText[value=${WORD}]`,
+  ...[
+    ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+    `JSXAttribute[name.name=${SPOKEN}]`,
+    `JSXAttribute[name.name=${SPOKEN}] > JSXExpressionContainer`,
+    `Property[key.name=${SPOKEN}]`,
+  ].flatMap((place) => [
+    `${place} > ${written}`,
+    `${place} > :matches(ConditionalExpression, LogicalExpression) > ${written}`,
+  ]),
+];
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', '**/.data/', 'app/{ios,android}/']),
   { files: ['{app,dev}/**'], extends: [expo] },
@@ -66,6 +85,18 @@ export default defineConfig(
     files: ['{app,core,contract}/src/**', 'app/index.ts'],
     ignores: tests,
     rules: { 'no-restricted-globals': ['error', ...browserOnly, '__DEV__'] },
+  },
+  {
+    files: ['app/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...literalText.map((selector) => ({
+          selector,
+          message: 'Text comes from a translation key.',
+        })),
+      ],
+    },
   },
   {
     files: ['core/src/**'],

@@ -1,6 +1,12 @@
+import { remembered } from './remembered';
+
 export const isSecondPhone = window !== window.top;
 
-/** A browser gives each origin one database, so the second phone lives on another name of this machine. */
+const address = remembered<string>(
+  'secondPhoneUrl',
+  process.env.EXPO_PUBLIC_SECOND_PHONE_URL ?? '',
+);
+
 export function toggleSecondPhone(): void {
   const open = document.getElementById('second');
   if (open) return open.remove();
@@ -8,6 +14,6 @@ export function toggleSecondPhone(): void {
   frame.id = 'second';
   frame.title = 'Second phone';
   frame.allow = 'clipboard-write';
-  frame.src = `http://${location.hostname === 'localhost' ? '127.0.0.1' : 'localhost'}:${location.port}`;
+  frame.src = address.get();
   document.body.append(frame);
 }

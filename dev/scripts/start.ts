@@ -2,6 +2,7 @@ import getPort, { portNumbers } from 'get-port';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PostgresAway, startDevServer } from '../server';
 import { expo, finished } from './expo';
+import { secondOrigin } from './secondOrigin';
 
 const port = await getPort({ port: portNumbers(8081, 8089) });
 const address = `http://localhost:${port}`;
@@ -19,18 +20,22 @@ const server = await startDevServer({
 console.log('Building the app. The first time takes about a minute.');
 const metro = expo('dev', ['start', '--localhost', '--port', String(port)], {
   stdio: ['ignore', 'pipe', 'inherit'],
-  // Not lazily, or the build would only begin when the page is opened.
-  env: { EXPO_PUBLIC_SERVER_URL: server?.url ?? '', EXPO_NO_METRO_LAZY: '1' },
+  env: {
+    EXPO_PUBLIC_SERVER_URL: server?.url ?? '',
+    EXPO_PUBLIC_SECOND_PHONE_URL: await secondOrigin(port, await getPort({ port: port + 100 })),
+  },
 });
 for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => process.exit());
 process.on('exit', () => metro.kill());
 
-/** Asking for the page's script makes Metro build it, so the address is ready when it is shown. */
+/** Metro builds a script when it is first asked for: the page's, and then the app that it imports. */
 async function announce() {
-  let page: Response | undefined;
-  while (!(page = await fetch(address).catch(() => undefined))) await sleep(250);
-  const script = /<script src="([^"]+)"/.exec(await page.text())?.[1];
-  if (script) await (await fetch(new URL(script, address))).arrayBuffer();
+  let reply: Response | undefined;
+  while (!(reply = await fetch(address).catch(() => undefined))) await sleep(250);
+  let text = await reply.text();
+  for (const script of [/<script src="([^"]+)"/, /"([^"]+\/start\.bundle[^"]+)"/]) {
+    text = await (await fetch(new URL(script.exec(text)?.[1] ?? '', address))).text();
+  }
   console.log(`\nOpen ${address}\n`);
 }
 

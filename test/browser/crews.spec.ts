@@ -1,8 +1,10 @@
 import { toIsoDate } from '@crews/core';
 import { lived, pages } from '@crews/core/habit.fixture';
+import { secondOrigin } from '@crews/dev/scripts/secondOrigin.ts';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { emailOf, expect, test } from './support/crewTest';
+import { Phone } from './support/Phone';
 
 async function completeProfile(phone) {
   await phone.role('switch', 'I accept the terms').click();
@@ -259,4 +261,24 @@ test('signing out keeps the habit markable, and deleting the account keeps it to
   await expect.poll(members).toEqual([['Ana', 0]]);
   await ben.tab('Today');
   await ben.expectRow('Read', '20 of 20 pages, 1-day streak');
+});
+
+test('the dev panel opens a second phone, whose mark arrives on the first', async ({
+  server,
+  boardOf,
+}) => {
+  await server.dev.demoInvite();
+  const secondPhoneUrl = await secondOrigin(Number(new URL(process.env.APP_URL).port));
+  const ana = await boardOf('Ana', {
+    context: { viewport: { width: 1300, height: 900 } },
+    standIns: { secondPhoneUrl },
+  });
+  await ana.press('Second phone');
+  const sam = new Phone(ana.page.getByTitle('Second phone').contentFrame());
+  await sam.text('Dev panel').click();
+  await sam.field('Sign in as').fill(emailOf('Sam'));
+  await sam.text('Dev panel').click();
+  await sam.tab('Crews');
+  await sam.press('Already in a crew? Sign in', 'Continue with Google', 'Mark Stretch done');
+  await expect(ana.button(/^Sam, Done/)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-/** Nested texts. `locales.test.ts` holds each language to the English keys. */
+/** Nested texts. A test holds each language to the English keys. */
 export interface Texts {
   readonly [key: string]: string | Texts;
 }

@@ -136,7 +136,7 @@ test('one large image: a portrait is shrunk, and what is too large or no whole J
   expect((await ana.photos({ crewId })).photos).toMatchObject([{ width: 1536, height: 2048 }]);
 });
 
-test("a stranger's upload, and a member's fifth at once, are refused before their bodies come", async () => {
+test("a stranger's upload, an endless one and a member's fifth at once are refused before they end", async () => {
   const {
     crewId,
     people: [ana],
@@ -156,6 +156,9 @@ test("a stranger's upload, and a member's fifth at once, are refused before thei
   const statusOf = async (upload) => (await once(upload, 'response'))[0].statusCode;
 
   expect(await statusOf(await begin(await world.person()))).toBe(404);
+  const endless = await begin(ana);
+  endless.write(Buffer.alloc(PHOTO.maxBytes));
+  expect(await statusOf(endless)).toBe(413);
   const uploads = await times(5, () => begin(ana));
   expect(await Promise.any(uploads.map(statusOf))).toBe(429);
   for (const upload of uploads) upload.destroy();

@@ -44,9 +44,8 @@ export async function createHttp({ config, logger, tokens }: Services): Promise<
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
     frameworkErrors: refuse,
   });
-  http.addContentTypeParser('image/jpeg', { parseAs: 'buffer' }, (_, bytes, done) =>
-    done(null, bytes),
-  );
+  // Left unread for the route that takes one.
+  http.addContentTypeParser('image/jpeg', async () => undefined);
   http.setErrorHandler(refuse);
   http.setNotFoundHandler((request, reply) => refuse(new Refusal('routeNotFound'), request, reply));
 

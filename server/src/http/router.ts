@@ -1,7 +1,6 @@
 import {
   inCrew,
   jpegSchema,
-  PHOTO,
   Refusal,
   validOrRefused,
   type Endpoint,
@@ -13,7 +12,7 @@ import { requireAccess, type Caller } from '../access';
 import type { Db } from '../db/connection';
 import { lockAccounts, lockCrew } from '../db/locks';
 import type { Services } from '../services';
-import { createUploadGate } from './uploads';
+import { createUploadReader } from './uploads';
 
 interface Call<E extends Endpoint> {
   input: Input<E>;
@@ -46,7 +45,7 @@ function callerOf({ caller }: FastifyRequest): Caller {
 
 /** Every endpoint is served through the function that this returns. */
 export function createRouter(http: FastifyInstance, { db, clock }: Services): Route {
-  const admitUpload = createUploadGate();
+  const withJpeg = createUploadReader();
 
   return (endpoint, handle, { shortcut } = {}) => {
     const { method, path, access, params, body, takesJpeg, reply } = endpoint;
@@ -64,7 +63,6 @@ export function createRouter(http: FastifyInstance, { db, clock }: Services): Ro
       const call: Call<Endpoint> = {
         input: {
           ...(body && validOrRefused(body.safeParse(request.body))),
-          ...(takesJpeg && { jpeg: request.body }),
           ...(params && validOrRefused(params.safeParse(request.params))),
         },
         caller: request.caller as Caller,
@@ -85,15 +83,10 @@ export function createRouter(http: FastifyInstance, { db, clock }: Services): Ro
     http.route({
       method,
       url: path,
-      bodyLimit: takesJpeg && PHOTO.maxBytes,
       // Before the body is read, so that a stranger's is never taken in.
-      async preParsing(request, response) {
+      async preParsing(request) {
         if (shortcut) callerOf(request);
         else await admit(request, db);
-        if (!takesJpeg) return;
-        // Or the larger limit would be spent on parsing JSON.
-        if (request.headers['content-type'] !== 'image/jpeg') throw new Refusal('photoInvalid');
-        admitUpload(callerOf(request).userId, response);
       },
       async handler(request, response) {
         const call = callOf(request);
@@ -102,9 +95,13 @@ export function createRouter(http: FastifyInstance, { db, clock }: Services): Ro
           if (quick) return reply.encode(quick);
           await admit(request, db);
         }
-        const answer = reply.encode(await handle(call));
+        const answer = takesJpeg
+          ? await withJpeg(request.raw, callerOf(request).userId, (jpeg) =>
+              handle({ ...call, input: Object.assign({ jpeg }, call.input) }),
+            )
+          : await handle(call);
         if (reply === jpegSchema) response.type('image/jpeg');
-        return answer;
+        return reply.encode(answer);
       },
     });
   };

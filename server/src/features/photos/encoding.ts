@@ -7,8 +7,8 @@ export type EncodedPhoto = Record<PhotoSize, Buffer> & { width: number; height: 
 // No picture comes twice, so the cache would only hold memory.
 sharp.cache(false);
 
-/** Bounds the memory, and leaves two of Node's four threads to files and signatures. */
-const inTurn = pLimit(2);
+/** Each further one at a time costs about 100 MB, which glibc does not give back. */
+const inTurn = pLimit(1);
 
 function fitted(jpeg: Uint8Array, side: number) {
   return sharp(jpeg)

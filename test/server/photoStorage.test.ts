@@ -112,16 +112,20 @@ describe.each(['a folder', ...(TEST_S3_URL ? ['S3'] : [])])('photos in %s', (pla
     expect(await filesOf(photo)).toBe(0);
 
     // As when the process dies between the files and their row.
+    let wake;
+    const frozen = new Promise((resolve) => (wake = resolve));
     puts
       .mockImplementationOnce(put)
-      .mockImplementationOnce((...file) => put(...file).then(() => new Promise(() => {})));
-    void post(ana, photo);
+      .mockImplementationOnce((...file) => put(...file).then(() => frozen));
+    const stalled = outcome(post(ana, photo));
     await expect.poll(() => filesOf(photo)).toBe(2);
     await world.server.sweep();
     expect(await filesOf(photo), 'it may still be under way').toBe(2);
     world.now += HOUR_MS;
     await world.server.sweep();
     expect(await filesOf(photo)).toBe(0);
+    wake();
+    expect(await stalled, 'no row without its files').toBe('serverFault');
 
     await post(ana, photo);
     meddle('get').mockRejectedValueOnce(new Error('away'));

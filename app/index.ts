@@ -1,3 +1,4 @@
+import './src/configureZod';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';

@@ -1,3 +1,4 @@
+import '@crews/app/src/configureZod';
 import { createApp } from '@crews/app/src/createApp';
 import { active } from '@crews/app/src/platform/active';
 import { haptics } from '@crews/app/src/platform/haptics';

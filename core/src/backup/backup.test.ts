@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { ruleOn } from '../dated';
+import { entrySchema } from '../entry';
 import { idOf, lived, pages } from '../habit.fixture';
 import { DEFAULT_SETTINGS } from '../settings';
 import { MAX_BACKUP_BYTES, readBackup, writeBackup } from './format';
@@ -43,6 +45,37 @@ describe('reading a file', () => {
       fault: { reason: 'invalid', where },
     });
   });
+});
+
+test('an entry is read and written exactly as its schema says', () => {
+  const file = JSON.parse(text);
+  const [plain] = file.habits[0].entries;
+  const nearMisses = fc.constantFrom(
+    ...[undefined, null, -1, 2.5, 1e6, 1e6 + 1, '5', '', ' note ', 'rest', 'timer', ['2027-01-19']],
+    ...['2027-02-29', '2028-02-29', '1969-12-31', '2200-01-01'].flatMap((date) =>
+      ['', 'T23:59:59.999Z', 'T24:00:00.000Z', 'T10:00:00+02:00', 'T10:60:00.000Z'].map(
+        (time) => date + time,
+      ),
+    ),
+  );
+  const fields = fc.constantFrom(...Object.keys(entrySchema.shape));
+  const altered = fc
+    .tuple(fields, nearMisses)
+    .map(([field, value]) => ({ ...plain, [field]: value }));
+  fc.assert(
+    fc.property(fc.oneof({ arbitrary: altered, weight: 9 }, nearMisses), (item) => {
+      const { backup } = readBackup(
+        JSON.stringify({ ...file, habits: [{ ...file.habits[0], entries: [item] }] }),
+      );
+      const { data } = entrySchema.safeParse(item);
+      expect(backup?.habits[0].entries[0]).toEqual(data);
+      if (!data) return;
+      expect(JSON.parse(writeBackup(backup, {})).habits[0].entries).toEqual([
+        entrySchema.encode(data),
+      ]);
+    }),
+    { numRuns: 1000 },
+  );
 });
 
 describe('merging', () => {

@@ -3,6 +3,7 @@ import { entrySchema, type Entry } from '../entry';
 import { habitSchema, type Habit } from '../habit';
 import { isoInstant } from '../isoCodecs';
 import { settingsSchema, type Settings } from '../settings';
+import { entryWriter, plainEntryReader } from './entries';
 
 const FORMAT = 'habit-tracker-crews';
 const VERSION = 1;
@@ -37,11 +38,7 @@ const fileSchema = headerSchema.extend({
   exportedAt: isoInstant,
   settings: settingsSchema,
   habits: z
-    .array(
-      habitSchema.extend({
-        entries: z.array(entrySchema).refine((all) => isUnique(all.map(({ date }) => date))),
-      }),
-    )
+    .array(habitSchema.extend({ entries: z.custom<unknown[]>(Array.isArray) }))
     .max(MAX_BACKUP_HABITS)
     .refine((all) => isUnique(all.map(({ id }) => id)))
     .refine((all) => isUnique(all.flatMap(({ crewId }) => crewId ?? []))),
@@ -49,11 +46,12 @@ const fileSchema = headerSchema.extend({
 
 /** `device` holds the rest of what the phone knows, for its owner to read. Restore ignores it. */
 export function writeBackup(backup: Backup, device: Record<string, unknown>): string {
+  const write = entryWriter();
   const file = fileSchema.encode({
     format: FORMAT,
     version: VERSION,
     ...backup,
-    habits: backup.habits.map(({ habit, entries }) => ({ ...habit, entries })),
+    habits: backup.habits.map(({ habit, entries }) => ({ ...habit, entries: entries.map(write) })),
   });
   return JSON.stringify({ ...file, device });
 }
@@ -72,13 +70,28 @@ export function readBackup(text: string): { backup: Backup } | { fault: BackupFa
   if (!header.success) return { fault: { reason: 'foreign' } };
   if (header.data.version > VERSION) return { fault: { reason: 'newer' } };
   const file = fileSchema.safeParse(json);
-  if (!file.success) {
-    const where = z.core.toDotPath(file.error.issues[0]?.path ?? []);
-    return { fault: { reason: 'invalid', where } };
+  if (!file.success) return invalidAt([], file.error);
+
+  const readPlain = plainEntryReader();
+  const habits: HabitWithEntries[] = [];
+  for (const { entries: items, ...habit } of file.data.habits) {
+    const path = ['habits', habits.length, 'entries'];
+    const entries: Entry[] = [];
+    for (const item of items) {
+      const entry = readPlain(item) ?? entrySchema.safeParse(item).data;
+      if (!entry) return invalidAt([...path, entries.length], entrySchema.safeParse(item).error);
+      entries.push(entry);
+    }
+    if (!isUnique(entries.map(({ date }) => date))) return invalidAt(path);
+    habits.push({ habit, entries });
   }
   const { exportedAt, settings } = file.data;
-  const habits = file.data.habits.map(({ entries, ...habit }) => ({ habit, entries }));
   return { backup: { exportedAt, settings, habits } };
+}
+
+function invalidAt(path: PropertyKey[], error?: z.ZodError): { fault: BackupFault } {
+  const where = z.core.toDotPath([...path, ...(error?.issues[0]?.path ?? [])]);
+  return { fault: { reason: 'invalid', where } };
 }
 
 function beginsLikeBackup(content: string): boolean {

@@ -7,6 +7,7 @@ import { NO_MARK, sameMark } from '../entry';
 import { isMeasured, type Goal } from '../goal';
 import { byOrder, habitSchema } from '../habit';
 import { byDate } from './importedEntry';
+import { remembering } from './wording';
 
 const HEADINGS = ['Habit', 'Date', 'Status', 'Count', 'Unit', 'Note', 'Habit ID', 'Setup'];
 
@@ -40,24 +41,29 @@ function unitWord(goal: Goal): string {
   return goal.unit === 'custom' ? goal.unitName : goal.unit;
 }
 
-function rowsOf({ habit, entries }: HabitWithEntries): unknown[][] {
+/** Only typed text goes through Papa, which without a JIT takes seconds over every cell of a file. */
+function cellOf(text: string): string {
+  return text && Papa.unparse([[text]], { escapeFormulae: FORMULA });
+}
+
+function linesOf({ habit, entries }: HabitWithEntries): string {
+  const [name, unitCell] = [cellOf(habit.name), remembering(cellOf)];
   const marks = entries
     .filter((entry) => !sameMark(entry, NO_MARK) || entry.note !== '')
     .sort(byDate)
     .map(({ date, status, count, note }) => {
-      const unit = count === null ? '' : unitWord(ruleOn(habit.goals, date));
-      return [toIsoDate(date), status, count, unit, note];
+      const unit = count === null ? '' : unitCell(unitWord(ruleOn(habit.goals, date)));
+      return [toIsoDate(date), status, count, unit, cellOf(note)].join();
     });
-  if (marks.length === 0) marks.push(['', '', '', '', '']);
-  const setup = JSON.stringify(setupSchema.encode(habit));
-  return marks.map((mark, index) => [habit.name, ...mark, habit.id, index === 0 ? setup : '']);
+  if (marks.length === 0) marks.push(',,,,');
+  const setup = cellOf(JSON.stringify(setupSchema.encode(habit)));
+  return marks
+    .map((mark, index) => `${name},${mark},${habit.id},${index === 0 ? setup : ''}\r\n`)
+    .join('');
 }
 
 /** A row per mark, and one with no date for a habit that has no marks. Save it as UTF-8. */
 export function writeCsv(habits: readonly HabitWithEntries[]): string {
-  const lines = (rows: unknown[][]) => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
-  const blocks = [...habits]
-    .sort((a, b) => byOrder(a.habit, b.habit))
-    .map((habit) => lines(rowsOf(habit)));
-  return BYTE_ORDER_MARK + lines([HEADINGS]) + blocks.join('');
+  const blocks = [...habits].sort((a, b) => byOrder(a.habit, b.habit)).map(linesOf);
+  return `${BYTE_ORDER_MARK}${HEADINGS.join()}\r\n${blocks.join('')}`;
 }

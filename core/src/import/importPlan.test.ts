@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { toIsoDate } from '../days';
 import { standingOf } from '../habit';
-import { aHabit, STOP } from '../habit.fixture';
+import { aHabit, idOf, STOP } from '../habit.fixture';
 import { historyOf } from '../history';
 import { streakOf } from '../streak';
 import { anEntry, lettersByName, lettersOf, MOMENT, previewOf, TODAY } from './files.fixture';
-import { matchHabits, planImport, suggestChoices, undoImport } from './index';
+import { matchHabits, planImport, receiptOf, suggestChoices, undoImport } from './index';
 
 const FIRST = TODAY - 20;
 
@@ -45,6 +45,8 @@ function planAll(preview, here, moment = MOMENT) {
   const choices = preview.habits.map(({ habit }) => ({ id: habit.id, active: true }));
   return planImport(preview, choices, here, moment);
 }
+
+const undone = (plan, here) => apply(here, undoImport(plan.map(receiptOf), here, MOMENT));
 
 test('the user picks which habits come and which stay active', async () => {
   const preview = await fileOf({ A: 'F', B: 'FFF', C: 'FF', D: 'F' });
@@ -122,11 +124,51 @@ test('a habit of the same name and kind takes on the past, unless the user keeps
 });
 
 test('Undo keeps what was marked or noted since, and the habit that holds it', async () => {
-  const plan = planAll(await fileOf({ Run: 'FFFF', Swim: 'FF' }), []);
-  const since = [{ ...plan[0].entries[2], note: 'Best run' }, anEntry(FIRST + 4, 'minimum')];
+  const plan = planAll(await fileOf({ Run: 'FFFFn', Swim: 'FF' }), []);
+  const noted = { note: 'Best run', notedAt: 9 };
+  const since = [
+    { ...plan[0].entries[2], ...noted },
+    anEntry(FIRST + 4, 'minimum', { note: 'Note' }),
+  ];
   const here = apply(apply([], plan), [{ habit: plan[0].habit, entries: since }]);
-  expect(apply(here, undoImport(plan, here, MOMENT))).toMatchObject([
-    { habit: { name: 'Run', start: FIRST + 2 }, entries: since },
+  expect(undone(plan, here)).toMatchObject([
+    {
+      habit: { name: 'Run', start: FIRST + 2 },
+      entries: [
+        { status: 'unmarked', updatedAt: 0, ...noted },
+        { status: 'minimum', note: '' },
+      ],
+    },
+  ]);
+});
+
+test('a day takes the mark or the note that it lacks, and keeps a note written or erased here', async () => {
+  const onlyNoted = (offset, note) =>
+    anEntry(FIRST + offset, 'unmarked', { updatedAt: 0, note, notedAt: 9 });
+  const entries = [
+    onlyNoted(0, 'Mine'),
+    anEntry(FIRST + 1, 'minimum'),
+    onlyNoted(2, 'Mine'),
+    onlyNoted(3, ''),
+  ];
+  const here = [{ habit: aHabit({ start: FIRST }), entries }];
+  const plan = planAll(await fileOf({ Read: 'Fnnn' }), here);
+  expect(plan[0]).toMatchObject({
+    entries: [
+      { status: 'full', note: 'Mine', notedAt: 9 },
+      { status: 'minimum', source: 'manual', note: 'Note' },
+    ],
+    conflicts: [FIRST + 2, FIRST + 3],
+  });
+  expect(undone(plan, apply(here, plan))).toEqual(here);
+});
+
+test('Undo leaves the days of a crew that the habit has joined since', async () => {
+  const plan = planAll(await fileOf({ Run: 'FFFF' }), []);
+  const [{ habit, entries }] = plan;
+  const here = [{ habit: { ...habit, crewId: idOf(9) }, entries, joinedOn: FIRST + 3 }];
+  expect(undone(plan, here)).toMatchObject([
+    { habit: { start: FIRST + 3 }, entries: [entries[3]] },
   ]);
 });
 
@@ -137,6 +179,11 @@ test('whatever the files: own marks stay, a repeat adds nothing, and Undo gives 
     size: 'max',
   });
   const unstamped = (store) => store.map((it) => ({ ...it, habit: { ...it.habit, updatedAt: 0 } }));
+  const madeHere = (entries) =>
+    entries.flatMap(({ date, status, source, note, notedAt }) => {
+      if (notedAt) return [date, note];
+      return source === 'manual' ? [date, status] : [];
+    });
   return fc.assert(
     fc.asyncProperty(
       anyLetters,
@@ -146,13 +193,21 @@ test('whatever the files: own marks stay, a repeat adds nothing, and Undo gives 
       async (older, newer, everyN, own) => {
         const entries = own
           .sort((a, b) => a - b)
-          .map((offset) => anEntry(FIRST + 10 + offset, 'missed', { updatedAt: 1 }));
+          .map((offset) =>
+            offset % 2 === 0
+              ? anEntry(FIRST + 10 + offset, 'missed', { updatedAt: 1 })
+              : anEntry(FIRST + 10 + offset, 'unmarked', {
+                  updatedAt: 0,
+                  note: 'Mine',
+                  notedAt: 1,
+                }),
+          );
         let here = own.length > 0 ? [{ habit: aHabit({ start: FIRST + 10 }), entries }] : [];
         for (const letters of [older, newer]) {
           const plan = planAll(await fileOf({ Read: letters }, { everyN }), here);
           const after = apply(here, plan);
-          expect(after[0].entries.filter(({ source }) => source === 'manual')).toEqual(entries);
-          expect(unstamped(apply(after, undoImport(plan, after, MOMENT)))).toEqual(unstamped(here));
+          expect(madeHere(after[0].entries)).toEqual(madeHere(entries));
+          expect(unstamped(undone(plan, after))).toEqual(unstamped(here));
           const later = { today: TODAY + 30, now: MOMENT.now + 1 };
           const repeat = planAll(
             await fileOf({ Read: letters }, { everyN, ...later }),

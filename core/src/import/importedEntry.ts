@@ -22,8 +22,13 @@ export function importedEntry(date: Day, { status, count }: Mark, note: string):
  * stamp, or the same file would bring the entry back.
  */
 export function impliedEntry(date: Day, status: Status, said?: Entry): Entry {
-  const { count = null, note = '', updatedAt = stampOf(date, false) } = said ?? {};
-  return { date, status, count, note, source: 'import', updatedAt };
+  const updatedAt = said?.updatedAt || stampOf(date, false);
+  return { count: null, note: '', ...said, date, status, source: 'import', updatedAt };
+}
+
+/** Whether the mark is as an import wrote it. Any change here gives it a later stamp. */
+export function hasImportedMark({ date, source, updatedAt }: Entry): boolean {
+  return source === 'import' && updatedAt <= stampOf(date, true);
 }
 
 export function isImplied({ date, status, updatedAt }: Entry): boolean {

@@ -1,9 +1,12 @@
 export { writeCsv } from './csvExport';
 export { matchHabits, planImport, suggestChoices } from './importPlan';
-export type { HabitImport, ImportChoice, Match } from './importPlan';
+export type { ImportChoice, Match } from './importPlan';
+export type { HabitHere, HabitImport } from './join';
 export type { ImportDatabase, OpenDatabase } from './loop/backup';
+export { withSchedule } from './pickedSchedule';
 export type { HabitPreview, ImportFormat, ImportPreview } from './preview';
 export { readImport, type ImportOptions, type ImportResult } from './readImport';
+export { receiptOf } from './receipt';
 export { DATE_ORDERS, IMPORT_LIMITS } from './refusals';
 export type { Answers, DateOrder, Question, Refusal } from './refusals';
 export type { AdjustCode, Place, Remark, SkipCode } from './remarks';

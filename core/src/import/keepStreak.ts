@@ -1,5 +1,5 @@
 import { ruleOn } from '../dated';
-import { daysOf, type Day } from '../days';
+import { daysOf, type Day, type Span } from '../days';
 import type { Entry } from '../entry';
 import type { Timetable } from '../habit';
 import { historyOf, statusOn, type History } from '../history';
@@ -9,12 +9,36 @@ import { isWeekly } from '../schedule';
 import { erasOf } from './demands';
 import { byDate, impliedEntry } from './importedEntry';
 import type { Reading } from './reading';
-import type { SourceHabit } from './sourceHabit';
+import type { Demand, SourceHabit } from './sourceHabit';
 
 /**
- * The days off that the old app allowed. Apps place "3 times in 7 days" differently (sliding, or by
- * the calendar), so a day is excused when any stretch of that length around it met the demand.
+ * The days off that a frequency allows. Apps place "3 times in 7 days" differently (sliding, or by
+ * the calendar), so a day is off when any stretch of that length around it met the demand.
  */
+export function daysOff(
+  { times, days, from, to }: Omit<Demand, 'target'> & Span,
+  done: readonly Day[],
+  today: Day,
+  judgedAtPeriodEnd?: boolean | null,
+): Day[] {
+  const off: Day[] = [];
+  if (times >= days) return off;
+  // Thirty days stand for a month, which may have one more.
+  const length = days + Math.floor(days / 30);
+  let next = from;
+  const excuse = (first: Day, last: Day) => {
+    if (last < next) return;
+    for (next = Math.max(next, first); next <= Math.min(last, to, today); next++) off.push(next);
+  };
+  done.forEach((first, index) => {
+    const last = done[index + times - 1] ?? Infinity;
+    if (last - first < length) excuse(last - length + 1, first + length - 1);
+  });
+  if (judgedAtPeriodEnd && today - next < length) excuse(next, today);
+  return off;
+}
+
+/** The days that the old app did not hold against the streak. */
 export function excusedDays(
   source: SourceHabit,
   done: readonly Day[],
@@ -24,22 +48,9 @@ export function excusedDays(
   const [start] = done;
   if (start === undefined) return excused;
 
-  for (const { times, days, from, to } of erasOf(source, start)) {
-    if (times >= days) continue;
-    // Thirty days stand for a month, which may have one more.
-    const length = days + Math.floor(days / 30);
-    let next = from;
-    const excuse = (first: Day, last: Day) => {
-      if (last < next) return;
-      for (next = Math.max(next, first); next <= Math.min(last, to, today); next++) {
-        excused.add(next);
-      }
-    };
-    done.forEach((first, index) => {
-      const last = done[index + times - 1] ?? Infinity;
-      if (last - first < length) excuse(last - length + 1, first + length - 1);
-    });
-    if (source.description.judgedAtPeriodEnd && today - next < length) excuse(next, today);
+  const { judgedAtPeriodEnd } = source.description;
+  for (const era of erasOf(source, start)) {
+    for (const day of daysOff(era, done, today, judgedAtPeriodEnd)) excused.add(day);
   }
 
   if (source.description.recordsMisses) {

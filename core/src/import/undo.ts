@@ -1,10 +1,12 @@
-import type { HabitWithEntries } from '../backup/format';
 import type { Day } from '../days';
-import { nextStamp, NO_MARK, sameMark, type Entry } from '../entry';
+import { blankEntry, nextStamp, NO_MARK, sameMark, type Entry } from '../entry';
 import type { Habit } from '../habit';
+import { statusOn } from '../history';
 import { rulesSince } from './demands';
-import type { HabitImport } from './importPlan';
+import { hasImportedMark } from './importedEntry';
+import { sharedFrom, type HabitHere } from './join';
 import type { Moment } from './preview';
+import type { Receipt } from './receipt';
 
 /** What Undo writes for one habit. */
 export interface HabitUndo {
@@ -17,13 +19,13 @@ export interface HabitUndo {
   restore: Entry[];
 }
 
-function isUntouched(entry: Entry, written: Entry | undefined): boolean {
-  return (
-    entry.source === 'import' &&
-    entry.updatedAt === written?.updatedAt &&
-    entry.note === written.note &&
-    sameMark(entry, written)
-  );
+/** The mark and the note each go back, unless changed since. Null when nothing is left. */
+function takenBack(entry: Entry, replaced: Entry | undefined): Entry | null {
+  const [marked, noted] = [!hasImportedMark(entry), entry.notedAt !== undefined];
+  if (!marked && !noted) return replaced ?? null;
+  const former = replaced ?? blankEntry(entry.date);
+  const { status, count, source, updatedAt } = marked ? entry : former;
+  return { ...(noted ? entry : former), status, count, source, updatedAt };
 }
 
 function startingOn(habit: Habit, start: Day, now: number): Habit {
@@ -39,37 +41,39 @@ function startingOn(habit: Habit, start: Day, now: number): Habit {
 
 /**
  * Takes back what an import wrote and nobody has touched since. An added habit stays if it has been
- * marked or shared with a crew, and then starts with its first remaining day.
+ * marked, noted or shared with a crew, and then starts with its first remaining day.
  */
 export function undoImport(
-  imported: readonly HabitImport[],
-  here: readonly HabitWithEntries[],
+  receipts: readonly Receipt[],
+  here: readonly HabitHere[],
   { today, now }: Moment,
 ): HabitUndo[] {
   const byId = new Map(here.map((local) => [local.habit.id, local]));
 
-  return imported.flatMap((step): HabitUndo[] => {
-    const local = byId.get(step.habit.id);
+  return receipts.flatMap(({ habitId, formerStart, written, replaced }): HabitUndo[] => {
+    const local = byId.get(habitId);
     if (!local) return [];
     const { habit, entries } = local;
-    const written = new Map(step.entries.map((entry) => [entry.date, entry]));
-    const replaced = new Map(step.replaced.map((entry) => [entry.date, entry]));
+    const firstShared = sharedFrom(local, formerStart ?? habit.start);
+    const former = new Map(replaced.map((entry) => [entry.date, entry]));
     const remove: Day[] = [];
     const restore: Entry[] = [];
     let firstKept = Infinity;
     for (const entry of entries) {
-      const former = replaced.get(entry.date);
-      if (!isUntouched(entry, written.get(entry.date))) {
-        const isBlank = sameMark(entry, NO_MARK) && entry.note === '';
-        if (!isBlank) firstKept = Math.min(firstKept, entry.date);
-      } else if (former) restore.push(former);
-      else remove.push(entry.date);
+      const { date } = entry;
+      const wasWritten = date < firstShared && statusOn(written, date) === 'full';
+      const kept = wasWritten ? takenBack(entry, former.get(date)) : entry;
+      if (!kept) remove.push(date);
+      else if (wasWritten) restore.push(kept);
+      if (kept && !(sameMark(kept, NO_MARK) && kept.note === '')) {
+        firstKept = Math.min(firstKept, date);
+      }
     }
 
-    if (step.change === 'added' && firstKept === Infinity && habit.crewId === null) {
+    if (formerStart === null && firstKept === Infinity && habit.crewId === null) {
       return [{ habit, change: 'removed', remove, restore }];
     }
-    const start = Math.min(firstKept, step.formerStart ?? today);
+    const start = Math.min(firstKept, firstShared, formerStart ?? today);
     if (start <= habit.start || habit.kind === 'challenge') {
       return [{ habit, change: 'kept', remove, restore }];
     }

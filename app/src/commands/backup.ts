@@ -7,6 +7,7 @@ import {
   type HabitWithEntries,
 } from '@crews/core';
 import type { Reader, Store } from '../store/store';
+import type { Transaction } from '../store/transaction';
 import { DEVICE_RECORDS } from './deviceRecords';
 import { changeHabits } from './habits';
 import { SETTINGS } from './settings';
@@ -52,14 +53,16 @@ export function previewRestore(store: Store, backup: Backup): Promise<RestoreSum
   return store.read(async (reader) => (await planRestore(reader, backup)).summary);
 }
 
+export async function applyRestore(tx: Transaction, backup: Backup): Promise<RestoreSummary> {
+  const { habits, settings, summary } = await planRestore(tx, backup);
+  for (const { habit, change, entries } of habits) {
+    if (change !== 'kept') tx.putHabit(habit);
+    await tx.putEntries(habit.id, entries);
+  }
+  if (summary.settings) tx.putSlot(SETTINGS, settings);
+  return summary;
+}
+
 export function restoreBackup(store: Store, backup: Backup): Promise<RestoreSummary> {
-  return changeHabits(store, async (tx) => {
-    const { habits, settings, summary } = await planRestore(tx, backup);
-    for (const { habit, change, entries } of habits) {
-      if (change !== 'kept') tx.putHabit(habit);
-      await tx.putEntries(habit.id, entries);
-    }
-    if (summary.settings) tx.putSlot(SETTINGS, settings);
-    return summary;
-  });
+  return changeHabits(store, (tx) => applyRestore(tx, backup));
 }

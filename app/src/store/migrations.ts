@@ -19,13 +19,21 @@ export const MIGRATIONS = [
    ) STRICT;`,
 ];
 
-export async function migrate(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+/** Sees a store of an older format, before anything has changed it. */
+export type BeforeMigration = (sql: Sql) => Promise<void>;
+
+export async function migrate(
+  sql: Sql,
+  migrations: readonly string[],
+  before?: BeforeMigration,
+): Promise<void> {
   const [header] = await sql.all<{ user_version: number }>('PRAGMA user_version');
   const version = header?.user_version ?? 0;
   if (version > migrations.length) throw new UnreadableStore('newer');
   // FULL waits for the disk at each commit, so a mark also outlives a flat battery.
   await sql.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   if (version === migrations.length) return;
+  if (version > 0) await before?.(sql);
   await inTransaction(sql, async () => {
     for (const migration of migrations.slice(version)) await sql.exec(migration);
     await sql.exec(`PRAGMA user_version = ${migrations.length}`);

@@ -3,7 +3,7 @@ import { yearOf } from '@crews/core';
 import pLimit from 'p-limit';
 import type { Clock } from '../ports';
 import { isDiskFull, UnreadableStore } from './failures';
-import { migrate } from './migrations';
+import { migrate, MIGRATIONS, type BeforeMigration } from './migrations';
 import { createMirror } from './mirror';
 import { inTransaction, type Sql } from './sql';
 import { readRows, readYear, writeRows } from './tables';
@@ -13,10 +13,15 @@ import { variable } from './watched';
 export type Store = Awaited<ReturnType<typeof load>>;
 
 /** Rejects with `UnreadableStore`, and then nothing exists that could write over the file. */
-export async function openStore(open: () => Promise<Sql>, clock: Clock): Promise<Store> {
+export async function openStore(
+  open: () => Promise<Sql>,
+  clock: Clock,
+  beforeMigration?: BeforeMigration,
+): Promise<Store> {
   let sql: Sql | undefined;
   try {
     sql = await open();
+    await migrate(sql, MIGRATIONS, beforeMigration);
     return await load(sql, clock);
   } catch (error) {
     await sql?.close().catch(() => undefined);
@@ -31,11 +36,11 @@ async function load(sql: Sql, clock: Clock) {
     return { now, timeZone, today: localTime(now, timeZone).day };
   }
 
-  await migrate(sql);
   const today = variable(moment().today);
   const mirror = createMirror(today);
   mirror.show(await readRows(sql, yearOf(today.get() - 7)));
   const queue = pLimit(1);
+  const select: Sql['all'] = (query, values) => queue(() => sql.all(query, values));
 
   return {
     ...mirror.reads,
@@ -62,6 +67,9 @@ async function load(sql: Sql, clock: Clock) {
     read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result> {
       return queue(() => work(new Transaction(sql, mirror.reads, moment())));
     },
+
+    /** Committed rows as they are stored, for a snapshot. */
+    select,
 
     /** Brings an earlier year's counts and notes into `tracked(id)`. */
     loadYear(id: string, year: number): Promise<void> {

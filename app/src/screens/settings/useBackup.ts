@@ -10,28 +10,38 @@ import { exportBackup, previewRestore, restoreBackup } from '../../commands/back
 import { useAttempt } from '../../hooks/useAttempt';
 import { usePhone } from '../../hooks/usePhone';
 import { useWords } from '../../hooks/useWords';
+import { describeRestore } from '../../i18n/describeData';
+import { loadImporter } from '../../import/loadImporter';
+import type { PickedFile } from '../../ports';
+import type { Store } from '../../store/store';
 import { useAsk } from '../../ui/Question';
 import { useToast } from '../../ui/Toast';
 
-export function useExport() {
+const EXPORTS = {
+  json: { mimeType: 'application/json', write: exportBackup },
+  csv: {
+    mimeType: 'text/csv',
+    write: async (store: Store) => (await loadImporter()).exportCsv(store),
+  },
+};
+
+export function useExport(extension: keyof typeof EXPORTS) {
   const { store, ports } = usePhone();
   const { t } = useWords();
   const attempt = useAttempt();
   return () =>
     attempt(async () => {
-      const name = `habits-${toIsoDate(store.today.get())}.json`;
-      await ports.files.share({
-        name,
-        mimeType: 'application/json',
-        content: await exportBackup(store),
-      });
+      const { mimeType, write } = EXPORTS[extension];
+      const name = `habits-${toIsoDate(store.today.get())}.${extension}`;
+      await ports.files.share({ name, mimeType, content: await write(store) });
     }, t('backup.exportFailed'));
 }
 
-/** Picks a file, shows what it would change, and restores it if the user agrees. */
-export function useRestore() {
-  const { store, ports } = usePhone();
-  const { t, format } = useWords();
+/** Picks a file unless given one, shows what it would change, and restores it if the user agrees. */
+export function useRestore(onRestored?: () => void) {
+  const { store, ports, snapshots } = usePhone();
+  const words = useWords();
+  const { t, format } = words;
   const attempt = useAttempt();
   const ask = useAsk();
   const toast = useToast();
@@ -50,13 +60,7 @@ export function useRestore() {
   }
 
   async function offer(backup: Backup) {
-    const summary = await previewRestore(store, backup);
-    const changes = [
-      ...(['addedHabits', 'updatedHabits', 'days'] as const)
-        .filter((kind) => summary[kind] > 0)
-        .map((kind) => t(`backup.${kind}`, { count: summary[kind] })),
-      ...(summary.settings ? [t('backup.settings')] : []),
-    ];
+    const changes = describeRestore(words, await previewRestore(store, backup));
     if (changes.length === 0) {
       return ask({ title: t('backup.nothingNewTitle'), body: t('backup.nothingNew'), answers: [] });
     }
@@ -66,13 +70,15 @@ export function useRestore() {
       body: [...changes, '', t('backup.keeps')].join('\n'),
       answers: [{ value: 'restore', label: t('backup.restore') }],
     });
-    if (answer && (await attempt(() => restoreBackup(store, backup))))
-      toast({ text: t('backup.restored') });
+    const restore = () => snapshots.before('restore', () => restoreBackup(store, backup));
+    if (!answer || !(await attempt(restore))) return;
+    toast({ text: t('backup.restored') });
+    onRestored?.();
   }
 
-  return () =>
+  return (given?: PickedFile) =>
     attempt(async () => {
-      const file = await ports.files.pick();
+      const file = given ?? (await ports.files.pick());
       if (!file) return;
       if (file.size > MAX_BACKUP_BYTES) return refuse({ reason: 'oversized' });
       const read = readBackup(await file.text());

@@ -11,6 +11,7 @@ import { useConfirm } from '../../ui/Question';
 import { SCREEN_CONTENT } from '../../ui/Screen';
 import { useTheme } from '../../ui/theme';
 import { ToastHost } from '../../ui/Toast';
+import { LatestSnapshot } from './LatestSnapshot';
 
 export function UnreadableScreen({
   error,
@@ -48,6 +49,7 @@ export function UnreadableScreen({
       <ScrollView contentContainerStyle={[SCREEN_CONTENT, styles.centred]}>
         <EmptyState title={t('unreadable.title')} body={t(`unreadable.${reason}`)}>
           <Button label={t('common.retry')} onPress={onRetry} />
+          {reason === 'damaged' && <LatestSnapshot ports={ports} onRestored={onRetry} />}
           <Button tone="quiet" label={t('unreadable.share')} onPress={share} />
           {reason === 'damaged' && (
             <Button tone="plain" label={t('unreadable.startAgain')} onPress={startAgain} />

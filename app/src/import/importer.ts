@@ -1,0 +1,2 @@
+export { applyImport, exportCsv, undoLastImport } from './commands';
+export { readFile } from './readFile';

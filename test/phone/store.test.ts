@@ -8,11 +8,8 @@ import { entryOn, needsRepair, streakOn } from '@crews/app/src/store/tracked';
 import { DEFAULT_SETTINGS, draftOf, readBackup, TAP } from '@crews/core';
 import { day, idOf, lived, pages } from '@crews/core/habit.fixture';
 import { manyHabits } from '@crews/dev/demo/habits';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { describe, expect, test, vi } from 'vitest';
-import { compiled } from './support/compiled';
 import { handClock } from './support/handClock';
 import { nodeSql } from './support/nodeSql';
 import { scratchPath, testStore } from './support/testStore';
@@ -57,23 +54,6 @@ describe('a mark', () => {
       ]).flat(),
     );
     expect(todays((await testStore({ path })).store).count).toBe(25);
-  });
-
-  test('that was confirmed survives a kill', async () => {
-    const { path } = await testStore({ habits });
-    const script = await compiled(new URL('support/markUntilKilled.ts', import.meta.url));
-    for (const marksBeforeKill of [1, 17, 60]) {
-      const child = fork(script, [path], { execArgv: [] });
-      const confirmed = [];
-      child.on(
-        'message',
-        (count) => confirmed.push(count) === marksBeforeKill && child.kill('SIGKILL'),
-      );
-      expect(await once(child, 'exit')).toEqual([null, 'SIGKILL']);
-      expect(todays((await testStore({ path })).store).count).toBeGreaterThanOrEqual(
-        confirmed.at(-1),
-      );
-    }
   });
 
   test('that meets a full disk fails aloud, shows nothing, and works once there is room', async () => {

@@ -12,6 +12,7 @@ import {
 import { anyLife, coffees, day, idOf, pages, START } from '@crews/core/habit.fixture';
 import { demoHabits, manyHabits } from '@crews/dev/demo/habits';
 import fc from 'fast-check';
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { testStore } from './support/testStore';
 
@@ -103,4 +104,15 @@ test('a restore that fails half way changes nothing', async () => {
   ).rejects.toThrow(/full/);
   expect(store.habits.get()).toEqual([]);
   expect(await (await testStore({ path })).everything()).toEqual([]);
+});
+
+test('the example in the manual can be restored, and is what Export then writes', async () => {
+  const manual = readFileSync(new URL('../../docs/export.md', import.meta.url), 'utf8');
+  const [, example] = /```json\n([^`]+)```/.exec(manual);
+  const { store } = await testStore();
+  await restoreBackup(store, readBackup(example).backup);
+  const [{ device, ...documented }, exported] = [example, await exportBackup(store)].map((text) =>
+    JSON.parse(text),
+  );
+  expect(exported).toEqual({ ...documented, device: expect.objectContaining(device) });
 });

@@ -24,6 +24,8 @@ import { capture } from './src/platform/capture';
 import { screenReader } from './src/platform/screenReader';
 import { serveWidgets, widgets } from './src/platform/widgets';
 import { diagnostics } from './src/platform/diagnostics';
+import { snapshotFiles } from './src/platform/snapshotFiles';
+import { openCopy } from './src/platform/openCopy';
 
 const { App, opened } = createApp({
   active,
@@ -48,6 +50,8 @@ const { App, opened } = createApp({
   screenReader,
   widgets,
   diagnostics,
+  snapshotFiles,
+  openCopy,
   newId: randomUUID,
 });
 

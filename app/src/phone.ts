@@ -13,6 +13,8 @@ import { startHealth } from './health/startHealth';
 import { startWidgets } from './widgets/startWidgets';
 import { connectAccountPro } from './pro/accountPro';
 import { startUsage } from './usage/startUsage';
+import { startSnapshots } from './snapshots/startSnapshots';
+import { snapshotBeforeMigration } from './snapshots/beforeMigration';
 
 interface Cue {
   open?: Destination;
@@ -32,7 +34,7 @@ export interface PhoneBase {
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
 
 export async function openPhone(ports: Ports) {
-  const store = await openStore(ports.database.open, ports.clock);
+  const store = await openStore(ports.database.open, ports.clock, snapshotBeforeMigration(ports));
   const stopClock = followClock(store, ports.clock);
   const language = await followLanguage(ports, store);
   const cue = variable<Cue | null>(null);
@@ -40,6 +42,7 @@ export async function openPhone(ports: Ports) {
   const crews = startCrews(base);
   const pro = startPro(base);
   const parts = {
+    snapshots: startSnapshots(base),
     crews,
     pro,
     accountPro: connectAccountPro(base, pro, crews),

@@ -11,6 +11,8 @@ import type { Capture } from './screens/recap/capture';
 import type { ScreenReader } from './ui/story/screenReader';
 import type { Widgets } from './widgets/widgets';
 import type { Diagnostics } from './usage/diagnostics';
+import type { SnapshotFiles } from './snapshots/snapshotFiles';
+import type { OpenCopy } from './import/openCopy';
 
 /** All that the app asks of the device. An entry point builds these and calls `createApp`. */
 export interface Ports {
@@ -39,6 +41,8 @@ export interface Ports {
   screenReader: ScreenReader;
   widgets: Widgets;
   diagnostics: Diagnostics;
+  snapshotFiles: SnapshotFiles;
+  openCopy: OpenCopy;
   newId: () => string;
 }
 

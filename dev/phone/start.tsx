@@ -28,6 +28,8 @@ import { capture } from './standIns/capture';
 import { screenReader, screenReaderControls } from './standIns/screenReader';
 import { widgets, widgetControls } from './standIns/widgets';
 import { diagnostics } from './standIns/diagnostics';
+import { snapshotFiles } from './standIns/snapshotFiles';
+import { openCopy } from '@crews/app/src/platform/openCopy';
 
 export async function start() {
   if (await finishReset()) return;
@@ -56,6 +58,8 @@ export async function start() {
     screenReader,
     widgets,
     diagnostics,
+    snapshotFiles,
+    openCopy,
     newId: randomUUID,
   });
   registerRootComponent(App);

@@ -35,6 +35,8 @@ import { StreakScreen } from '../screens/streak/StreakScreen';
 import { PrintScreen } from '../screens/print/PrintScreen';
 import { RecapScreen } from '../screens/recap/RecapScreen';
 import { LanguageScreen } from '../screens/language/LanguageScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { SnapshotsScreen } from '../screens/snapshots/SnapshotsScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -105,6 +107,8 @@ export function Navigation() {
         <Stack.Screen name="Print" component={PrintScreen} />
         <Stack.Screen name="Recap" component={RecapScreen} />
         <Stack.Screen name="Language" component={LanguageScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Snapshots" component={SnapshotsScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
           <Stack.Screen name="HabitEditor" component={HabitEditorScreen} />
           <Stack.Screen name="Challenge" component={ChallengeScreen} />

@@ -19,6 +19,8 @@ export type Routes = {
   History: { habitId: string };
   Challenge: { habitId: string };
   Archive: undefined;
+  Snapshots: undefined;
+  Import: undefined;
   Language: undefined;
   Recap: { period: 'month' | 'year'; day: Day } | { period: 'challenge'; habitId: string };
   Print: { month: Day };

@@ -10,5 +10,8 @@ export class UnreadableStore extends Error {
 
 /** expo-sqlite passes SQLite's and the system's errors on as text only. */
 export function isDiskFull(error: unknown): boolean {
-  return error instanceof Error && /disk is full|no space left/i.test(error.message);
+  return (
+    error instanceof Error &&
+    /disk is full|no space left|out of space|enough space/i.test(error.message)
+  );
 }

@@ -1,3 +1,4 @@
+import { importing } from './en/importing';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import { widgets } from './en/widgets';
 import { insights } from './en/insights';
@@ -5,6 +6,7 @@ import { reminders } from './en/reminders';
 import { pro } from './en/pro';
 import { crews } from './en/crews';
 export const texts = {
+  ...importing,
   ...widgets,
   ...insights,
   ...reminders,

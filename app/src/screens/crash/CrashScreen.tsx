@@ -7,7 +7,7 @@ import { useExport } from '../settings/useBackup';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useWords();
-  const exportAll = useExport();
+  const exportAll = useExport('json');
   const [busy, run] = useTask();
   return (
     <LoneScreen title={t('crash.title')} body={t('crash.body')}>

@@ -1,16 +1,11 @@
 import { zipSync } from 'fflate';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useWords } from '../../hooks/useWords';
 import type { Ports } from '../../ports';
 import { UnreadableStore } from '../../store/failures';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
+import { LoneScreen } from '../../ui/LoneScreen';
 import { useConfirm } from '../../ui/Question';
-import { SCREEN_CONTENT } from '../../ui/Screen';
-import { useTheme } from '../../ui/theme';
-import { ToastHost } from '../../ui/Toast';
 import { LatestSnapshot } from './LatestSnapshot';
 
 export function UnreadableScreen({
@@ -23,7 +18,6 @@ export function UnreadableScreen({
   onRetry: () => void;
 }) {
   const { t } = useWords();
-  const { colors } = useTheme();
   const attempt = useAttempt();
   const agrees = useConfirm();
   const reason = error instanceof UnreadableStore ? error.reason : 'damaged';
@@ -45,23 +39,13 @@ export function UnreadableScreen({
   }
 
   return (
-    <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
-      <ScrollView contentContainerStyle={[SCREEN_CONTENT, styles.centred]}>
-        <EmptyState title={t('unreadable.title')} body={t(`unreadable.${reason}`)}>
-          <Button label={t('common.retry')} onPress={onRetry} />
-          {reason === 'damaged' && <LatestSnapshot ports={ports} onRestored={onRetry} />}
-          <Button tone="quiet" label={t('unreadable.share')} onPress={share} />
-          {reason === 'damaged' && (
-            <Button tone="plain" label={t('unreadable.startAgain')} onPress={startAgain} />
-          )}
-        </EmptyState>
-      </ScrollView>
-      <ToastHost />
-    </SafeAreaView>
+    <LoneScreen title={t('unreadable.title')} body={t(`unreadable.${reason}`)}>
+      <Button label={t('common.retry')} onPress={onRetry} />
+      {reason === 'damaged' && <LatestSnapshot ports={ports} onRestored={onRetry} />}
+      <Button tone="quiet" label={t('unreadable.share')} onPress={share} />
+      {reason === 'damaged' && (
+        <Button tone="plain" label={t('unreadable.startAgain')} onPress={startAgain} />
+      )}
+    </LoneScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  centred: { flexGrow: 1, justifyContent: 'center' },
-});

@@ -1,7 +1,7 @@
 import type { api, Input } from '@crews/contract';
 import type { Phone } from '../phone';
 import { dropQueued } from '../sync/outbox';
-import { ACCOUNT, LINKS } from '../sync/records';
+import { ACCOUNT, LINKS, UNSENT_PHOTOS } from '../sync/records';
 import { localeOf } from '../sync/rounds';
 import { unlink } from '../sync/unlink';
 
@@ -55,6 +55,8 @@ export function deleteAccount({ crews, store }: Phone): Promise<void> {
       for (const [crewId, link] of tx.records(LINKS))
         if (link.userId === userId) unlink(tx, crewId);
       dropQueued(tx, (queued) => queued.userId === userId);
+      for (const [photoId, unsent] of tx.records(UNSENT_PHOTOS))
+        if (unsent.userId === userId) tx.deleteRecord(UNSENT_PHOTOS, photoId);
     });
     await crews.sessions.forget(token);
   });

@@ -3,7 +3,7 @@ import type { Phone } from '../phone';
 import type { Store } from '../store/store';
 import { followMembership, linkHabit } from '../sync/crewHabit';
 import { dropQueued, enqueue, type CrewAction } from '../sync/outbox';
-import { ACCOUNT, FAREWELLS } from '../sync/records';
+import { ACCOUNT, CHOSEN_CREW, FAREWELLS } from '../sync/records';
 import type { Visit } from '../sync/session';
 import { quitCrew } from '../sync/unlink';
 import { changeHabits, requireFreeSlot } from './habits';
@@ -69,6 +69,10 @@ export function actInCrew(store: Store, action: CrewAction): Promise<void> {
     const account = tx.slot(ACCOUNT);
     if (account) enqueue(tx, account.id, action);
   });
+}
+
+export function chooseCrew(store: Store, crewId: string): Promise<void> {
+  return store.write((tx) => tx.putSlot(CHOSEN_CREW, crewId));
 }
 
 export function dismissRefusals(store: Store): Promise<void> {

@@ -1,9 +1,10 @@
 import { HEALTH_LINK } from '../health/startHealth';
+import { SEEN_PHOTOS } from '../photos/shown';
 import { GROUNDS } from '../pro/settlePlan';
 import { DAMAGED_HABITS } from '../store/habitRecord';
 import type { Collection } from '../store/records';
 import { OUTBOX } from '../sync/outbox';
-import { ACCOUNT, LINKS } from '../sync/records';
+import { ACCOUNT, LINKS, UNSENT_PHOTOS } from '../sync/records';
 import { TIMERS } from '../timer/timers';
 import { PLAN } from './plan';
 
@@ -16,5 +17,7 @@ export const DEVICE_RECORDS: Collection<unknown>[] = [
   ACCOUNT,
   LINKS,
   OUTBOX,
+  UNSENT_PHOTOS,
+  SEEN_PHOTOS,
   DAMAGED_HABITS,
 ];

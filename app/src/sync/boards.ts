@@ -37,6 +37,16 @@ export function withNudge(board: Board, nudge: Nudge): Board {
   return { ...board, nudges: [...board.nudges.filter((it) => !sameAim(it, nudge)), nudge] };
 }
 
+function withBlock(board: Board, userId: string, blocked: boolean): Board {
+  const shows = ({ from }: Reaction | Nudge) => !blocked || from !== userId;
+  return {
+    ...board,
+    members: board.members.map((it) => (it.userId === userId ? { ...it, blocked } : it)),
+    reactions: board.reactions.filter(shows),
+    nudges: board.nudges.filter(shows),
+  };
+}
+
 /** The board as it will be once the user's pending actions have arrived. */
 export function withPending(cached: Board, from: string, pending: readonly CrewAction[]): Board {
   return pending.reduce((board, { name, input }): Board => {
@@ -55,6 +65,13 @@ export function withPending(cached: Board, from: string, pending: readonly CrewA
         };
       case 'removeMember':
         return { ...board, members: members.filter(({ userId }) => userId !== input.userId) };
+      case 'settleReport':
+        return input.verdict === 'remove'
+          ? { ...board, members: members.filter(({ userId }) => userId !== input.targetId) }
+          : board;
+      case 'block':
+      case 'unblock':
+        return withBlock(board, input.userId, name === 'block');
       case 'editCrew':
         return {
           ...board,

@@ -1,8 +1,9 @@
 import { Refusal, type Locale, type Membership } from '@crews/contract';
 import { keepWithinPlan } from '../commands/plan';
+import { catchUpPhotos, unlessRefused } from './catchUpPhotos';
 import { followMembership, linkHabit, takeDays } from './crewHabit';
 import { isPending } from './outbox';
-import { ACCOUNT, BOARDS, FAREWELLS, LINKS, MEMBERSHIPS } from './records';
+import { ACCOUNT, BLOCKED, BOARDS, FAREWELLS, LINKS, MEMBERSHIPS, REPORTS } from './records';
 import type { Visit } from './session';
 import { forgetCrew } from './unlink';
 
@@ -12,10 +13,15 @@ export async function catchUpAccount({ client, write }: Visit, locale: Locale): 
   await write((tx) => tx.putSlot(ACCOUNT, account));
 }
 
+export async function catchUpBlocks({ client, write }: Visit): Promise<void> {
+  const { people } = await client.blockedPeople();
+  await write((tx) => tx.putSlot(BLOCKED, people));
+}
+
 /** Brings the phone's crews, with their habits, rules and own days, into line with the server. */
 export async function catchUpCrews(visit: Visit, newId: () => string): Promise<void> {
   const { client, userId, write } = visit;
-  const { memberships, departures } = await client.memberships();
+  const { memberships, departures, openReports } = await client.memberships();
 
   await write(async (tx) => {
     for (const { crewId } of tx.habits()) {
@@ -40,7 +46,20 @@ export async function catchUpCrews(visit: Visit, newId: () => string): Promise<v
     // Days first: new rules judge today's mark again, and that must be the newest mark.
     await catchUpDays(visit, membership);
     await write((tx) => tx.record(LINKS, membership.crew.id) && followMembership(tx, membership));
+    await catchUpReports(visit, membership.crew.id, membership.crew.id in openReports);
   }
+}
+
+async function catchUpReports({ client, store, write }: Visit, crewId: string, anyOpen: boolean) {
+  const queue =
+    anyOpen &&
+    (await client.moderationQueue({ crewId }).catch(unlessRefused('adminOnly', 'crewNotFound')));
+  if (queue)
+    await write(
+      (tx) => tx.record(MEMBERSHIPS, crewId) && tx.putRecord(REPORTS, crewId, queue.reports),
+    );
+  else if (store.record(REPORTS, crewId).get())
+    await write((tx) => tx.deleteRecord(REPORTS, crewId));
 }
 
 async function catchUpDays(
@@ -63,15 +82,14 @@ async function catchUpDays(
   }
 }
 
-/** False when the account turns out not to be in the crew any more. */
-export async function catchUpBoard(
-  { client, store, write }: Visit,
-  crewId: string,
-): Promise<boolean> {
+/** With its photos. False when the account turns out not to be in the crew any more. */
+export async function catchUpBoard(visit: Visit, crewId: string): Promise<boolean> {
+  const { client, store, write } = visit;
   if (!store.record(MEMBERSHIPS, crewId).get()) return true;
   try {
     const board = await client.board({ crewId });
     await write((tx) => tx.record(MEMBERSHIPS, crewId) && tx.putRecord(BOARDS, crewId, board));
+    await catchUpPhotos(visit, crewId);
     return true;
   } catch (error) {
     if (error instanceof Refusal && error.code === 'crewNotFound') return false;

@@ -2,8 +2,11 @@ import type { ServerMessage } from '@crews/contract';
 import type { PhoneBase } from '../phone';
 import { entryOn } from '../store/tracked';
 import { changeBoard, withDay, withNudge, withReaction } from './boards';
+import { catchUpComments } from './catchUpPhotos';
+import { changePhotos, withoutPhoto, withPhoto, withPhotoReaction } from './photoLists';
 import { ACCOUNT, BOARDS, habitOfCrew } from './records';
 import { EVERYTHING, type Rounds } from './rounds';
+import type { Visit } from './session';
 
 /** Takes in what the socket says. An event that cannot be applied is made up for by reading. */
 export function handleEvent(
@@ -17,10 +20,12 @@ export function handleEvent(
       .record(BOARDS, crewId)
       .get()
       ?.members.find((it) => it.userId === userId);
+  const apply = (crewId: string, work: (visit: Visit) => Promise<void>) =>
+    void rounds.inTurn(work).catch(() => rounds.sync(`board ${crewId}`));
   const patch = (crewId: string, change: Parameters<typeof changeBoard>[2]) =>
-    void rounds
-      .inTurn(({ write }) => write((tx) => changeBoard(tx, crewId, change)))
-      .catch(() => rounds.sync(`board ${crewId}`));
+    apply(crewId, ({ write }) => write((tx) => changeBoard(tx, crewId, change)));
+  const patchPhotos = (crewId: string, change: Parameters<typeof changePhotos>[2]) =>
+    apply(crewId, ({ write }) => write((tx) => changePhotos(tx, crewId, change)));
 
   switch (message.type) {
     case 'mark': {
@@ -45,6 +50,16 @@ export function handleEvent(
         cue.set({ toast: { text: words.get().t('board.nudgedYou', { name }) } });
       return patch(message.crewId, (board) => withNudge(board, message));
     }
+    case 'photoPosted':
+      return patchPhotos(message.crewId, (all) => withPhoto(all, message.photo));
+    case 'photoRemoved':
+      return patchPhotos(message.crewId, (all) => withoutPhoto(all, message.photoId));
+    case 'photoReaction':
+      return patchPhotos(message.crewId, (all) => withPhotoReaction(all, message.photoId, message));
+    case 'commentsChanged':
+      return apply(message.crewId, (visit) => catchUpComments(visit, message));
+    case 'reportsChanged':
+      return void rounds.sync('crews');
     case 'subscribed':
       return void rounds.sync(`board ${message.crewId}`);
     case 'crewChanged':

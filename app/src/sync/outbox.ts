@@ -1,4 +1,4 @@
-import { api, inCrew, refusalSchema } from '@crews/contract';
+import { api, inCrew, onPhoto, personSchema, refusalSchema } from '@crews/contract';
 import type { Entry, Habit } from '@crews/core';
 import { z } from 'zod';
 import { defineCollection } from '../store/records';
@@ -14,6 +14,9 @@ function actionOf<Name extends keyof typeof api, Shape extends z.ZodRawShape>(
   return z.object({ name: z.literal(name), input: z.object(fields).extend(inCrew.shape) });
 }
 
+/** A block holds in every crew. The name and colour are for the list, until the server has it. */
+const inAllCrews = personSchema.extend({ crewId: z.null() });
+
 const actionSchema = z.discriminatedUnion('name', [
   actionOf('mark', api.mark.body),
   actionOf('setPauses', api.setPauses.body),
@@ -25,6 +28,15 @@ const actionSchema = z.discriminatedUnion('name', [
   actionOf('replaceInviteCodes', api.replaceInviteCodes.body),
   actionOf('leaveCrew', api.leaveCrew.body),
   actionOf('deleteCrew', inCrew),
+  actionOf('muteCrew', api.muteCrew.body),
+  actionOf('deletePhoto', onPhoto),
+  actionOf('reactToPhoto', api.reactToPhoto.body.extend(onPhoto.shape)),
+  actionOf('postComment', api.postComment.body.extend(onPhoto.shape)),
+  actionOf('deleteComment', api.deleteComment.params),
+  actionOf('report', api.report.body),
+  actionOf('settleReport', api.settleReport.body),
+  z.object({ name: z.literal('block'), input: inAllCrews }),
+  z.object({ name: z.literal('unblock'), input: inAllCrews }),
 ]);
 
 /** A call to the endpoint of that name. */
@@ -49,13 +61,28 @@ export type Queued = z.output<typeof queuedSchema>;
 
 export const OUTBOX = defineCollection('outbox', queuedSchema);
 
+type Name = CrewAction['name'];
+type About = { crewId: string | null; date?: number } & Partial<
+  Record<'to' | 'userId' | 'targetId' | 'commentId' | 'photoId', string>
+>;
+
+const UNDOES: Partial<Record<Name, Name>> = { unblock: 'block', deleteComment: 'postComment' };
+
 /** Each action carries a whole state, so a later one about the same thing takes its place. */
-function keyOf(
-  userId: string,
-  name: CrewAction['name'],
-  about: { crewId: string; date?: number; to?: string; userId?: string },
-): string {
-  return [userId, about.crewId, name, about.date, about.to ?? about.userId].join(' ');
+function keyOf(userId: string, name: Name, about: About): string {
+  const thing = about.to ?? about.userId ?? about.targetId ?? about.commentId ?? about.photoId;
+  return [userId, about.crewId, UNDOES[name] ?? name, about.date, thing].join(' ');
+}
+
+/** What this account has yet to send that bears on a crew, or with null, on all of them alike. */
+export function pendingIn(
+  outbox: ReadonlyMap<string, Queued>,
+  me: string | undefined,
+  crewId: string | null,
+): CrewAction[] {
+  return [...outbox.values()].flatMap(({ userId, action, refused }) =>
+    userId === me && !refused && (action.input.crewId ?? crewId) === crewId ? action : [],
+  );
 }
 
 export function enqueue(tx: Transaction, userId: string, action: CrewAction): void {

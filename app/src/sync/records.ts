@@ -1,20 +1,53 @@
 import {
   accountSchema,
   api,
+  commentsSchema,
   departureSchema,
   membershipSchema,
   pausedSpanSchema,
+  photoSchema,
+  refusalSchema,
 } from '@crews/contract';
 import { isoDay, type Habit } from '@crews/core';
 import { z } from 'zod';
-import { defineCollection, defineSlot } from '../store/records';
+import { defineCollection, defineSlot, type Collection } from '../store/records';
 
 /** Who is signed in. The session's token is in secure storage, never here. */
 export const ACCOUNT = defineSlot('account', accountSchema.nullable(), null);
 
-/** What the server last said, by crew id. Signing out empties both. */
+/** Its comments are null until they were first read. */
+const cachedPhotoSchema = photoSchema.extend({
+  comments: commentsSchema.shape.comments.nullable(),
+});
+
+export type CachedPhoto = z.output<typeof cachedPhotoSchema>;
+
+/** What the server last said, by crew id. Signing out empties them all. */
 export const MEMBERSHIPS = defineCollection('memberships', membershipSchema);
 export const BOARDS = defineCollection('boards', api.board.reply);
+export const PHOTOS = defineCollection('photos', z.array(cachedPhotoSchema));
+export const REPORTS = defineCollection('reports', api.moderationQueue.reply.shape.reports);
+
+export const CREW_CACHES: Collection<unknown>[] = [MEMBERSHIPS, BOARDS, PHOTOS, REPORTS];
+
+export const BLOCKED = defineSlot('blocked', api.blockedPeople.reply.shape.people, []);
+
+/** Of several crews, the one that the Crews tab and the widget show. */
+export const CHOSEN_CREW = defineSlot('chosenCrew', z.string(), '');
+
+const unsentPhotoSchema = z.object({
+  /** It is only ever sent as this account. */
+  userId: z.string(),
+  crewId: z.string(),
+  date: isoDay,
+  /** Why the server turned it down. Only the user tries such a one again. */
+  refused: refusalSchema.shape.code.nullable(),
+});
+
+export type UnsentPhoto = z.output<typeof unsentPhotoSchema>;
+
+/** By photo id, which also names its file. Like the outbox, it outlives a sign-out. */
+export const UNSENT_PHOTOS = defineCollection('unsentPhotos', unsentPhotoSchema);
 
 const linkSchema = z.object({
   userId: z.string(),

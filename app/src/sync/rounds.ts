@@ -3,15 +3,15 @@ import pLimit from 'p-limit';
 import type { PhoneBase } from '../phone';
 import { variable } from '../store/watched';
 import { backoffMs } from './backoff';
-import { catchUpAccount, catchUpBoard, catchUpCrews } from './catchUp';
+import { catchUpAccount, catchUpBlocks, catchUpBoard, catchUpCrews } from './catchUp';
 import { BOARDS, MEMBERSHIPS } from './records';
 import { sendOutbox } from './send';
 import type { Sessions, Visit } from './session';
 
-/** What has to be read again: the account, the list of crews, every board, or one by crew id. */
-export type Stale = 'account' | 'crews' | 'boards' | `board ${string}`;
+/** What has to be read again: the account, its blocks or crews, every board, or one by crew id. */
+export type Stale = 'account' | 'blocks' | 'crews' | 'boards' | `board ${string}`;
 
-export const EVERYTHING: Stale[] = ['account', 'crews', 'boards'];
+export const EVERYTHING: Stale[] = ['account', 'blocks', 'crews', 'boards'];
 
 export function localeOf({ ports, words }: PhoneBase) {
   return { timeZone: ports.clock.timeZone(), language: words.get().language };
@@ -42,7 +42,9 @@ export function createRounds(base: PhoneBase, sessions: Sessions) {
   }
 
   const send = (visit: Visit) =>
-    sendOutbox(visit, ports.newId, (crewId) => stale.add('crews').add(`board ${crewId}`));
+    sendOutbox(visit, ports.newId, (crewId) =>
+      crewId ? stale.add('crews').add(`board ${crewId}`) : stale.add('blocks').add('boards'),
+    );
 
   async function exchange(visit: Visit): Promise<boolean> {
     const settled = await send(visit);
@@ -57,6 +59,7 @@ export function createRounds(base: PhoneBase, sessions: Sessions) {
         async () => (await catchUpBoard(visit, id)) || void sync('crews'),
       );
     }
+    await ifStale('blocks', () => catchUpBlocks(visit));
     return settled;
   }
 

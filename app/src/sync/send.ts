@@ -2,7 +2,9 @@ import { isTemporary, Refusal } from '@crews/contract';
 import type { Transaction } from '../store/transaction';
 import { changeBoard, withDay, withNudge, withReaction } from './boards';
 import { followMembership, hasUnsharedPauses, sharePauses, takeDays } from './crewHabit';
+import { keepEffect } from './effects';
 import { OUTBOX, type CrewAction, type Queued } from './outbox';
+import { changePhotos, withComments, withPhotoReaction } from './photoLists';
 import { LINKS, MEMBERSHIPS } from './records';
 import type { Visit } from './session';
 
@@ -11,9 +13,14 @@ type Consequence = ((tx: Transaction) => void | Promise<void>) | 'stale';
 
 async function perform(
   { client, userId }: Visit,
-  { name, input }: CrewAction,
+  action: CrewAction,
   actionId: string,
 ): Promise<Consequence> {
+  if (action.name === 'block' || action.name === 'unblock') {
+    await client[action.name]({ ...action.input, actionId });
+    return 'stale';
+  }
+  const { name, input } = action;
   const { crewId } = input;
   switch (name) {
     case 'mark': {
@@ -35,6 +42,30 @@ async function perform(
       const membership = await client.replaceInviteCodes({ crewId, actionId });
       return (tx) => tx.record(MEMBERSHIPS, crewId) && followMembership(tx, membership);
     }
+    case 'reactToPhoto': {
+      const reaction = await client.reactToPhoto({ ...input, actionId });
+      return (tx) =>
+        changePhotos(tx, crewId, (all) => withPhotoReaction(all, input.photoId, reaction));
+    }
+    case 'postComment': {
+      const { comments } = await client.postComment(input);
+      return (tx) => changePhotos(tx, crewId, (all) => withComments(all, input.photoId, comments));
+    }
+    case 'deleteComment':
+      await client.deleteComment(input);
+      break;
+    case 'deletePhoto':
+      await client.deletePhoto(input);
+      break;
+    case 'report':
+      await client.report({ ...input, actionId });
+      break;
+    case 'settleReport':
+      await client.settleReport({ ...input, actionId });
+      break;
+    case 'muteCrew':
+      await client.muteCrew({ ...input, actionId });
+      break;
     case 'setPauses':
       await client.setPauses({ ...input, actionId });
       break;
@@ -54,7 +85,9 @@ async function perform(
 
 /** Turned down because there was nothing left to do, which is not worth the user's attention. */
 function isMoot({ name }: CrewAction, { code }: Refusal): boolean {
-  return code === 'nudgeNotNeeded' || (name === 'deleteCrew' && code === 'crewNotFound');
+  if (name === 'deleteCrew') return code === 'crewNotFound';
+  if (name === 'reactToPhoto') return code === 'photoNotFound';
+  return code === 'nudgeNotNeeded' || code === 'nothingToReport';
 }
 
 export function hasPausesToShare({ store }: Pick<Visit, 'store'>): boolean {
@@ -73,7 +106,7 @@ export function hasPausesToShare({ store }: Pick<Visit, 'store'>): boolean {
 export async function sendOutbox(
   visit: Visit,
   newId: () => string,
-  onStale: (crewId: string) => void,
+  onStale: (crewId: string | null) => void,
 ): Promise<boolean> {
   const { store, userId, write } = visit;
   const waitingIn = (outbox: ReadonlyMap<string, Queued>) =>
@@ -104,7 +137,7 @@ function verdictOf(error: unknown): Refusal {
 async function sendQueued(
   visit: Visit,
   key: string,
-  onStale: (crewId: string) => void,
+  onStale: (crewId: string | null) => void,
 ): Promise<boolean> {
   const queued = visit.store.record(OUTBOX, key).get();
   // One that has no id yet is newer than this round, and the next round sends it.
@@ -126,6 +159,7 @@ async function sendQueued(
       else tx.deleteRecord(OUTBOX, key);
     }
     if (typeof outcome === 'function') await outcome(tx);
+    if (outcome === 'stale') keepEffect(tx, visit.userId, action);
   });
   if (typeof outcome !== 'function') onStale(action.input.crewId);
   return queued.replaced ? sendQueued(visit, key, onStale) : true;

@@ -67,6 +67,8 @@ export function startCrews(base: PhoneBase) {
   return {
     ...rounds,
     sessions,
+    /** Whether events arrive as they happen. */
+    isLive: () => socket?.isUp() ?? false,
     stop() {
       for (const stop of stops) stop();
       clearInterval(poll);

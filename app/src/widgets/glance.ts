@@ -17,8 +17,8 @@ export interface CrewGlance {
   photos: readonly {
     id: string;
     author: string;
-    /** The `file://` address of a small copy on this phone, in any shape. */
-    thumbnail: string;
+    /** The `file://` address of a small copy on this phone, in any shape, once there is one. */
+    thumbnail: string | undefined;
     expiresAt: number;
     seen: boolean;
   }[];

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { PLAN } from '../commands/plan';
 import { SETTINGS } from '../commands/settings';
 import type { PhoneBase } from '../phone';
-import { variable, type Watched } from '../store/watched';
+import type { Watched } from '../store/watched';
 import type { CrewGlance } from './glance';
 import { APPLIED_TAPS, applyTaps } from './taps';
 import { timelineOf } from './timeline';
@@ -13,7 +13,7 @@ const QUIET_MS = 1500;
 /** Keeps the widgets in step with the store, and turns their taps into marks. */
 export function startWidgets(
   { ports, store, words }: PhoneBase,
-  glance: Watched<CrewGlance | null> = variable(null),
+  glance: Watched<CrewGlance | null>,
 ) {
   const { widgets, active, clock } = ports;
   const queue = pLimit(1);

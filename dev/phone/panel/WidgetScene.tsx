@@ -68,6 +68,7 @@ export function WidgetScene({ part, parent, ...surroundings }: Props) {
           src={part.thumbnail.uri}
           width={part.size}
           height={part.size}
+          onError={({ currentTarget }) => (currentTarget.hidden = true)}
         />
       );
     case 'outlook': {

@@ -48,9 +48,7 @@ function Preview(props: { name: string; family: Family; entries: TimelineEntry[]
 function Previews() {
   const { timeline } = useWatched(widgetControls.homeScreen);
   const appClosed = useWatched(widgetControls.appClosed);
-  const demoCrew = useWatched(widgetControls.demoCrew);
   const [size, setSize] = useState('systemMedium');
-  const shown = timeline && { ...timeline, crew: demoCrew ?? timeline.crew };
   return (
     <fieldset>
       <label>
@@ -71,20 +69,12 @@ function Previews() {
         />
         As if the app were closed
       </label>
-      <label>
-        <input
-          type="checkbox"
-          checked={demoCrew !== null}
-          onChange={({ target }) => widgetControls.showDemoCrew(target.checked)}
-        />
-        Show a demo crew
-      </label>
-      {shown &&
+      {timeline &&
         ALL_WIDGETS.flatMap((name) =>
           WIDGETS[name].families
             .filter((family) => family === size || onLockScreen(family))
             .map((family) => (
-              <Preview key={name + family} name={name} family={family} entries={shown[name]} />
+              <Preview key={name + family} name={name} family={family} entries={timeline[name]} />
             )),
         )}
     </fieldset>

@@ -1,16 +1,12 @@
-import { wordsFor } from '@crews/app/src/i18n/words';
 import { LINK_PREFIX } from '@crews/app/src/navigation/links';
 import { variable } from '@crews/app/src/store/watched';
 import type { Press } from '@crews/app/src/widgets/scene';
 import { unapplied, type Tap } from '@crews/app/src/widgets/taps';
-import type { Timeline, TimelineEntry } from '@crews/app/src/widgets/timeline';
-import { crewEntries } from '@crews/app/src/widgets/views/crew';
+import type { Timeline } from '@crews/app/src/widgets/timeline';
 import type { Widgets } from '@crews/app/src/widgets/widgets';
 import { localTime } from '@crews/contract/zones';
-import { demoGlance } from '../../demo/crewGlance';
 import { remembered } from '../remembered';
 import { clock } from './clock';
-import { locale } from './locale';
 import { openLink } from './openLink';
 
 const homeScreen = remembered<{ timeline: Timeline | null; taps: Tap[] }>('widgets', {
@@ -19,7 +15,6 @@ const homeScreen = remembered<{ timeline: Timeline | null; taps: Tap[] }>('widge
 });
 /** Cuts the widgets off from the app, as on a phone where it does not run. */
 const appClosed = remembered('widgetsAppClosed', false);
-const demoCrew = remembered<TimelineEntry[] | null>('widgetsDemoCrew', null);
 const lastTap = variable<Tap | null>(null);
 
 /** Behaves as iOS does: it plays a stored timeline, and holds taps until the app takes them. */
@@ -40,12 +35,6 @@ export const widgets: Widgets = {
 export const widgetControls = {
   homeScreen,
   appClosed,
-  demoCrew,
-
-  async showDemoCrew(on: boolean) {
-    const now = clock.now();
-    demoCrew.set(on ? crewEntries(await wordsFor(locale), demoGlance(now), now) : null);
-  },
 
   press({ link, offer }: Press) {
     if (!offer) return openLink(link.replace(LINK_PREFIX, '/'));

@@ -6,6 +6,7 @@ import type { WidgetName } from '../../widgets/catalogue';
 import type { Inks } from '../../widgets/inks';
 import { drawingOf, svgOf, type Picture } from '../../widgets/pictures';
 import type { Thumbnail } from '../../widgets/scene';
+import { writeWhole } from '../writeWhole';
 import { drawingPng, photoPng } from './bitmaps';
 
 /**
@@ -24,13 +25,7 @@ export function pictureFolder(widget: WidgetName, inks: Record<Scheme, Inks>) {
     used.add(name);
     const file = new File(folder, name);
     const png = file.exists ? null : draw();
-    if (png !== null) {
-      // Half a file must never bear the name, or it would not be drawn again.
-      const draft = new File(folder, 'draft');
-      draft.create({ overwrite: true });
-      draft.write(png, { encoding: 'base64' });
-      draft.rename(name);
-    }
+    if (png !== null) writeWhole(folder, name, png, { encoding: 'base64' });
     return file.uri;
   }
 

@@ -33,7 +33,7 @@ interface Photo {
   author: string;
   label: string;
   link: string;
-  thumbnail: Thumbnail;
+  thumbnail: Thumbnail | undefined;
   frame: Picture;
 }
 
@@ -82,7 +82,7 @@ export function crewEntries({ t }: Words, crew: CrewGlance, now: number) {
           author,
           label: t(seen ? 'widgets.crew.photo' : 'widgets.crew.newPhoto', { name: author }),
           link: links.photo(crew.id, id),
-          thumbnail: { id, uri: thumbnail },
+          thumbnail: thumbnail ? { id, uri: thumbnail } : undefined,
           frame: { shape: 'frame', ink: seen ? 'track' : crew.color },
         })),
     };
@@ -99,7 +99,7 @@ const PHOTO = 56;
 const HEIGHTS = { header: 46, photos: 84, member: 40 };
 
 function photoTile({ author, label, link, thumbnail, frame }: Photo): Part {
-  const middle: Part = { type: 'photo', thumbnail, size: PHOTO - 9 };
+  const middle: Part | undefined = thumbnail && { type: 'photo', thumbnail, size: PHOTO - 9 };
   return column(
     { width: 'fill', gap: 3, centred: true, press: { label, link } },
     { type: 'picture', picture: frame, size: PHOTO, middle },

@@ -6,11 +6,13 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
+import { useReportBadge } from '../hooks/useCrews';
 import { useWords } from '../hooks/useWords';
 import { MonthScreen } from '../screens/month/MonthScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { YearScreen } from '../screens/year/YearScreen';
+import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { FONTS, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
@@ -59,6 +61,7 @@ export function Tabs() {
 /** Unlike the stock bar, it has no fixed height, so it grows with the text size. */
 function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
+  const reports = useReportBadge();
   return (
     <View
       role="tablist"
@@ -71,16 +74,19 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
         const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
         const focused = index === state.index;
         const ink = focused ? 'ink' : 'muted';
+        const badge = route.name === 'Crews' ? reports : undefined;
         return (
           <Touchable
             key={route.key}
             label={title}
+            accessibilityHint={badge?.spoken}
             role="tab"
             aria-selected={focused}
             onPress={() => navigation.navigate(route.name, route.params)}
             style={styles.tab}
           >
             {tabBarIcon?.({ focused, color: colors[ink], size: 24 })}
+            {badge && <Badge count={badge.count} style={styles.badge} />}
             <Text
               variant="caption"
               color={ink}
@@ -100,5 +106,6 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingHorizontal: 8 },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 10, paddingBottom: 2 },
+  badge: { position: 'absolute', top: 4, start: '56%' },
   focused: { fontFamily: FONTS.bold },
 });

@@ -18,6 +18,7 @@ const config = {
     },
     HabitDay: { path: 'habit/:habitId/:day', parse: { day: (text: string) => isoDay.parse(text) } },
     Join: 'join/:code',
+    Story: 'crew/:crewId/photo/:photoId',
     Paywall: 'pro/:reason(widgets)',
   },
 } satisfies LinkingOptions<Routes>['config'];

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Badge } from './Badge';
 import { Text } from './Text';
 import { RADIUS, TOUCH, useTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -69,13 +70,19 @@ export function Button({
 export function IconButton({
   icon: Icon,
   tone = 'quiet',
+  badge,
   ...props
-}: Common & { icon: LucideIcon }) {
+}: Common & { icon: LucideIcon; badge?: { count: number; spoken: string } }) {
   const { colors } = useTheme();
   const { fill, ink } = TONES[tone];
   return (
-    <Touchable {...props} style={[styles.round, fill && { backgroundColor: colors[fill] }]}>
+    <Touchable
+      {...props}
+      accessibilityHint={badge?.spoken}
+      style={[styles.round, fill && { backgroundColor: colors[fill] }]}
+    >
       <Icon size={22} color={colors[ink]} />
+      {badge && <Badge count={badge.count} style={styles.badge} />}
     </Touchable>
   );
 }
@@ -86,6 +93,7 @@ const styles = StyleSheet.create({
   large: { minHeight: 52, padding: 12, borderRadius: RADIUS.control },
   small: { minHeight: 34, paddingHorizontal: 14, paddingVertical: 4, borderRadius: RADIUS.round },
   label: { flexShrink: 1 },
+  badge: { position: 'absolute', top: -3, end: -3 },
   round: {
     width: TOUCH,
     height: TOUCH,

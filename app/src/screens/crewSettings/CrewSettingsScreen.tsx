@@ -1,23 +1,35 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash';
-import { actInCrew, leaveCrew } from '../../commands/crews';
+import { leaveCrew } from '../../commands/crews';
+import { useAct } from '../../hooks/useAct';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useAccount, useBoard, useMembership, usePending } from '../../hooks/useCrews';
+import {
+  useAccount,
+  useBoard,
+  useMembership,
+  usePending,
+  useReportBadge,
+} from '../../hooks/useCrews';
 import { usePhone } from '../../hooks/usePhone';
 import { useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import type { ScreenProps } from '../../navigation/routes';
+import { mutedAfter } from '../../sync/effects';
 import type { CrewAction } from '../../sync/outbox';
+import { Badge } from '../../ui/Badge';
 import { StackHeader } from '../../ui/Header';
 import { useConfirm } from '../../ui/Question';
-import { Row, Rows } from '../../ui/Row';
+import { Row, Rows, SwitchRow } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { CrewGone } from '../crews/CrewGone';
 import { OfflineNotice } from '../crews/CrewNotices';
 import { describeCrewHabit } from '../crews/describeCrew';
+import { NotificationNotice } from '../settings/NotificationNotice';
 import { Members } from './Members';
 
 export function CrewSettingsScreen({ navigation, route }: ScreenProps<'CrewSettings'>) {
@@ -26,14 +38,18 @@ export function CrewSettingsScreen({ navigation, route }: ScreenProps<'CrewSetti
   const { t } = words;
   const today = useToday();
   const attempt = useAttempt();
+  const act = useAct();
   const agrees = useConfirm();
   const { crewId } = route.params;
   const me = useAccount()?.id;
-  const crew = useMembership(crewId)?.crew;
+  const membership = useMembership(crewId);
   const board = useBoard(crewId);
   const pending = usePending(crewId);
-  if (!crew) return <CrewGone />;
+  const reports = useReportBadge(crewId);
+  if (!membership) return <CrewGone />;
 
+  const { crew } = membership;
+  const muted = mutedAfter(membership, pending);
   const { name } = crew;
   const isAdmin = crew.adminId === me;
   const unlessPending = (action: CrewAction['name'], detail: string) =>
@@ -47,7 +63,7 @@ export function CrewSettingsScreen({ navigation, route }: ScreenProps<'CrewSetti
         t('crewSettings.replace'),
       )
     ) {
-      await attempt(() => actInCrew(store, { name: 'replaceInviteCodes', input: { crewId } }));
+      await act({ name: 'replaceInviteCodes', input: { crewId } });
     }
   }
 
@@ -79,6 +95,15 @@ export function CrewSettingsScreen({ navigation, route }: ScreenProps<'CrewSetti
         />
         {isAdmin && (
           <Row
+            icon={Shield}
+            title={t('moderation.title')}
+            detail={reports?.spoken ?? t('moderation.emptyTitle')}
+            trailing={reports && <Badge count={reports.count} />}
+            onPress={() => navigation.navigate('Moderation', { crewId })}
+          />
+        )}
+        {isAdmin && (
+          <Row
             icon={Pencil}
             title={t('crewEditor.edit')}
             detail={unlessPending('editCrew', describeCrewHabit(words, crew.habit, today))}
@@ -93,7 +118,15 @@ export function CrewSettingsScreen({ navigation, route }: ScreenProps<'CrewSetti
             onPress={replaceCodes}
           />
         )}
+        <SwitchRow
+          icon={BellOff}
+          title={t('push.mute')}
+          detail={t('push.muteDetail')}
+          value={muted}
+          onChange={(on) => act({ name: 'muteCrew', input: { crewId, muted: on } })}
+        />
       </Rows>
+      {!muted && <NotificationNotice text={t('push.denied')} />}
       {board && <Members board={board} />}
       <Rows>
         <Row

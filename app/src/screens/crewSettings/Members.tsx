@@ -1,7 +1,6 @@
 import type { Board } from '@crews/contract';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { actInCrew } from '../../commands/crews';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useAct } from '../../hooks/useAct';
 import { useAccount, usePending } from '../../hooks/useCrews';
 import { usePhone } from '../../hooks/usePhone';
 import { useWords } from '../../hooks/useWords';
@@ -11,11 +10,11 @@ import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
 import { useConfirm } from '../../ui/Question';
 import { Row, Rows } from '../../ui/Row';
+import { PersonRow } from '../crews/PersonRow';
 
 export function Members({ board }: { board: Board }) {
-  const { store } = usePhone();
   const { t } = useWords();
-  const attempt = useAttempt();
+  const act = useAct();
   const agrees = useConfirm();
   const me = useAccount()?.id;
   const { id: crewId, adminId } = board.crew;
@@ -28,7 +27,7 @@ export function Members({ board }: { board: Board }) {
         t('crewSettings.remove'),
       )
     ) {
-      await attempt(() => actInCrew(store, { name: 'removeMember', input: { crewId, userId } }));
+      await act({ name: 'removeMember', input: { crewId, userId } });
     }
   }
 
@@ -67,9 +66,9 @@ export function Members({ board }: { board: Board }) {
 }
 
 function Removed({ crewId, readAt }: { crewId: string; readAt: number }) {
-  const { store, crews } = usePhone();
+  const { crews } = usePhone();
   const { t } = useWords();
-  const attempt = useAttempt();
+  const act = useAct();
   const pending = usePending(crewId);
   const { data } = useQuery({
     queryKey: ['removedMembers', crewId, readAt],
@@ -84,22 +83,13 @@ function Removed({ crewId, readAt }: { crewId: string; readAt: number }) {
   return (
     <Section title={t('crewSettings.removed')} note={t('crewSettings.removedNote')}>
       <Rows>
-        {people.map(({ userId, name, color }) => (
-          <Row
-            key={userId}
-            title={name}
-            leading={<Avatar name={name} color={color} />}
-            trailing={
-              <Button
-                small
-                tone="quiet"
-                label={t('crewSettings.allowBack')}
-                spokenLabel={t('crewSettings.allowBackName', { name })}
-                onPress={() =>
-                  attempt(() => actInCrew(store, { name: 'allowBack', input: { crewId, userId } }))
-                }
-              />
-            }
+        {people.map((person) => (
+          <PersonRow
+            key={person.userId}
+            person={person}
+            label={t('crewSettings.allowBack')}
+            spokenLabel={t('crewSettings.allowBackName', { name: person.name })}
+            onPress={() => act({ name: 'allowBack', input: { crewId, userId: person.userId } })}
           />
         ))}
       </Rows>

@@ -12,6 +12,7 @@ import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
 import { NudgeNotice } from './NudgeNotice';
 import { OwnDay } from './OwnDay';
+import { PhotoStrip } from './PhotoStrip';
 
 export function CrewBoard({ crewId }: { crewId: string }) {
   const navigation = useNavigation();
@@ -35,6 +36,7 @@ export function CrewBoard({ crewId }: { crewId: string }) {
           pending={pending.some(({ name }) => name === 'mark')}
         />
       )}
+      {board && <PhotoStrip crew={board.crew} rows={rows} />}
       {board ? (
         <Section title={t('board.members')}>
           <Rows>

@@ -54,7 +54,7 @@ export function CrewNotices({
     const what =
       name === 'mark'
         ? t('crews.refusedMark', { date: format.date(input.date, 'short') })
-        : t(`crews.refused.${name}`);
+        : t(`crews.refused.${name === 'reactToPhoto' ? 'react' : name}`);
     return `${what} ${t(`serverErrors.${refused}`)}`;
   });
   const ok = (onPress: () => unknown) => (

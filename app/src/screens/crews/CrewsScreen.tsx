@@ -3,10 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { StyleSheet, View } from 'react-native';
-import { useAccount, useMemberships } from '../../hooks/useCrews';
-import { useToday } from '../../hooks/useStore';
+import { chooseCrew } from '../../commands/crews';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useAccount, useMemberships, useReportBadge } from '../../hooks/useCrews';
+import { usePhone } from '../../hooks/usePhone';
+import { useSlot, useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import type { TabRoutes } from '../../navigation/routes';
+import { CHOSEN_CREW } from '../../sync/records';
 import { Button, IconButton } from '../../ui/Button';
 import { Segmented } from '../../ui/Choices';
 import { EmptyState } from '../../ui/EmptyState';
@@ -19,6 +23,8 @@ import { describeCrewHabit } from './describeCrew';
 
 export function CrewsScreen({ route, navigation: tab }: BottomTabScreenProps<TabRoutes, 'Crews'>) {
   const navigation = useNavigation();
+  const { store } = usePhone();
+  const attempt = useAttempt();
   const words = useWords();
   const { t } = words;
   const today = useToday();
@@ -26,7 +32,10 @@ export function CrewsScreen({ route, navigation: tab }: BottomTabScreenProps<Tab
   const startCrew = useStartCrew();
   const crews = useMemberships().map(({ crew }) => crew);
   const wanted = route.params?.crewId;
-  const crew = crews.find(({ id }) => id === wanted) ?? crews[0];
+  const chosen = useSlot(CHOSEN_CREW);
+  const crew =
+    crews.find(({ id }) => id === wanted) ?? crews.find(({ id }) => id === chosen) ?? crews[0];
+  const reports = useReportBadge(crew?.id);
   const join = () => navigation.navigate('Join', {});
   const notices = (
     <CrewNotices
@@ -63,6 +72,7 @@ export function CrewsScreen({ route, navigation: tab }: BottomTabScreenProps<Tab
       />
       <IconButton
         icon={Ellipsis}
+        badge={reports}
         label={t('crewSettings.title')}
         onPress={() => navigation.navigate('CrewSettings', { crewId })}
       />
@@ -74,7 +84,10 @@ export function CrewsScreen({ route, navigation: tab }: BottomTabScreenProps<Tab
         <Segmented
           label={t('tabs.crews')}
           value={crewId}
-          onChange={(id) => tab.setParams({ crewId: id })}
+          onChange={(id) => {
+            tab.setParams({ crewId: id });
+            void attempt(() => chooseCrew(store, id));
+          }}
           options={crews.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}

@@ -1,8 +1,7 @@
 import type { BoardRow, Crew } from '@crews/contract';
 import SmilePlus from 'lucide-react-native/icons/face-slightly-smiling-plus';
 import { StyleSheet, View } from 'react-native';
-import { actInCrew } from '../../commands/crews';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useAct } from '../../hooks/useAct';
 import { useAccount } from '../../hooks/useCrews';
 import { usePhone } from '../../hooks/usePhone';
 import { useToday } from '../../hooks/useStore';
@@ -26,11 +25,11 @@ interface Props {
 }
 
 export function MemberRow({ crew, row, pending, onOpen }: Props) {
-  const { store, ports } = usePhone();
+  const { ports, usage } = usePhone();
   const words = useWords();
   const { t, format } = words;
   const { colors } = useTheme();
-  const attempt = useAttempt();
+  const act = useAct();
   const { member, today, nudge } = row;
   const isMe = useAccount()?.id === member.userId;
   const name = isMe ? t('board.me') : member.name;
@@ -44,12 +43,8 @@ export function MemberRow({ crew, row, pending, onOpen }: Props) {
 
   function sendNudge() {
     ports.haptics('tap');
-    void attempt(() =>
-      actInCrew(store, {
-        name: 'nudge',
-        input: { crewId: crew.id, to: member.userId, date: today.date },
-      }),
-    );
+    usage.count('nudgeSent');
+    void act({ name: 'nudge', input: { crewId: crew.id, to: member.userId, date: today.date } });
   }
 
   return (

@@ -2,21 +2,21 @@ import type { Board, BoardRow, Reaction } from '@crews/contract';
 import { nextStamp } from '@crews/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { actInCrew } from '../../commands/crews';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useAct } from '../../hooks/useAct';
 import { useAccount } from '../../hooks/useCrews';
 import { usePhone } from '../../hooks/usePhone';
 import { useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
-import { joinPhrases } from '../../i18n/describe';
 import { Button } from '../../ui/Button';
+import { QuestionProvider } from '../../ui/Question';
 import { ReactionBar } from '../../ui/ReactionBar';
 import { Sheet } from '../../ui/Sheet';
 import { StatusGlyph } from '../../ui/StatusGlyph';
 import { Text } from '../../ui/Text';
 import { RADIUS, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { describeBoardDay, describeMember, glyphOf } from './describeMember';
+import { describeBoardDay, describeCheers, describeMember, glyphOf } from './describeMember';
+import { MemberSafety } from './MemberSafety';
 
 /** A member's last seven days. Each can be picked, to see its reactions and to add one. */
 export function MemberSheet({
@@ -28,11 +28,11 @@ export function MemberSheet({
   row: BoardRow;
   onClose: () => void;
 }) {
-  const { store, ports } = usePhone();
+  const { ports, usage } = usePhone();
   const words = useWords();
   const { t, format } = words;
   const { colors } = useTheme();
-  const attempt = useAttempt();
+  const act = useAct();
   const me = useAccount()?.id;
   const [picked, setPicked] = useState(row.today.date);
   const day = row.lastSeven.find(({ date }) => date === picked) ?? row.today;
@@ -43,19 +43,11 @@ export function MemberSheet({
     const updatedAt = nextStamp(ports.clock.now(), earlier?.updatedAt);
     ports.haptics('tap');
     onClose();
-    void attempt(() =>
-      actInCrew(store, {
-        name: 'react',
-        input: { crewId: crew.id, to, date: day.date, emoji, updatedAt },
-      }),
-    );
+    if (emoji) usage.count('reactionSent');
+    void act({ name: 'react', input: { crewId: crew.id, to, date: day.date, emoji, updatedAt } });
   }
 
-  const cheers = day.reactions.map(({ from, emoji }) => {
-    const sender =
-      from === me ? t('board.me') : members.find(({ userId }) => userId === from)?.name;
-    return sender && `${emoji} ${sender}`;
-  });
+  const cheers = describeCheers(words, day.reactions, members, me);
 
   return (
     <Sheet title={name} body={describeMember(words, crew, row, useToday())} onClose={onClose}>
@@ -86,15 +78,21 @@ export function MemberSheet({
       </View>
       {cheers.length > 0 && (
         <Text variant="detail" centered>
-          {joinPhrases(...cheers)}
+          {cheers}
         </Text>
       )}
-      {to !== me && (
+      {to !== me && !row.member.blocked && (
         <ReactionBar
           label={t('board.reactTo', { name })}
           value={day.reactions.find(({ from }) => from === me)?.emoji ?? null}
           onChange={react}
         />
+      )}
+      {to !== me && (
+        // iOS shows a second sheet only from within the first.
+        <QuestionProvider>
+          <MemberSafety crewId={crew.id} member={row.member} onDone={onClose} />
+        </QuestionProvider>
       )}
       <Button tone="plain" label={t('common.close')} onPress={onClose} />
     </Sheet>

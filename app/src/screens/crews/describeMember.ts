@@ -1,4 +1,4 @@
-import type { BoardDay, BoardRow, Crew } from '@crews/contract';
+import type { BoardDay, BoardMember, BoardRow, Crew, Reaction } from '@crews/contract';
 import { ruleOn, type Day, type Status } from '@crews/core';
 import {
   describeOutcome,
@@ -43,5 +43,21 @@ export function describeMember(words: Words, crew: Crew, row: BoardRow, viewersT
     row.streak.current > 0 && describeStreak(words, row.streak),
     date !== viewersToday &&
       words.t('board.there', { weekday: words.format.date(date, 'weekday') }),
+    row.member.blocked && words.t('block.blocked'),
   );
+}
+
+/** "🔥 Ana · 👏 You" */
+export function describeCheers(
+  { t }: Words,
+  reactions: readonly Pick<Reaction, 'from' | 'emoji'>[],
+  members: readonly BoardMember[],
+  me: string | undefined,
+): string {
+  const cheers = reactions.map(({ from, emoji }) => {
+    const sender =
+      from === me ? t('board.me') : members.find(({ userId }) => userId === from)?.name;
+    return emoji && sender && `${emoji} ${sender}`;
+  });
+  return joinPhrases(...cheers);
 }

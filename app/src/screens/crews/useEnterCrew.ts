@@ -3,6 +3,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { usePhone } from '../../hooks/usePhone';
 import { useTask } from '../../hooks/useTask';
 import { isAllowed, useGate } from '../paywall/useGate';
+import { useAskToNotify } from '../settings/NotificationNotice';
 import { useSignedIn } from '../signIn/useSignedIn';
 
 interface Entry {
@@ -19,6 +20,7 @@ export function useEnterCrew(limit: 'joinedCrews' | 'ownCrews') {
   const signedIn = useSignedIn();
   const gate = useGate();
   const attempt = useAttempt();
+  const askToNotify = useAskToNotify();
   const [busy, run] = useTask();
 
   const tryToEnter = (entry: Entry): Promise<boolean> =>
@@ -33,6 +35,7 @@ export function useEnterCrew(limit: 'joinedCrews' | 'ownCrews') {
         throw error;
       }
       entry.onEntered();
+      void askToNotify();
     });
 
   const enter = (entry: Entry) =>

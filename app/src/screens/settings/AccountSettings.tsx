@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { deleteAccount, signOut } from '../../commands/account';
@@ -46,6 +47,7 @@ export function AccountSettings() {
           leading={<Avatar name={account.name ?? ''} color={account.color} />}
           onPress={() => navigation.navigate('Profile')}
         />
+        <Row icon={Ban} title={t('block.list')} onPress={() => navigation.navigate('Blocked')} />
         <Row icon={LogOut} title={t('account.signOut.action')} onPress={() => end('signOut')} />
         <TaskRow
           danger

@@ -1,0 +1,21 @@
+import { DAY_MS, HOUR_MS, localTime } from '@crews/contract';
+import type { Words } from '../../i18n/words';
+import type { ShownPhoto } from '../../photos/shown';
+
+export function describePhoto({ t }: Words, { own, seen, author }: ShownPhoto): string {
+  if (own) return t('photos.yours');
+  return t(seen ? 'widgets.crew.photo' : 'widgets.crew.newPhoto', { name: author.name });
+}
+
+/** On the viewer's clock: "06:42" for today, and "19 Jan" for an earlier day. */
+export function describeWhen({ format }: Words, at: number, now: number, timeZone: string): string {
+  const { day, minute } = localTime(at, timeZone);
+  return day < localTime(now, timeZone).day ? format.date(day, 'short') : format.time(minute);
+}
+
+/** "gone in 7 days" */
+export function describeTimeLeft({ t }: Words, leftMs: number): string {
+  return leftMs < DAY_MS
+    ? t('story.goneInHours', { count: Math.max(1, Math.round(leftMs / HOUR_MS)) })
+    : t('story.goneInDays', { count: Math.round(leftMs / DAY_MS) });
+}

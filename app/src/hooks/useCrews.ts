@@ -1,5 +1,6 @@
 import { boardRows, MINUTE_MS } from '@crews/contract';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { derived } from '../store/derived';
 import { withPending } from '../sync/boards';
 import { blockedAfter, reportsAfter } from '../sync/effects';
 import { OUTBOX, pendingIn, type CrewAction } from '../sync/outbox';
@@ -39,18 +40,35 @@ export function useBlocked() {
   return blockedAfter(useSlot(BLOCKED), usePending(null));
 }
 
-/** What waits for the user's decision as an admin: in one crew, or in all. */
-export function useOpenReports(crewId?: string) {
-  const [outbox, me] = [useOutbox(), useAccount()?.id];
-  return [...useWatched(usePhone().store.records(REPORTS))].flatMap(([id, reports]) =>
-    id === (crewId ?? id) ? reportsAfter(reports, pendingIn(outbox, me, id)) : [],
+/** What waits for the user's decision as the crew's admin. */
+export function useOpenReports(crewId: string) {
+  return reportsAfter(
+    useWatched(usePhone().store.record(REPORTS, crewId)) ?? [],
+    usePending(crewId),
   );
 }
 
-/** For each control on the way to the Moderation Queue, while a report is open. */
+/** For each control on the way to one crew's open reports, or any's. A mark re-renders none. */
 export function useReportBadge(crewId?: string) {
+  const { store } = usePhone();
   const { t } = useWords();
-  const count = useOpenReports(crewId).length;
+  const open = useMemo(() => {
+    const [queues, outbox, account] = [
+      store.records(REPORTS),
+      store.records(OUTBOX),
+      store.slot(ACCOUNT),
+    ];
+    return derived(
+      [queues, outbox, account],
+      () =>
+        [...queues.get()]
+          .filter(([id]) => id === (crewId ?? id))
+          .flatMap(([id, reports]) =>
+            reportsAfter(reports, pendingIn(outbox.get(), account.get()?.id, id)),
+          ).length,
+    );
+  }, [store, crewId]);
+  const count = useWatched(open);
   return count > 0 ? { count, spoken: t('moderation.open', { count }) } : undefined;
 }
 

@@ -5,7 +5,7 @@ import type { PhoneBase } from '../phone';
 import { variable, type Watched } from '../store/watched';
 import { enqueue } from '../sync/outbox';
 import { changePhotos, withPhoto } from '../sync/photoLists';
-import { ACCOUNT, UNSENT_PHOTOS } from '../sync/records';
+import { ACCOUNT, UNSENT_PHOTOS, type UnsentPhoto } from '../sync/records';
 import type { Visit } from '../sync/session';
 import type { Crews } from '../sync/startCrews';
 import type { PhotoCache } from './cache';
@@ -27,7 +27,7 @@ export function createUploads({ ports, store }: PhoneBase, crews: Crews, cache: 
     progress.set(all);
   }
 
-  async function transfer({ userId, token, write }: Visit, photoId: string) {
+  async function transfer({ userId, token }: Visit, photoId: string) {
     const waiting = unsent.get().get(photoId);
     if (waiting?.userId !== userId) return;
     const { crewId, date } = waiting;
@@ -41,12 +41,14 @@ export function createUploads({ ports, store }: PhoneBase, crews: Crews, cache: 
       setProgress(photoId, part),
     );
     const { photo } = replyOf(api.postPhoto, ok, text);
-    await crews.inTurn(() =>
-      write((tx) => {
+    await crews.inTurn(async (visit) => {
+      // Someone else may have signed in while it travelled.
+      if (visit.userId !== userId) return;
+      await visit.write((tx) => {
         tx.deleteRecord(UNSENT_PHOTOS, photoId);
         if (photo) changePhotos(tx, crewId, (photos) => withPhoto(photos, photo));
-      }),
-    );
+      });
+    });
     await cache.put(photoId, 'full', jpeg);
   }
 
@@ -97,17 +99,14 @@ export function createUploads({ ports, store }: PhoneBase, crews: Crews, cache: 
       await Promise.all(due.map(([photoId]) => send(photoId)));
     },
 
-    discard: (photoId: string) =>
-      store.write((tx) => {
-        const waiting = tx.record(UNSENT_PHOTOS, photoId);
-        if (!waiting) return;
-        tx.deleteRecord(UNSENT_PHOTOS, photoId);
-        // It may have arrived, with only the answer lost.
-        enqueue(tx, waiting.userId, {
-          name: 'deletePhoto',
-          input: { crewId: waiting.crewId, photoId },
-        });
-      }),
+    /** It is deleted on the server too, where it may have arrived with only the answer lost. */
+    discard: (photoId: string, { userId, crewId }: UnsentPhoto) =>
+      onWire(() =>
+        store.write((tx) => {
+          tx.deleteRecord(UNSENT_PHOTOS, photoId);
+          enqueue(tx, userId, { name: 'deletePhoto', input: { crewId, photoId } });
+        }),
+      ),
 
     addressOf: async (photoId: string) =>
       (await photoFiles.unsent.list()).get(nameOf(photoId)) ?? null,

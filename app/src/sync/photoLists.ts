@@ -1,7 +1,7 @@
 import type { Photo, PhotoComment, PhotoReaction } from '@crews/contract';
 import type { Transaction } from '../store/transaction';
 import type { CrewAction } from './outbox';
-import { MEMBERSHIPS, PHOTOS, type CachedPhoto } from './records';
+import { MEMBERSHIPS, PHOTOS, UNSENT_PHOTOS, type CachedPhoto } from './records';
 
 type Photos = CachedPhoto[];
 
@@ -10,8 +10,11 @@ export function changePhotos(
   crewId: string,
   change: (photos: Photos) => Photos,
 ): void {
-  if (tx.record(MEMBERSHIPS, crewId))
-    tx.putRecord(PHOTOS, crewId, change(tx.record(PHOTOS, crewId) ?? []));
+  if (!tx.record(MEMBERSHIPS, crewId)) return;
+  const photos = change(tx.record(PHOTOS, crewId) ?? []);
+  tx.putRecord(PHOTOS, crewId, photos);
+  // An upload whose answer was lost has arrived all the same.
+  for (const { id } of photos) if (tx.record(UNSENT_PHOTOS, id)) tx.deleteRecord(UNSENT_PHOTOS, id);
 }
 
 function changing(

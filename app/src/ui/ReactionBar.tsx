@@ -17,7 +17,7 @@ export function ReactionBar({
 }: {
   label: string;
   value: Emoji | null;
-  /** Everyone's reactions, which are counted beneath each emoji. */
+  /** Everyone's reactions, which are counted on each emoji. */
   given?: readonly { emoji: Emoji | null }[];
   onChange: (emoji: Emoji | null) => void;
 }) {

@@ -18,24 +18,31 @@ export function MemberSafety({ crewId, member, onDone }: Props) {
   const { userId: targetId, name, blocked } = member;
   return (
     <View style={styles.actions}>
-      <Button
-        small
-        tone="plain"
-        icon={Flag}
-        label={t('report.member', { name })}
-        onPress={async () =>
-          (await report(crewId, { kind: 'member', targetId }, member)) && onDone()
-        }
-      />
-      <Button
-        small
-        tone="plain"
-        icon={Ban}
-        label={t(blocked ? 'block.unblockName' : 'block.action', { name })}
-        onPress={async () => (await (blocked ? unblock : block)(member)) && onDone()}
-      />
+      <View style={styles.half}>
+        <Button
+          small
+          tone="quiet"
+          icon={Flag}
+          label={t('report.member', { name })}
+          onPress={async () =>
+            (await report(crewId, { kind: 'member', targetId }, member)) && onDone()
+          }
+        />
+      </View>
+      <View style={styles.half}>
+        <Button
+          small
+          tone="quiet"
+          icon={Ban}
+          label={t(blocked ? 'block.unblockName' : 'block.action', { name })}
+          onPress={async () => (await (blocked ? unblock : block)(member)) && onDone()}
+        />
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ actions: { marginTop: 6 } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 8, marginTop: 10 },
+  half: { flex: 1 },
+});

@@ -17,10 +17,10 @@ export function UnsentPhotos({ crewId }: { crewId: string }) {
   const me = useAccount()?.id;
   return [...useWatched(usePhone().store.records(UNSENT_PHOTOS))]
     .filter(([, unsent]) => unsent.userId === me && unsent.crewId === crewId)
-    .map(([id, { refused }]) => <Unsent key={id} photoId={id} refused={refused} />);
+    .map(([id, unsent]) => <Unsent key={id} photoId={id} unsent={unsent} />);
 }
 
-function Unsent({ photoId, refused }: { photoId: string; refused: UnsentPhoto['refused'] }) {
+function Unsent({ photoId, unsent }: { photoId: string; unsent: UnsentPhoto }) {
   const { uploads } = usePhone().photos;
   const { t } = useWords();
   const attempt = useAttempt();
@@ -33,7 +33,7 @@ function Unsent({ photoId, refused }: { photoId: string; refused: UnsentPhoto['r
 
   async function discard() {
     if (await agrees(t('upload.discardTitle'), t('upload.discardBody'), t('upload.discard')))
-      await attempt(() => uploads.discard(photoId));
+      await attempt(() => uploads.discard(photoId, unsent));
   }
 
   return (
@@ -45,7 +45,7 @@ function Unsent({ photoId, refused }: { photoId: string; refused: UnsentPhoto['r
             {t('upload.failed')}
           </Text>
           <Text variant="detail" color="muted">
-            {refused ? t(`serverErrors.${refused}`) : t('upload.kept')}
+            {unsent.refused ? t(`serverErrors.${unsent.refused}`) : t('upload.kept')}
           </Text>
           <View style={styles.actions}>
             <Button small label={t('upload.retry')} onPress={() => uploads.send(photoId)} />

@@ -7,10 +7,10 @@ export function describePhoto({ t }: Words, { own, seen, author }: ShownPhoto): 
   return t(seen ? 'widgets.crew.photo' : 'widgets.crew.newPhoto', { name: author.name });
 }
 
-/** On the viewer's clock: "06:42" for today, and "19 Jan" for an earlier day. */
+/** On the viewer's clock: "06:42" for a day, and "19 Jan" after that. */
 export function describeWhen({ format }: Words, at: number, now: number, timeZone: string): string {
   const { day, minute } = localTime(at, timeZone);
-  return day < localTime(now, timeZone).day ? format.date(day, 'short') : format.time(minute);
+  return now - at < DAY_MS ? format.time(minute) : format.date(day, 'short');
 }
 
 /** "gone in 7 days" */

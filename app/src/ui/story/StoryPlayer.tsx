@@ -30,8 +30,6 @@ export interface StoryCard {
 interface Props<Card> {
   /** They may come and go while it plays. With none left to play, the story closes. */
   cards: readonly Card[];
-  /** The key of the first card to play. */
-  startAt?: string;
   paused?: boolean;
   /** Cards start below the header, instead of filling the screen behind it. */
   framed?: boolean;
@@ -62,7 +60,7 @@ export function StoryPlayer<Card extends StoryCard>(props: Props<Card>) {
   const [held, setHeld] = useState(false);
   const [stopped, setStopped] = useState(false);
 
-  const story = usePlaylist(props.cards, props.startAt);
+  const story = usePlaylist(props.cards);
   const { card } = story;
   const forward = () => (story.next ? story.move(1) : onClose());
   const goUp = () => card && swipeUp?.run(card);

@@ -4,10 +4,6 @@ export interface Playlist {
   at: number;
 }
 
-export function playlistOf(keys: readonly string[], startAt = ''): Playlist {
-  return { keys, at: Math.max(0, keys.indexOf(startAt)) };
-}
-
 /**
  * Keeps the order in which the story began, so that sorting seen cards last replays nothing. New
  * cards join the end, and a removed one gives way to the next. Unchanged, it is the same object.

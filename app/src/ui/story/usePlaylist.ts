@@ -1,13 +1,10 @@
 import { useState } from 'react';
-import { playlistOf, withCards } from './playlist';
+import { withCards, type Playlist } from './playlist';
 
 /** Where a story stands among cards that come and go. */
-export function usePlaylist<Card extends { key: string }>(
-  cards: readonly Card[],
-  startAt?: string,
-) {
+export function usePlaylist<Card extends { key: string }>(cards: readonly Card[]) {
   const keys = cards.map(({ key }) => key);
-  const [known, setPlaylist] = useState(() => playlistOf(keys, startAt));
+  const [known, setPlaylist] = useState<Playlist>({ keys, at: 0 });
   const playlist = withCards(known, keys);
   if (playlist !== known) setPlaylist(playlist);
 

@@ -39,6 +39,10 @@ async function android({ isRTL = false, ...options }) {
       BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
       registerTaskAsync: async (name) => (tasks.background = tasks[name]),
     },
+    'expo-notifications': {
+      BackgroundNotificationTaskResult: { NewData: 'newData' },
+      registerTaskAsync: async (name) => (tasks.push = tasks[name]),
+    },
     '@crews/app/src/platform/clock': { clock },
   };
   vi.resetModules();
@@ -47,7 +51,12 @@ async function android({ isRTL = false, ...options }) {
   const { serveInBackground } = await import('@crews/app/src/platform/widgets/background');
 
   const phone = await widgetPhone(homeScreen.widgets, { clock, ...options });
-  const opened = vi.fn(async () => phone);
+  const online = {
+    crews: { sync: vi.fn() },
+    photos: { refresh: vi.fn(), uploads: { resume: vi.fn() } },
+    push: { dismissForeign: vi.fn() },
+  };
+  const opened = vi.fn(async () => ({ ...phone, ...online }));
   serveInBackground(opened, homeScreen.onWidgetWake);
 
   const all = (prop, name, scheme = 'light') =>
@@ -59,7 +68,7 @@ async function android({ isRTL = false, ...options }) {
     const action = { clickAction, clickActionData: JSON.stringify(clickActionData) };
     return tasks.widget({ ...PLACED[0], widgetAction: 'WIDGET_CLICK', ...action });
   }
-  return { ...phone, tasks, opened, all, click, draws: AndroidWidget.drawWidgetById };
+  return { ...phone, ...online, tasks, opened, all, click, draws: AndroidWidget.drawWidgetById };
 }
 
 test('with no screen up, a placed widget is drawn, takes taps and turns past midnight', async () => {
@@ -88,19 +97,22 @@ test('with no screen up, a placed widget is drawn, takes taps and turns past mid
   expect(draws.mock.calls.map(([, name]) => name)).toEqual(['MonthWidget']);
 });
 
-test('the background task refreshes the crew, mirrored for a right-to-left language', async () => {
+test('the background task and a push refresh the crew, mirrored for a right-to-left language', async () => {
   const file = pathToFileURL(scratchPath());
   writeFileSync(file, drawing.Skia.Surface.Make(60, 120).makeImageSnapshot().encodeToBytes());
   const crew = aCrew([
     aPhoto('here', '2027-01-27T09:00Z', { thumbnail: file.href }),
     aPhoto('gone', '2027-01-26T09:00Z', { author: 'Kenji' }),
   ]);
-  const { tasks, opened, all } = await android({ crew, isRTL: true });
+  const { tasks, opened, all, crews } = await android({ crew, isRTL: true });
 
   expect(await tasks.background()).toBe('success');
   expect(all('text', 'CrewWidget')).toEqual(['Dawn Patrol', '2 of 3 showed up', 'Kenji', 'Ana']);
   expect(all('image', 'CrewWidget')).toEqual([{ uri: expect.stringMatching(/^data:image\/png/) }]);
   expect(all('uri', 'CrewWidget')).toContain('habitcrews://crew/dawn/photo/here');
+
+  expect(await tasks.push()).toBe('newData');
+  expect(crews.sync).toHaveBeenCalledTimes(2);
 
   opened.mockRejectedValue(new Error('unreadable'));
   expect(await tasks.background()).toBe('failed');

@@ -21,20 +21,23 @@ export const ONLINE = (deliver) => deliver();
  * The real store and sync against a world's server. `phone.wire` decides each request's fate.
  * Only a `live` phone is in the foreground, with a socket.
  */
-export async function syncingPhone(world, { live = false, ...options } = {}) {
-  const { store, clock, everything } = await testStore({
+export async function syncingPhone(
+  world,
+  { live = false, keychain = new Map(), wire = ONLINE, ...options } = {},
+) {
+  const { store, clock, path, everything } = await testStore({
     at: new Date(world.now).toISOString(),
     ...options,
   });
-  const keychain = new Map();
   const phone = {
     store,
     clock,
+    path,
     everything,
     keychain,
     words: variable(words),
     cue: variable(null),
-    wire: ONLINE,
+    wire,
     sockets: [],
   };
   phone.ports = {
@@ -60,7 +63,11 @@ export async function syncingPhone(world, { live = false, ...options } = {}) {
       fetch: (url, { method, headers, body }) =>
         phone.wire(async () => {
           const reply = await world.server.http.inject({ url, method, headers, body });
-          return { ok: reply.statusCode === 200, text: async () => reply.body };
+          return {
+            ok: reply.statusCode === 200,
+            text: async () => reply.body,
+            arrayBuffer: async () => reply.rawPayload,
+          };
         }, url),
     },
   };

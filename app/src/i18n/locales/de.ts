@@ -54,7 +54,8 @@ export const texts = {
     custom: {
       choice: 'Andere',
       amount: '{{count, number}} {{unit}}',
-      progress: '{{done, number}}/{{count, number}} {{unit}}',
+      progress_one: '{{done, number}} von {{count, number}} {{unit}}',
+      progress_other: '{{done, number}} der {{count, number}} {{unit}}',
       allowance: '{{unit}}: {{done, number}} von max. {{count, number}}',
     },
   },

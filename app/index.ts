@@ -26,6 +26,9 @@ import { serveWidgets, widgets } from './src/platform/widgets';
 import { diagnostics } from './src/platform/diagnostics';
 import { snapshotFiles } from './src/platform/snapshotFiles';
 import { openCopy } from './src/platform/openCopy';
+import { camera } from './src/platform/camera';
+import { photoFiles } from './src/platform/photoFiles';
+import { push } from './src/platform/push';
 
 const { App, opened } = createApp({
   active,
@@ -52,6 +55,9 @@ const { App, opened } = createApp({
   diagnostics,
   snapshotFiles,
   openCopy,
+  camera,
+  photoFiles,
+  push,
   newId: randomUUID,
 });
 

@@ -15,6 +15,8 @@ import { connectAccountPro } from './pro/accountPro';
 import { startUsage } from './usage/startUsage';
 import { startSnapshots } from './snapshots/startSnapshots';
 import { snapshotBeforeMigration } from './snapshots/beforeMigration';
+import { startPhotos } from './photos/startPhotos';
+import { startPush } from './push/startPush';
 
 interface Cue {
   open?: Destination;
@@ -41,13 +43,16 @@ export async function openPhone(ports: Ports) {
   const base: PhoneBase = { ports, store, words: language.words, cue };
   const crews = startCrews(base);
   const pro = startPro(base);
+  const photos = startPhotos(base, crews);
   const parts = {
+    photos,
+    push: startPush(base, crews),
     snapshots: startSnapshots(base),
     crews,
     pro,
     accountPro: connectAccountPro(base, pro, crews),
     usage: startUsage(base, crews.sessions),
-    widgets: startWidgets(base),
+    widgets: startWidgets(base, photos.glance),
     health: startHealth(base),
     reminders: startReminders(base),
   };

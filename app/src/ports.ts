@@ -13,6 +13,9 @@ import type { Widgets } from './widgets/widgets';
 import type { Diagnostics } from './usage/diagnostics';
 import type { SnapshotFiles } from './snapshots/snapshotFiles';
 import type { OpenCopy } from './import/openCopy';
+import type { Camera } from './photos/camera';
+import type { PhotoFiles } from './photos/photoFiles';
+import type { Push } from './push/push';
 
 /** All that the app asks of the device. An entry point builds these and calls `createApp`. */
 export interface Ports {
@@ -43,6 +46,9 @@ export interface Ports {
   diagnostics: Diagnostics;
   snapshotFiles: SnapshotFiles;
   openCopy: OpenCopy;
+  camera: Camera;
+  photoFiles: PhotoFiles;
+  push: Push;
   newId: () => string;
 }
 

@@ -30,6 +30,9 @@ import { widgets, widgetControls } from './standIns/widgets';
 import { diagnostics } from './standIns/diagnostics';
 import { snapshotFiles } from './standIns/snapshotFiles';
 import { openCopy } from '@crews/app/src/platform/openCopy';
+import { camera, cameraControls } from './standIns/camera';
+import { photoFiles } from './standIns/photoFiles';
+import { push, pushControls } from './standIns/push';
 
 export async function start() {
   if (await finishReset()) return;
@@ -60,6 +63,9 @@ export async function start() {
     diagnostics,
     snapshotFiles,
     openCopy,
+    camera,
+    photoFiles,
+    push,
     newId: randomUUID,
   });
   registerRootComponent(App);
@@ -70,6 +76,8 @@ export async function start() {
     dev: {
       clock: clockControls,
       database: databaseControls,
+      push: pushControls,
+      camera: cameraControls,
       widgets: widgetControls,
       screenReader: screenReaderControls,
       health: healthControls,

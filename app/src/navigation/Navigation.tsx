@@ -37,6 +37,10 @@ import { RecapScreen } from '../screens/recap/RecapScreen';
 import { LanguageScreen } from '../screens/language/LanguageScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { SnapshotsScreen } from '../screens/snapshots/SnapshotsScreen';
+import { PhotoPostScreen } from '../screens/photoPost/PhotoPostScreen';
+import { StoryScreen } from '../screens/story/StoryScreen';
+import { ModerationScreen } from '../screens/moderation/ModerationScreen';
+import { BlockedScreen } from '../screens/blocked/BlockedScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -109,6 +113,10 @@ export function Navigation() {
         <Stack.Screen name="Language" component={LanguageScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Snapshots" component={SnapshotsScreen} />
+        <Stack.Screen name="PhotoPost" component={PhotoPostScreen} />
+        <Stack.Screen name="Story" component={StoryScreen} />
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
+        <Stack.Screen name="Blocked" component={BlockedScreen} />
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
           <Stack.Screen name="HabitEditor" component={HabitEditorScreen} />
           <Stack.Screen name="Challenge" component={ChallengeScreen} />

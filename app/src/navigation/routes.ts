@@ -19,6 +19,10 @@ export type Routes = {
   History: { habitId: string };
   Challenge: { habitId: string };
   Archive: undefined;
+  Blocked: undefined;
+  Moderation: { crewId: string };
+  Story: { crewId: string; photoId?: string };
+  PhotoPost: { crewId: string };
   Snapshots: undefined;
   Import: undefined;
   Language: undefined;

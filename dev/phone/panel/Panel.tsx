@@ -7,6 +7,7 @@ import { NotificationSection } from './NotificationSection';
 import { HealthSection } from './HealthSection';
 import { ScreenReaderSection } from './ScreenReaderSection';
 import { WidgetSection } from './WidgetSection';
+import { PushSection } from './PushSection';
 
 /** Beside the phone where there is room, and folded into a small tab where there is not. */
 export function Panel({ data }: { data: DataControls }) {
@@ -21,6 +22,7 @@ export function Panel({ data }: { data: DataControls }) {
       <HealthSection />
       <ScreenReaderSection />
       <WidgetSection />
+      <PushSection />
     </details>
   );
 }

@@ -1,5 +1,18 @@
 import { createInstance } from 'i18next';
+import { ar } from './locales/ar';
+import { de } from './locales/de';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
+import { it } from './locales/it';
+import { ja } from './locales/ja';
+import { ko } from './locales/ko';
+import { nl } from './locales/nl';
+import { pl } from './locales/pl';
+import { pt } from './locales/pt';
+import { ru } from './locales/ru';
+import { tr } from './locales/tr';
+import { zh } from './locales/zh';
 
 // Typed here and not through i18next's global types, which belong to the app's words.
 type Words = typeof en;
@@ -11,7 +24,11 @@ type Blanks<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
   ? Name | Blanks<Rest>
   : never;
 
-const resources = { en: { translation: en } };
+const resources = Object.fromEntries(
+  Object.entries({ en, es, pt, fr, de, it, nl, pl, tr, ru, ar, ja, ko, zh }).map(
+    ([language, translation]) => [language, { translation }],
+  ),
+);
 
 export const LANGUAGES = Object.keys(resources);
 

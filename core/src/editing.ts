@@ -101,16 +101,19 @@ export function reschedule(
   if (isWanted(current)) return withoutPending;
   const weekly = [current, schedule].find(isWeekly);
   const from = weekly && hasEarlierMarks ? weekSpan(today, weekly.weekStart).to + 1 : today;
-  return withRule(withoutPending, from, starting(schedule, from));
+  // A longer or shorter gap counts on from the last due day.
+  const lastDue =
+    current.type === 'everyNDays' ? from - ((from - current.startDate) % current.everyN) : from;
+  return withRule(withoutPending, from, starting(schedule, lastDue));
 }
 
 function starting(schedule: Schedule, startDate: Day): Schedule {
   return schedule.type === 'everyNDays' ? { ...schedule, startDate } : schedule;
 }
 
-/** Building and breaking read the same marks in opposite ways, so the past settles which it is. */
+/** Another kind would read the same marks in another way, so the past settles which it is. */
 export function canBecome(habit: Habit, kind: HabitKind, history: History, today: Day): boolean {
-  return (habit.kind === 'break') === (kind === 'break') || !hasMarksBefore(history, today);
+  return kind === habit.kind || !hasMarksBefore(history, today);
 }
 
 export function editHabit(habit: Habit, draft: Draft, history: History, today: Day): Habit {

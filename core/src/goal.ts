@@ -40,6 +40,13 @@ export function isMeasured(goal: Goal): goal is MeasuredGoal {
   return goal.type === 'count' || goal.type === 'limit';
 }
 
+/** How much "one more" is. Nobody logs a single step, or a single minute on their phone. */
+export function stepOf(goal: Goal): number {
+  if (goal.type === 'count' && goal.step) return goal.step;
+  if (goal.type === 'limit' && goal.unit === 'minutes' && goal.limit >= 15) return 5;
+  return isMeasured(goal) && goal.unit === 'steps' ? 500 : 1;
+}
+
 export function goalFaults(goal: Goal): { field: string; code: string }[] {
   const faults = [];
   if (isMeasured(goal) && goal.unit === 'custom' && goal.unitName === '') {

@@ -80,6 +80,16 @@ describe('after a goal edit, the mark of today', () => {
       count: 30,
     });
   });
+  test('keeps what was logged when a break habit gains or loses its limit', () => {
+    expect(regrade({ status: 'full', count: 2 }, coffees(2), STOP)).toEqual({
+      status: 'missed',
+      count: 2,
+    });
+    expect(regrade({ status: 'missed', count: 1 }, STOP, coffees(5))).toEqual({
+      status: 'full',
+      count: 1,
+    });
+  });
   test('stays a rest day', () => {
     expect(regrade({ status: 'rest', count: 2 }, pages(10, 5), pages(10, 1)).status).toBe('rest');
   });

@@ -35,11 +35,10 @@ export function decideMark(goal: Goal, mark: Mark, action: MarkAction): Mark {
 
 /** Today's mark after the goal was edited. A count in another unit would mean nothing. */
 export function regrade(mark: Mark, before: Goal, after: Goal): Mark {
+  const sameUnit = isMeasured(before) && isMeasured(after) && before.unit === after.unit;
   const comparable =
-    isMeasured(before) &&
-    isMeasured(after) &&
-    before.type === after.type &&
-    before.unit === after.unit;
+    isBreakGoal(before) === isBreakGoal(after) &&
+    (sameUnit || before.type === 'stop' || after.type === 'stop');
   if (!comparable) return choose(after, NO_MARK, mark.status);
   if (mark.count !== null && statusOfCount(before, mark.count) === mark.status) {
     return counted(after, mark.count);

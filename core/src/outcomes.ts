@@ -22,12 +22,11 @@ export type Outcome =
 export function outcomeOn(timetable: Timetable, history: History, day: Day, today: Day): Outcome {
   if (day < timetable.start || day > (timetable.end ?? Infinity)) return 'outside';
   const status = day > today ? 'unmarked' : statusOn(history, day);
-  if (status !== 'unmarked' && status !== 'missed') return status;
+  if (status !== 'unmarked') return status;
   const schedule = ruleOn(timetable.schedules, day);
-  if (status === 'unmarked' && !offersDay(schedule, day)) return 'unscheduled';
+  if (!offersDay(schedule, day)) return 'unscheduled';
   if (day > today) return 'upcoming';
   if (isPausedOn(timetable.pauses, day)) return 'paused';
-  if (status === 'missed') return status;
   if (day === today) return 'open';
   return isWeekly(schedule) ? 'unscheduled' : 'lapsed';
 }

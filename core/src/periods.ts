@@ -19,10 +19,11 @@ export interface Period extends Span {
 function judgeDay(timetable: Timetable, history: History, day: Day, today: Day): Verdict {
   if (day > today) return 'open';
   const status = statusOn(history, day);
-  // Before the pause: pausing in the evening must not take back the morning's mark.
+  // Marks come before the pause: pausing in the evening must not take back the morning.
   if (status === 'full' || status === 'minimum') return 'hit';
+  if (status === 'missed') return 'zero';
   if (status === 'rest' || isPausedOn(timetable.pauses, day)) return 'excused';
-  return status === 'unmarked' && day === today ? 'open' : 'zero';
+  return day === today ? 'open' : 'zero';
 }
 
 /** `span` is the part of the week under this schedule; the rest of the week is excused. */

@@ -37,6 +37,7 @@ test('a run goes on across a schedule change, and hit weeks add their days', () 
 
 test('pausing in the evening keeps the mark of that day', () => {
   expect(streakAfter(pauseHabit(aHabit(), 'user', START + 2, null), 'FFF....').current).toBe(3);
+  expect(streakAfter(pauseHabit(aHabit(), 'user', START + 2, null), 'Fxx....').current).toBe(0);
 });
 
 test('the days after a challenge cost nothing', () => {

@@ -106,6 +106,7 @@ test('Habit Day writes the day that it shows, or says that it has closed', async
   });
   await phone.row('Read').click();
   await phone.field('Count').fill('15');
+  for (const choice of ['Rest', 'Minimum']) await phone.radio(choice).click();
   await phone.setTime('2027-04-13T00:01Z');
   await phone.press('Save');
   await phone.expectRow('Read', '0 of 20 pages, 1-day streak');
@@ -117,7 +118,8 @@ test('Habit Day writes the day that it shows, or says that it has closed', async
   await phone.setTime('2027-04-14T00:01Z');
   await phone.press('Save');
   await expect(phone.role('alert')).toContainText('This day is closed.');
-  await phone.press('Back', 'Discard');
+  await expect(phone.field('Count')).toHaveValue('15');
+  await phone.press('Back');
   await phone.expectRow('Read', 'Just 1 page keeps your streak, 1-day streak');
 });
 

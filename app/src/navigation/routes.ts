@@ -15,7 +15,8 @@ export type TabRoutes = {
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   HabitDay: { habitId: string; day: Day };
-  HabitEditor: { habitId?: string; suggestion?: SuggestionName };
+  /** Without a habit it makes one: blank, from a suggestion, or to go on from a challenge. */
+  HabitEditor: { habitId?: string; suggestion?: SuggestionName; sequelTo?: string };
   History: { habitId: string };
   Challenge: { habitId: string };
   Archive: undefined;

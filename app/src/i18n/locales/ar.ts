@@ -14,7 +14,13 @@ export const texts = {
     more: 'زيادة',
     loading: 'جارٍ التحميل',
   },
-  tabs: { today: 'اليوم', month: 'الشهر', year: 'السنة', crews: 'الفِرق', settings: 'الإعدادات' },
+  tabs: {
+    today: 'اليوم',
+    month: 'الشهر',
+    year: 'السنة',
+    crews: 'الفِرق',
+    settings: 'الإعدادات',
+  },
   units: {
     slips: 'زلّة',
     pages: {
@@ -102,7 +108,11 @@ export const texts = {
       allowance: '{{done, number}} من {{count, number}} {{unit}} كحد أقصى',
     },
   },
-  goal: { atMost: '{{amount}} كحد أقصى', stop: 'امتناع تام', minimum: 'الحد الأدنى: {{amount}}' },
+  goal: {
+    atMost: '{{amount}} كحد أقصى',
+    stop: 'امتناع تام',
+    minimum: 'الحد الأدنى: {{amount}}',
+  },
   schedule: {
     daily: 'كل يوم',
     timesPerWeek_zero: '{{count, number}} مرة في الأسبوع',
@@ -132,8 +142,17 @@ export const texts = {
     upcoming: 'لم يحن بعد',
     outside: 'خارج التتبّع',
   },
-  breakOutcome: { full: 'تم الالتزام', missed: 'زلّة', lapsed: 'بلا تسجيل' },
-  status: { full: 'تم', minimum: 'الحد الأدنى', rest: 'راحة', missed: 'فائت' },
+  breakOutcome: {
+    full: 'تم الالتزام',
+    missed: 'زلّة',
+    lapsed: 'بلا تسجيل',
+  },
+  status: {
+    full: 'تم',
+    minimum: 'الحد الأدنى',
+    rest: 'راحة',
+    missed: 'فائت',
+  },
   streak: {
     none: 'لا سلسلة بعد',
     days: {
@@ -249,6 +268,7 @@ export const texts = {
     summary:
       'تم: {{full, number}}، الحد الأدنى: {{minimum, number}}، راحة: {{rest, number}}، فائت: {{missed, number}}',
     ring: '{{name}}، {{period}}: {{summary}}',
+    missedEnds: 'ينهي السلسلة',
   },
   editor: {
     newTitle: 'عادة جديدة',
@@ -256,7 +276,11 @@ export const texts = {
     name: 'الاسم',
     namePlaceholder: 'قراءة، تمارين إطالة، بلا سكر…',
     kind: 'النوع',
-    kinds: { build: 'اكتساب', break: 'إقلاع', challenge: 'تحدٍّ' },
+    kinds: {
+      build: 'اكتساب',
+      break: 'إقلاع',
+      challenge: 'تحدٍّ',
+    },
     kindHints: {
       build: 'للمواظبة على شيء بانتظام.',
       break: 'للتوقف عن شيء، أو إبقائه ضمن حد معيّن.',
@@ -412,10 +436,15 @@ export const texts = {
     showedUp_many: 'حصيلتك {{count, number}} يومًا من الإنجاز.',
     showedUp_other: 'حصيلتك {{count, number}} يوم من الإنجاز.',
     finish: 'متابعة',
+    keep: 'تحويله إلى عادة',
   },
   settings: {
     appearance: 'المظهر',
-    appearances: { system: 'تلقائي', light: 'فاتح', dark: 'داكن' },
+    appearances: {
+      system: 'تلقائي',
+      light: 'فاتح',
+      dark: 'داكن',
+    },
     habits: 'العادات',
     data: 'بياناتك',
     dataNote:
@@ -509,7 +538,7 @@ export const texts = {
     clockWrong: 'يبدو أن تاريخ الهاتف غير صحيح. سجلك في أمان. يُرجى ضبط التاريخ لمتابعة التسجيل.',
     habitGone: 'لم تعد هذه العادة موجودة.',
     noFreeSlot: 'امتلأت الخطة المجانية. يُرجى أرشفة عادة أولًا.',
-    kindSettled: 'لا يمكن التبديل بين الاكتساب والإقلاع في عادة لها سجل. يمكنك إضافة عادة جديدة.',
+    kindSettled: 'لا يتغيّر نوع عادة لها سجل. يمكن إضافة عادة جديدة.',
     endInPast: 'يُرجى اختيار اليوم أو يوم بعده.',
   },
   errors: {
@@ -552,22 +581,38 @@ export const texts = {
     rate_other: '{{done, number}} من {{count, number}} يوم',
     nothingDue: 'لا أيام مجدولة',
     named: '{{name}}: {{value}}',
-    trend: { build: 'معدل إنجازك', break: 'معدل التزامك' },
+    trend: {
+      build: 'معدل إنجازك',
+      break: 'معدل التزامك',
+    },
     trendNote: 'أيام الراحة والإيقاف المؤقت لا تُحسب عليك أبدًا.',
     scale: 'فترة كل عمود',
-    scales: { weeks: 'أسبوعيًا', months: 'شهريًا' },
+    scales: {
+      weeks: 'أسبوعيًا',
+      months: 'شهريًا',
+    },
     earlier: 'أقدم',
     later: 'أحدث',
-    split: { build: 'الكامل والحد الأدنى', break: 'الالتزام والزلّات' },
+    split: {
+      build: 'الكامل والحد الأدنى',
+      break: 'الالتزام والزلّات',
+    },
     full: 'بالكامل',
     weekdays: 'حسب أيام الأسبوع',
     strongest: 'أقوى أيامك: {{weekday}}',
-    totals: { build: 'القليل يصير كثيرًا', break: 'ما سجّلته' },
+    totals: {
+      build: 'القليل يصير كثيرًا',
+      break: 'ما سجّلته',
+    },
     average: 'متوسط اليوم المسجّل',
     most: 'أفضل يوم، {{date}}',
     unitsApart: 'استُخدمت لهذه العادة أكثر من وحدة، ولكل وحدة مجموعها.',
     saves: 'ما أنقذ سلسلتك',
-    savedBy: { minimum: 'الحد الأدنى', days: 'يوم سماح', weeks: 'أسبوع سماح' },
+    savedBy: {
+      minimum: 'الحد الأدنى',
+      days: 'يوم سماح',
+      weeks: 'أسبوع سماح',
+    },
     minimumDetail: 'بالقليل استمرت',
     forgivenDetail: 'عدت في الوقت المناسب',
     times_zero: '{{count, number}} مرة',
@@ -636,7 +681,10 @@ export const texts = {
     forgiven_few: 'استُخدم السماح {{count, number}} مرات، آخرها: {{date}}',
     forgiven_many: 'استُخدم السماح {{count, number}} مرة، آخرها: {{date}}',
     forgiven_other: 'استُخدم السماح {{count, number}} مرة، آخرها: {{date}}',
-    recent: { days: 'الأيام الأخيرة', weeks: 'الأسابيع الأخيرة' },
+    recent: {
+      days: 'الأيام الأخيرة',
+      weeks: 'الأسابيع الأخيرة',
+    },
     earlier: 'عرض الأقدم',
     week: '{{done, number}} من {{times, number}}',
     effects: {
@@ -667,7 +715,10 @@ export const texts = {
     emptyTitle: 'لا قصة تُروى بعد',
     emptyBody: 'يحتاج الملخص إلى يوم إنجاز واحد على الأقل.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'أيام إنجازي', break: 'أيام التزامي' },
+    showedUp: {
+      build: 'أيام إنجازي',
+      break: 'أيام التزامي',
+    },
     marks_zero: '{{count, number}} تسجيل',
     marks_one: 'تسجيل واحد',
     marks_two: 'تسجيلان',
@@ -708,7 +759,10 @@ export const texts = {
     pages_many: '{{count, number}} صفحة',
     pages_other: '{{count, number}} صفحة',
     paper: 'الورق',
-    papers: { a4: 'A4', letter: 'Letter' },
+    papers: {
+      a4: 'A4',
+      letter: 'Letter',
+    },
     onePerPage: 'حلقة واحدة في كل صفحة',
     all: 'كل العادات',
     habitsNote: 'عند عدم اختيار أي عادة، تُطبع حلقة يمكنك تسميتها بخط يدك.',
@@ -1118,7 +1172,11 @@ export const texts = {
     resume: 'استئناف',
     resumeFor: 'استئناف مؤقت «{{name}}»',
     stop: 'إنهاء',
-    reached: { minimum: 'بلغت الحد الأدنى', target: 'بلغت الهدف', limit: 'بلغت الحد الأقصى' },
+    reached: {
+      minimum: 'بلغت الحد الأدنى',
+      target: 'بلغت الهدف',
+      limit: 'بلغت الحد الأقصى',
+    },
     runsOn: 'يواصل العد بعد مغادرتك التطبيق.',
     goesTo: 'تُضاف هذه الدقائق إلى يوم بدء المؤقت: {{date}}.',
     silent: 'الإشعارات متوقفة، لذا لن ينبّهك المؤقت إلا والتطبيق مفتوح.',
@@ -1141,8 +1199,15 @@ export const texts = {
   },
   health: {
     title: 'البيانات الصحية',
-    services: { appleHealth: '«صحتي» من Apple', healthConnect: 'Health Connect' },
-    sources: { steps: 'الخطوات', sleep: 'النوم', workouts: 'التمارين' },
+    services: {
+      appleHealth: '«صحتي» من Apple',
+      healthConnect: 'Health Connect',
+    },
+    sources: {
+      steps: 'الخطوات',
+      sleep: 'النوم',
+      workouts: 'التمارين',
+    },
     off: 'إيقاف',
     offHint: 'عند اختيار مصدر، تُسجَّل هذه العادة تلقائيًا.',
     offHintFree: 'مع Pro، يمكن تسجيل هذه العادة تلقائيًا.',
@@ -1171,7 +1236,10 @@ export const texts = {
     name: 'Pro',
     welcome: 'تم تفعيل Pro. شكرًا لك.',
     reasons: {
-      none: { title: 'مساحة أكبر للتقدّم', body: 'كل العادات التي تهمّك، وطرق أكثر للمواظبة عليها.' },
+      none: {
+        title: 'مساحة أكبر للتقدّم',
+        body: 'كل العادات التي تهمّك، وطرق أكثر للمواظبة عليها.',
+      },
       habits: {
         title: 'مكان لكل عادة',
         body: 'تتسع الخطة المجانية لـ{{limit, number}} عادات. ومع Pro لا حد لعددها.',
@@ -1196,13 +1264,22 @@ export const texts = {
         title: 'المؤقت يتولى العد',
         body: 'مع Pro، يكفي تشغيل المؤقت لتُحسب الدقائق تلقائيًا.',
       },
-      order: { title: 'يومك بترتيبك', body: 'مع Pro، يمكنك سحب عاداتك لترتيبها كما يسير يومك.' },
-      themes: { title: 'على ذوقك', body: 'في Pro سبع سمات إضافية، لكل منها مظهر فاتح وداكن.' },
+      order: {
+        title: 'يومك بترتيبك',
+        body: 'مع Pro، يمكنك سحب عاداتك لترتيبها كما يسير يومك.',
+      },
+      themes: {
+        title: 'على ذوقك',
+        body: 'في Pro سبع سمات إضافية، لكل منها مظهر فاتح وداكن.',
+      },
       health: {
         title: 'عادات تسجّل نفسها',
         body: 'مع Pro، يُسجَّل يومك تلقائيًا من خطواتك ونومك وتمارينك.',
       },
-      recaps: { title: 'نظرة على ما حققته', body: 'مع Pro، يُعرض شهرك أو سنتك أو تحديك في قصة.' },
+      recaps: {
+        title: 'نظرة على ما حققته',
+        body: 'مع Pro، يُعرض شهرك أو سنتك أو تحديك في قصة.',
+      },
       widgets: {
         title: 'سنتك في لمحة',
         body: 'يضيف Pro أدوات «السنة»، ويعرض السلسلة على شاشة القفل في iPhone.',
@@ -1210,15 +1287,42 @@ export const texts = {
     },
     everything: 'كل مزايا Pro',
     features: {
-      habits: { title: 'عادات بلا حدود', detail: 'اكتساب وإقلاع وتحديات' },
-      crews: { title: 'فِرق أكثر', detail: 'إنشاء فريقك والانضمام إلى فريق ثانٍ' },
-      reminders: { title: 'تذكيرات لكل عادة', detail: 'حسب الوقت وأيام الأسبوع' },
-      timer: { title: 'المؤقت', detail: 'للعادات التي تُقاس بالدقائق' },
-      order: { title: 'ترتيب من اختيارك', detail: 'في كل الشاشات والأدوات' },
-      themes: { title: 'سبع سمات إضافية', detail: 'لكل منها مظهر فاتح وداكن' },
-      health: { title: 'البيانات الصحية', detail: 'تسجيل تلقائي للخطوات والنوم والتمارين' },
-      recaps: { title: 'القصص', detail: 'شهورك وسنواتك وتحدياتك' },
-      widgets: { title: 'أدوات أكثر للشاشة', detail: 'سنتك، وشاشة القفل في iPhone' },
+      habits: {
+        title: 'عادات بلا حدود',
+        detail: 'اكتساب وإقلاع وتحديات',
+      },
+      crews: {
+        title: 'فِرق أكثر',
+        detail: 'إنشاء فريقك والانضمام إلى فريق ثانٍ',
+      },
+      reminders: {
+        title: 'تذكيرات لكل عادة',
+        detail: 'حسب الوقت وأيام الأسبوع',
+      },
+      timer: {
+        title: 'المؤقت',
+        detail: 'للعادات التي تُقاس بالدقائق',
+      },
+      order: {
+        title: 'ترتيب من اختيارك',
+        detail: 'في كل الشاشات والأدوات',
+      },
+      themes: {
+        title: 'سبع سمات إضافية',
+        detail: 'لكل منها مظهر فاتح وداكن',
+      },
+      health: {
+        title: 'البيانات الصحية',
+        detail: 'تسجيل تلقائي للخطوات والنوم والتمارين',
+      },
+      recaps: {
+        title: 'القصص',
+        detail: 'شهورك وسنواتك وتحدياتك',
+      },
+      widgets: {
+        title: 'أدوات أكثر للشاشة',
+        detail: 'سنتك، وشاشة القفل في iPhone',
+      },
     },
     promise: 'إذا انتهى Pro، فلن يُحذف شيء ولن تضيع أي سلسلة.',
     plans: 'الخطط',
@@ -1267,7 +1371,10 @@ export const texts = {
       android:
         'يُخصم المبلغ من حسابك على Google Play عند التأكيد. يتجدد الاشتراك بالسعر نفسه ما لم يُلغَ قبل نهاية مدته. يمكنك إدارته أو إلغاؤه من «الاشتراكات» في Google Play.',
     },
-    links: { terms: 'شروط الاستخدام', privacy: 'سياسة الخصوصية' },
+    links: {
+      terms: 'شروط الاستخدام',
+      privacy: 'سياسة الخصوصية',
+    },
     linkFailed: 'تعذّر فتح الصفحة.',
     restore: 'استعادة المشتريات',
     restored: 'تمت استعادة مشترياتك',
@@ -1414,7 +1521,11 @@ export const texts = {
   board: {
     members: 'الأعضاء',
     me: 'أنت',
-    you: { open: 'حان دورك', full: 'أنجزت هدفك', minimum: 'أنجزت الحد الأدنى' },
+    you: {
+      open: 'حان دورك',
+      full: 'أنجزت هدفك',
+      minimum: 'أنجزت الحد الأدنى',
+    },
     showedUp_zero: 'أنجز اليوم {{count, number}} من {{members, number}}',
     showedUp_one: 'أنجز اليوم {{count, number}} من {{members, number}}',
     showedUp_two: 'أنجز اليوم {{count, number}} من {{members, number}}',
@@ -1742,7 +1853,11 @@ export const texts = {
     open_other: '{{count, number}} بلاغ بانتظار المراجعة',
     emptyTitle: 'لا شيء للمراجعة',
     emptyBody: 'البلاغات عن الصور والتعليقات والأعضاء تنتظر قرارك هنا.',
-    kinds: { photo: 'بلاغ عن صورة', comment: 'بلاغ عن تعليق', member: 'بلاغ عن عضو' },
+    kinds: {
+      photo: 'بلاغ عن صورة',
+      comment: 'بلاغ عن تعليق',
+      member: 'بلاغ عن عضو',
+    },
     reasonTimes: '{{reason}} ({{times, number}})',
     keep: 'إبقاء',
     remove: 'إزالة',
@@ -1764,9 +1879,18 @@ export const texts = {
       freeDay: 'لا شيء في جدول اليوم',
       freeDayBody: 'عطلة سعيدة.',
     },
-    month: { name: 'الشهر', about: 'حلقات هذا الشهر، بجزء لكل يوم.' },
-    year: { name: 'السنة', about: 'سنتك، بمربع لكل يوم.' },
-    streak: { name: 'السلسلة', about: 'أطول سلاسلك الحالية.' },
+    month: {
+      name: 'الشهر',
+      about: 'حلقات هذا الشهر، بجزء لكل يوم.',
+    },
+    year: {
+      name: 'السنة',
+      about: 'سنتك، بمربع لكل يوم.',
+    },
+    streak: {
+      name: 'السلسلة',
+      about: 'أطول سلاسلك الحالية.',
+    },
     crew: {
       name: 'الفريق',
       about: 'من أنجزوا اليوم، وصورهم.',

@@ -13,7 +13,13 @@ export const texts = {
     more: 'Mehr',
     loading: 'Wird geladen',
   },
-  tabs: { today: 'Heute', month: 'Monat', year: 'Jahr', crews: 'Crews', settings: 'Optionen' },
+  tabs: {
+    today: 'Heute',
+    month: 'Monat',
+    year: 'Jahr',
+    crews: 'Crews',
+    settings: 'Optionen',
+  },
   units: {
     slips: 'Ausrutscher',
     pages: {
@@ -59,7 +65,11 @@ export const texts = {
       allowance: '{{unit}}: {{done, number}} von max. {{count, number}}',
     },
   },
-  goal: { atMost: 'Max. {{amount}}', stop: 'Ganz ohne', minimum: 'Minimum: {{amount}}' },
+  goal: {
+    atMost: 'Max. {{amount}}',
+    stop: 'Ganz ohne',
+    minimum: 'Minimum: {{amount}}',
+  },
   schedule: {
     daily: 'Täglich',
     timesPerWeek_one: '{{count, number}}-mal pro Woche',
@@ -81,8 +91,17 @@ export const texts = {
     upcoming: 'Kommt noch',
     outside: 'Nicht erfasst',
   },
-  breakOutcome: { full: 'Geschafft', missed: 'Ausrutscher', lapsed: 'Nicht bestätigt' },
-  status: { full: 'Erledigt', minimum: 'Minimum', rest: 'Ruhetag', missed: 'Verpasst' },
+  breakOutcome: {
+    full: 'Geschafft',
+    missed: 'Ausrutscher',
+    lapsed: 'Nicht bestätigt',
+  },
+  status: {
+    full: 'Erledigt',
+    minimum: 'Minimum',
+    rest: 'Ruhetag',
+    missed: 'Verpasst',
+  },
   streak: {
     none: 'Noch keine Serie',
     days: {
@@ -172,6 +191,7 @@ export const texts = {
     summary:
       '{{full, number}}-mal erledigt, {{minimum, number}}-mal Minimum, {{rest, number}}-mal Ruhetag, {{missed, number}}-mal verpasst',
     ring: '{{name}}, {{period}}: {{summary}}',
+    missedEnds: 'Beendet die Serie',
   },
   editor: {
     newTitle: 'Neue Gewohnheit',
@@ -179,7 +199,11 @@ export const texts = {
     name: 'Name',
     namePlaceholder: 'Lesen, Dehnen, kein Zucker …',
     kind: 'Art',
-    kinds: { build: 'Aufbauen', break: 'Ablegen', challenge: 'Challenge' },
+    kinds: {
+      build: 'Aufbauen',
+      break: 'Ablegen',
+      challenge: 'Challenge',
+    },
     kindHints: {
       build: 'Etwas, das du regelmäßig tun willst.',
       break: 'Etwas, das du lassen oder begrenzen willst.',
@@ -313,10 +337,15 @@ export const texts = {
     showedUp_one: 'Du warst an {{count, number}} Tag dabei.',
     showedUp_other: 'Du warst an {{count, number}} Tagen dabei.',
     finish: 'Weiter',
+    keep: 'Zur Gewohnheit machen',
   },
   settings: {
     appearance: 'Darstellung',
-    appearances: { system: 'System', light: 'Hell', dark: 'Dunkel' },
+    appearances: {
+      system: 'System',
+      light: 'Hell',
+      dark: 'Dunkel',
+    },
     habits: 'Gewohnheiten',
     data: 'Deine Daten',
     dataNote:
@@ -405,8 +434,7 @@ export const texts = {
       'Das Datum dieses Handys scheint falsch zu sein. Korrigiere es, um wieder einzutragen. Dein Verlauf ist sicher.',
     habitGone: 'Diese Gewohnheit gibt es nicht mehr.',
     noFreeSlot: 'Alle Plätze der Gratisversion sind belegt. Archiviere zuerst eine Gewohnheit.',
-    kindSettled:
-      'Eine Gewohnheit mit Verlauf kann nicht zwischen Aufbauen und Ablegen wechseln. Lege dafür eine neue an.',
+    kindSettled: 'Eine Gewohnheit mit Verlauf behält ihre Art. Leg stattdessen eine neue an.',
     endInPast: 'Wähle heute oder einen späteren Tag.',
   },
   errors: {
@@ -445,17 +473,29 @@ export const texts = {
     rate_other: '{{done, number}} von {{count, number}} Tagen',
     nothingDue: 'Nichts geplant',
     named: '{{name}}: {{value}}',
-    trend: { build: 'So oft warst du dabei', break: 'So oft hast du es geschafft' },
+    trend: {
+      build: 'So oft warst du dabei',
+      break: 'So oft hast du es geschafft',
+    },
     trendNote: 'Ruhetage und Pausen senken deine Quote nie.',
     scale: 'Zeitraum pro Balken',
-    scales: { weeks: 'Wochen', months: 'Monate' },
+    scales: {
+      weeks: 'Wochen',
+      months: 'Monate',
+    },
     earlier: 'Früher',
     later: 'Später',
-    split: { build: 'Komplett und Minimum', break: 'Geschaffte Tage und Ausrutscher' },
+    split: {
+      build: 'Komplett und Minimum',
+      break: 'Geschaffte Tage und Ausrutscher',
+    },
     full: 'Komplett',
     weekdays: 'Nach Wochentag',
     strongest: 'Dein stärkster Tag: {{weekday}}',
-    totals: { build: 'Da kommt was zusammen', break: 'Das hast du eingetragen' },
+    totals: {
+      build: 'Da kommt was zusammen',
+      break: 'Das hast du eingetragen',
+    },
     average: 'Schnitt pro Tag mit Eintrag',
     most: 'Bester Tag, {{date}}',
     unitsApart: 'Diese Gewohnheit hatte mehrere Einheiten. Jede hat ihre eigene Summe.',
@@ -515,7 +555,10 @@ export const texts = {
     },
     forgiven_one: '{{count, number}}-mal verziehen: {{date}}',
     forgiven_other: '{{count, number}}-mal verziehen, zuletzt: {{date}}',
-    recent: { days: 'Die letzten Tage', weeks: 'Die letzten Wochen' },
+    recent: {
+      days: 'Die letzten Tage',
+      weeks: 'Die letzten Wochen',
+    },
     earlier: 'Frühere anzeigen',
     week: '{{done, number}} von {{times, number}}',
     effects: {
@@ -546,7 +589,10 @@ export const texts = {
     emptyTitle: 'Noch nichts zu erzählen',
     emptyBody: 'Für einen Rückblick braucht es mindestens einen Tag, an dem du dabei warst.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'So viele Tage war ich dabei', break: 'So viele Tage habe ich geschafft' },
+    showedUp: {
+      build: 'So viele Tage war ich dabei',
+      break: 'So viele Tage habe ich geschafft',
+    },
     marks_one: '{{count, number}} Eintrag',
     marks_other: '{{count, number}} Einträge',
     habits_one: '{{count, number}} Gewohnheit',
@@ -571,7 +617,10 @@ export const texts = {
     pages_one: '{{count, number}} Seite',
     pages_other: '{{count, number}} Seiten',
     paper: 'Papier',
-    papers: { a4: 'A4', letter: 'US Letter' },
+    papers: {
+      a4: 'A4',
+      letter: 'US Letter',
+    },
     onePerPage: 'Ein Ring pro Seite',
     all: 'Alle Gewohnheiten',
     habitsNote: 'Ohne Auswahl bekommst du einen Ring, den du selbst beschriftest.',
@@ -869,7 +918,11 @@ export const texts = {
     resume: 'Weiter',
     resumeFor: 'Timer für „{{name}}“ fortsetzen',
     stop: 'Stopp',
-    reached: { minimum: 'Minimum erreicht', target: 'Ziel erreicht', limit: 'Limit erreicht' },
+    reached: {
+      minimum: 'Minimum erreicht',
+      target: 'Ziel erreicht',
+      limit: 'Limit erreicht',
+    },
     runsOn: 'Der Timer läuft weiter, wenn du die App verlässt.',
     goesTo: 'Diese Minuten zählen für den Tag des Starts: {{date}}.',
     silent: 'Mitteilungen sind aus. Der Timer meldet sich deshalb nur bei geöffneter App.',
@@ -889,8 +942,15 @@ export const texts = {
   },
   health: {
     title: 'Gesundheitsdaten',
-    services: { appleHealth: 'Apple Health', healthConnect: 'Health Connect' },
-    sources: { steps: 'Schritte', sleep: 'Schlaf', workouts: 'Training' },
+    services: {
+      appleHealth: 'Apple Health',
+      healthConnect: 'Health Connect',
+    },
+    sources: {
+      steps: 'Schritte',
+      sleep: 'Schlaf',
+      workouts: 'Training',
+    },
     off: 'Aus',
     offHint: 'Wähle etwas aus, dann trägt sich diese Gewohnheit von selbst ein.',
     offHintFree: 'Mit Pro kann sich diese Gewohnheit von selbst eintragen.',
@@ -975,14 +1035,38 @@ export const texts = {
         title: 'Beliebig viele Gewohnheiten',
         detail: 'Aufbauen, ablegen, Challenges starten',
       },
-      crews: { title: 'Mehr Crews', detail: 'Eine gründen und einer zweiten beitreten' },
-      reminders: { title: 'Erinnerungen pro Gewohnheit', detail: 'Nach Uhrzeit und Wochentag' },
-      timer: { title: 'Timer', detail: 'Für alles, was du in Minuten zählst' },
-      order: { title: 'Eigene Reihenfolge', detail: 'In jeder Ansicht und jedem Widget' },
-      themes: { title: 'Sieben weitere Designs', detail: 'Jedes in Hell und Dunkel' },
-      health: { title: 'Gesundheitsdaten', detail: 'Schritte, Schlaf und Trainings automatisch' },
-      recaps: { title: 'Storys', detail: 'Deine Monate, Jahre und Challenges' },
-      widgets: { title: 'Mehr Widgets', detail: 'Für dein Jahr und den iPhone-Sperrbildschirm' },
+      crews: {
+        title: 'Mehr Crews',
+        detail: 'Eine gründen und einer zweiten beitreten',
+      },
+      reminders: {
+        title: 'Erinnerungen pro Gewohnheit',
+        detail: 'Nach Uhrzeit und Wochentag',
+      },
+      timer: {
+        title: 'Timer',
+        detail: 'Für alles, was du in Minuten zählst',
+      },
+      order: {
+        title: 'Eigene Reihenfolge',
+        detail: 'In jeder Ansicht und jedem Widget',
+      },
+      themes: {
+        title: 'Sieben weitere Designs',
+        detail: 'Jedes in Hell und Dunkel',
+      },
+      health: {
+        title: 'Gesundheitsdaten',
+        detail: 'Schritte, Schlaf und Trainings automatisch',
+      },
+      recaps: {
+        title: 'Storys',
+        detail: 'Deine Monate, Jahre und Challenges',
+      },
+      widgets: {
+        title: 'Mehr Widgets',
+        detail: 'Für dein Jahr und den iPhone-Sperrbildschirm',
+      },
     },
     promise: 'Wenn Pro endet, wird nichts gelöscht und keine Serie geht verloren.',
     plans: 'Tarife',
@@ -1033,7 +1117,10 @@ export const texts = {
       android:
         'Mit deiner Bestätigung wird dein Google Play-Konto belastet. Ein Abo verlängert sich zum selben Preis, wenn du es nicht vor Ende der Laufzeit kündigst. Verwalten oder kündigen kannst du es bei Google Play unter „Abos“.',
     },
-    links: { terms: 'Nutzungsbedingungen', privacy: 'Datenschutz' },
+    links: {
+      terms: 'Nutzungsbedingungen',
+      privacy: 'Datenschutz',
+    },
     linkFailed: 'Die Seite ließ sich nicht öffnen.',
     restore: 'Käufe wiederherstellen',
     restored: 'Dein Kauf ist wiederhergestellt',
@@ -1165,7 +1252,11 @@ export const texts = {
   board: {
     members: 'Mitglieder',
     me: 'Du',
-    you: { open: 'Du bist dran', full: 'Du hast es geschafft', minimum: 'Minimum erledigt' },
+    you: {
+      open: 'Du bist dran',
+      full: 'Du hast es geschafft',
+      minimum: 'Minimum erledigt',
+    },
     showedUp_one: '{{count, number}} von {{members, number}} heute dabei',
     showedUp_other: '{{count, number}} von {{members, number}} heute dabei',
     there: 'dort ist {{weekday}}',
@@ -1486,9 +1577,18 @@ export const texts = {
       freeDay: 'Heute steht nichts an',
       freeDayBody: 'Genieß den freien Tag.',
     },
-    month: { name: 'Monat', about: 'Die Ringe dieses Monats, mit einem Segment pro Tag.' },
-    year: { name: 'Jahr', about: 'Dein Jahr, mit einem Kästchen pro Tag.' },
-    streak: { name: 'Serie', about: 'Deine längste laufende Serie.' },
+    month: {
+      name: 'Monat',
+      about: 'Die Ringe dieses Monats, mit einem Segment pro Tag.',
+    },
+    year: {
+      name: 'Jahr',
+      about: 'Dein Jahr, mit einem Kästchen pro Tag.',
+    },
+    streak: {
+      name: 'Serie',
+      about: 'Deine längste laufende Serie.',
+    },
     crew: {
       name: 'Crew',
       about: 'Wer heute dabei war, mit Fotos.',

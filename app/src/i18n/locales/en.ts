@@ -12,7 +12,13 @@ export const texts = {
     more: 'More',
     loading: 'Loading',
   },
-  tabs: { today: 'Today', month: 'Month', year: 'Year', crews: 'Crews', settings: 'Settings' },
+  tabs: {
+    today: 'Today',
+    month: 'Month',
+    year: 'Year',
+    crews: 'Crews',
+    settings: 'Settings',
+  },
   units: {
     slips: 'slips',
     pages: {
@@ -57,7 +63,11 @@ export const texts = {
       allowance: '{{done, number}} of at most {{count, number}} {{unit}}',
     },
   },
-  goal: { atMost: 'At most {{amount}}', stop: 'None at all', minimum: 'Minimum {{amount}}' },
+  goal: {
+    atMost: 'At most {{amount}}',
+    stop: 'None at all',
+    minimum: 'Minimum {{amount}}',
+  },
   schedule: {
     daily: 'Every day',
     timesPerWeek_one: '{{count, number}} time a week',
@@ -79,8 +89,17 @@ export const texts = {
     upcoming: 'Still to come',
     outside: 'Not tracked',
   },
-  breakOutcome: { full: 'Kept', missed: 'Slipped', lapsed: 'Not checked in' },
-  status: { full: 'Done', minimum: 'Minimum', rest: 'Rest', missed: 'Missed' },
+  breakOutcome: {
+    full: 'Kept',
+    missed: 'Slipped',
+    lapsed: 'Not checked in',
+  },
+  status: {
+    full: 'Done',
+    minimum: 'Minimum',
+    rest: 'Rest',
+    missed: 'Missed',
+  },
   streak: {
     none: 'No streak yet',
     days: {
@@ -169,6 +188,7 @@ export const texts = {
     summary:
       '{{full, number}} done, {{minimum, number}} minimum, {{rest, number}} rest, {{missed, number}} missed',
     ring: '{{name}}, {{period}}: {{summary}}',
+    missedEnds: 'Ends the streak',
   },
   editor: {
     newTitle: 'New habit',
@@ -176,7 +196,11 @@ export const texts = {
     name: 'Name',
     namePlaceholder: 'Read, stretch, no sugar…',
     kind: 'Kind',
-    kinds: { build: 'Build', break: 'Break', challenge: 'Challenge' },
+    kinds: {
+      build: 'Build',
+      break: 'Break',
+      challenge: 'Challenge',
+    },
     kindHints: {
       build: 'Something to do regularly.',
       break: 'Something to stop, or to keep under a limit.',
@@ -309,10 +333,15 @@ export const texts = {
     showedUp_one: 'You showed up on {{count, number}} day.',
     showedUp_other: 'You showed up on {{count, number}} days.',
     finish: 'Continue',
+    keep: 'Keep it as a habit',
   },
   settings: {
     appearance: 'Appearance',
-    appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+    appearances: {
+      system: 'System',
+      light: 'Light',
+      dark: 'Dark',
+    },
     habits: 'Habits',
     data: 'Your data',
     dataNote:
@@ -395,8 +424,7 @@ export const texts = {
       'This phone’s date looks wrong. Your history is safe. Set the date to go on marking.',
     habitGone: 'This habit no longer exists.',
     noFreeSlot: 'The free plan is full. Archive a habit first.',
-    kindSettled:
-      'A habit with history cannot switch between building and breaking. Add a new one instead.',
+    kindSettled: 'A habit with history keeps its kind. Add a new one instead.',
     endInPast: 'Choose today or a later day.',
   },
   errors: {
@@ -435,22 +463,38 @@ export const texts = {
     rate_other: '{{done, number}} of {{count, number}} days',
     nothingDue: 'Nothing was due',
     named: '{{name}}: {{value}}',
-    trend: { build: 'How often you showed up', break: 'How often you kept it' },
+    trend: {
+      build: 'How often you showed up',
+      break: 'How often you kept it',
+    },
     trendNote: 'Rest days and pauses never count against you.',
     scale: 'Period of each bar',
-    scales: { weeks: 'By week', months: 'By month' },
+    scales: {
+      weeks: 'By week',
+      months: 'By month',
+    },
     earlier: 'Earlier',
     later: 'Later',
-    split: { build: 'Full and minimum', break: 'Kept and slipped' },
+    split: {
+      build: 'Full and minimum',
+      break: 'Kept and slipped',
+    },
     full: 'Full',
     weekdays: 'By weekday',
     strongest: 'Your strongest day: {{weekday}}',
-    totals: { build: 'It adds up', break: 'What you logged' },
+    totals: {
+      build: 'It adds up',
+      break: 'What you logged',
+    },
     average: 'Average logged day',
     most: 'Best day, {{date}}',
     unitsApart: 'This habit has had more than one unit, and each has its own total.',
     saves: 'What saved your streak',
-    savedBy: { minimum: 'The minimum', days: 'A forgiven day', weeks: 'A forgiven week' },
+    savedBy: {
+      minimum: 'The minimum',
+      days: 'A forgiven day',
+      weeks: 'A forgiven week',
+    },
     minimumDetail: 'A little kept it alive',
     forgivenDetail: 'You came back in time',
     times_one: '{{count, number}} time',
@@ -499,7 +543,10 @@ export const texts = {
     },
     forgiven_one: 'Forgiven {{count, number}} time: {{date}}',
     forgiven_other: 'Forgiven {{count, number}} times, most recently: {{date}}',
-    recent: { days: 'Recent days', weeks: 'Recent weeks' },
+    recent: {
+      days: 'Recent days',
+      weeks: 'Recent weeks',
+    },
     earlier: 'Show earlier',
     week: '{{done, number}} of {{times, number}}',
     effects: {
@@ -530,7 +577,10 @@ export const texts = {
     emptyTitle: 'No story to tell yet',
     emptyBody: 'A recap needs at least one day that you showed up.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'Days I showed up', break: 'Days I kept it' },
+    showedUp: {
+      build: 'Days I showed up',
+      break: 'Days I kept it',
+    },
     marks_one: '{{count, number}} check-in',
     marks_other: '{{count, number}} check-ins',
     habits_one: '{{count, number}} habit',
@@ -555,7 +605,10 @@ export const texts = {
     pages_one: '{{count, number}} page',
     pages_other: '{{count, number}} pages',
     paper: 'Paper',
-    papers: { a4: 'A4', letter: 'Letter' },
+    papers: {
+      a4: 'A4',
+      letter: 'Letter',
+    },
     onePerPage: 'One ring to a page',
     all: 'All habits',
     habitsNote: 'With none chosen, you get a ring to name by hand.',
@@ -824,7 +877,11 @@ export const texts = {
     resume: 'Resume',
     resumeFor: 'Resume the timer for {{name}}',
     stop: 'Stop',
-    reached: { minimum: 'Minimum reached', target: 'Target reached', limit: 'Limit reached' },
+    reached: {
+      minimum: 'Minimum reached',
+      target: 'Target reached',
+      limit: 'Limit reached',
+    },
     runsOn: 'It keeps counting when you leave the app.',
     goesTo: 'These minutes go to {{date}}, when it started.',
     silent: 'Notifications are off, so the timer can signal only while the app is open.',
@@ -843,8 +900,15 @@ export const texts = {
   },
   health: {
     title: 'Health data',
-    services: { appleHealth: 'Apple Health', healthConnect: 'Health Connect' },
-    sources: { steps: 'Steps', sleep: 'Sleep', workouts: 'Workouts' },
+    services: {
+      appleHealth: 'Apple Health',
+      healthConnect: 'Health Connect',
+    },
+    sources: {
+      steps: 'Steps',
+      sleep: 'Sleep',
+      workouts: 'Workouts',
+    },
     off: 'Off',
     offHint: 'Choose one, and this habit fills itself in.',
     offHintFree: 'With Pro, this habit can fill itself in.',
@@ -923,15 +987,42 @@ export const texts = {
     },
     everything: 'Everything in Pro',
     features: {
-      habits: { title: 'Unlimited habits', detail: 'Build, break and take on challenges' },
-      crews: { title: 'More crews', detail: 'Start your own, and join a second' },
-      reminders: { title: 'Reminders for each habit', detail: 'By time and day of the week' },
-      timer: { title: 'Timer', detail: 'For habits counted in minutes' },
-      order: { title: 'Your own order', detail: 'On every screen and widget' },
-      themes: { title: 'Seven more themes', detail: 'Each in light and dark' },
-      health: { title: 'Health data', detail: 'Steps, sleep and workouts filled in' },
-      recaps: { title: 'Stories', detail: 'Your months, years and challenges' },
-      widgets: { title: 'More widgets', detail: 'Your year, and the iPhone’s Lock Screen' },
+      habits: {
+        title: 'Unlimited habits',
+        detail: 'Build, break and take on challenges',
+      },
+      crews: {
+        title: 'More crews',
+        detail: 'Start your own, and join a second',
+      },
+      reminders: {
+        title: 'Reminders for each habit',
+        detail: 'By time and day of the week',
+      },
+      timer: {
+        title: 'Timer',
+        detail: 'For habits counted in minutes',
+      },
+      order: {
+        title: 'Your own order',
+        detail: 'On every screen and widget',
+      },
+      themes: {
+        title: 'Seven more themes',
+        detail: 'Each in light and dark',
+      },
+      health: {
+        title: 'Health data',
+        detail: 'Steps, sleep and workouts filled in',
+      },
+      recaps: {
+        title: 'Stories',
+        detail: 'Your months, years and challenges',
+      },
+      widgets: {
+        title: 'More widgets',
+        detail: 'Your year, and the iPhone’s Lock Screen',
+      },
     },
     promise: 'If Pro ends, nothing is deleted and no streak is lost.',
     plans: 'Plans',
@@ -980,7 +1071,10 @@ export const texts = {
       android:
         'Payment is charged to your Google Play account when you confirm. A subscription renews at the same price unless you cancel before its period ends. Manage or cancel it under Subscriptions in Google Play.',
     },
-    links: { terms: 'Terms of use', privacy: 'Privacy policy' },
+    links: {
+      terms: 'Terms of use',
+      privacy: 'Privacy policy',
+    },
     linkFailed: 'That page could not be opened.',
     restore: 'Restore purchases',
     restored: 'Your purchase is restored',
@@ -1106,7 +1200,11 @@ export const texts = {
   board: {
     members: 'Members',
     me: 'You',
-    you: { open: 'Your turn', full: 'You did it', minimum: 'You did the minimum' },
+    you: {
+      open: 'Your turn',
+      full: 'You did it',
+      minimum: 'You did the minimum',
+    },
     showedUp_one: '{{count, number}} of {{members, number}} showed up today',
     showedUp_other: '{{count, number}} of {{members, number}} showed up today',
     there: '{{weekday}} there',
@@ -1389,7 +1487,11 @@ export const texts = {
     open_other: '{{count, number}} open reports',
     emptyTitle: 'Nothing to review',
     emptyBody: 'Photos, comments and members that someone reports wait here for your decision.',
-    kinds: { photo: 'Reported photo', comment: 'Reported comment', member: 'Reported member' },
+    kinds: {
+      photo: 'Reported photo',
+      comment: 'Reported comment',
+      member: 'Reported member',
+    },
     reasonTimes: '{{reason}} ({{times, number}})',
     keep: 'Keep',
     remove: 'Remove',
@@ -1411,9 +1513,18 @@ export const texts = {
       freeDay: 'Nothing is due today',
       freeDayBody: 'Enjoy the day off.',
     },
-    month: { name: 'Month', about: 'This month’s rings, with a slice for every day.' },
-    year: { name: 'Year', about: 'Your year, with a square for every day.' },
-    streak: { name: 'Streak', about: 'Your longest running streak.' },
+    month: {
+      name: 'Month',
+      about: 'This month’s rings, with a slice for every day.',
+    },
+    year: {
+      name: 'Year',
+      about: 'Your year, with a square for every day.',
+    },
+    streak: {
+      name: 'Streak',
+      about: 'Your longest running streak.',
+    },
     crew: {
       name: 'Crew',
       about: 'Who showed up today, and their photos.',

@@ -14,7 +14,13 @@ export const texts = {
     more: 'Más',
     loading: 'Cargando',
   },
-  tabs: { today: 'Hoy', month: 'Mes', year: 'Año', crews: 'Grupos', settings: 'Ajustes' },
+  tabs: {
+    today: 'Hoy',
+    month: 'Mes',
+    year: 'Año',
+    crews: 'Grupos',
+    settings: 'Ajustes',
+  },
   units: {
     slips: 'deslices',
     pages: {
@@ -66,7 +72,11 @@ export const texts = {
       allowance: '{{done, number}} de máx. {{count, number}} {{unit}}',
     },
   },
-  goal: { atMost: 'Máximo {{amount}}', stop: 'Ni una vez', minimum: 'Mínimo {{amount}}' },
+  goal: {
+    atMost: 'Máximo {{amount}}',
+    stop: 'Ni una vez',
+    minimum: 'Mínimo {{amount}}',
+  },
   schedule: {
     daily: 'Cada día',
     timesPerWeek_one: '{{count, number}} vez por semana',
@@ -90,8 +100,17 @@ export const texts = {
     upcoming: 'Por venir',
     outside: 'Sin seguimiento',
   },
-  breakOutcome: { full: 'Cumplido', missed: 'Desliz', lapsed: 'Sin confirmar' },
-  status: { full: 'Hecho', minimum: 'Mínimo', rest: 'Descanso', missed: 'No hecho' },
+  breakOutcome: {
+    full: 'Cumplido',
+    missed: 'Desliz',
+    lapsed: 'Sin confirmar',
+  },
+  status: {
+    full: 'Hecho',
+    minimum: 'Mínimo',
+    rest: 'Descanso',
+    missed: 'No hecho',
+  },
   streak: {
     none: 'Aún sin racha',
     days: {
@@ -187,6 +206,7 @@ export const texts = {
     summary:
       'hecho: {{full, number}}, mínimo: {{minimum, number}}, descanso: {{rest, number}}, no hecho: {{missed, number}}',
     ring: '{{name}}, {{period}}: {{summary}}',
+    missedEnds: 'Corta la racha',
   },
   editor: {
     newTitle: 'Nuevo hábito',
@@ -194,7 +214,11 @@ export const texts = {
     name: 'Nombre',
     namePlaceholder: 'Leer, estirar, sin azúcar…',
     kind: 'Tipo',
-    kinds: { build: 'Adoptar', break: 'Dejar', challenge: 'Reto' },
+    kinds: {
+      build: 'Adoptar',
+      break: 'Dejar',
+      challenge: 'Reto',
+    },
     kindHints: {
       build: 'Algo que quieres hacer con regularidad.',
       break: 'Algo que quieres dejar o limitar.',
@@ -333,10 +357,15 @@ export const texts = {
     showedUp_many: 'Cumpliste en {{count, number}} de días del reto.',
     showedUp_other: 'Cumpliste en {{count, number}} días del reto.',
     finish: 'Continuar',
+    keep: 'Seguir como hábito',
   },
   settings: {
     appearance: 'Apariencia',
-    appearances: { system: 'Sistema', light: 'Clara', dark: 'Oscura' },
+    appearances: {
+      system: 'Sistema',
+      light: 'Clara',
+      dark: 'Oscura',
+    },
     habits: 'Hábitos',
     data: 'Tus datos',
     dataNote:
@@ -426,8 +455,7 @@ export const texts = {
       'La fecha de este teléfono parece incorrecta. Tu historial está a salvo. Corrige la fecha para seguir marcando.',
     habitGone: 'Este hábito ya no existe.',
     noFreeSlot: 'No caben más hábitos en el plan gratis. Archiva uno primero.',
-    kindSettled:
-      'Un hábito con historial no puede cambiar entre «Adoptar» y «Dejar». Añade uno nuevo.',
+    kindSettled: 'Un hábito con historial no cambia de tipo. Añade uno nuevo.',
     endInPast: 'Elige hoy o un día posterior.',
   },
   errors: {
@@ -462,28 +490,44 @@ export const texts = {
     detail: 'Semanas, meses, días y totales',
     emptyTitle: 'Aún no hay datos',
     emptyBody: 'Marca unos días y aquí verás tus tendencias.',
-    percent: '{{percent, number}} %',
+    percent: '{{percent, number}}\u00a0%',
     rate_one: '{{done, number}} de {{count, number}} día',
     rate_many: '{{done, number}} de {{count, number}} de días',
     rate_other: '{{done, number}} de {{count, number}} días',
     nothingDue: 'No tocaba nada',
     named: '{{name}}: {{value}}',
-    trend: { build: 'Tu constancia', break: 'Con qué frecuencia cumpliste' },
+    trend: {
+      build: 'Tu constancia',
+      break: 'Con qué frecuencia cumpliste',
+    },
     trendNote: 'Los días de descanso y las pausas nunca restan.',
     scale: 'Periodo de cada barra',
-    scales: { weeks: 'Por semana', months: 'Por mes' },
+    scales: {
+      weeks: 'Por semana',
+      months: 'Por mes',
+    },
     earlier: 'Antes',
     later: 'Después',
-    split: { build: 'Completos y mínimos', break: 'Días cumplidos y deslices' },
+    split: {
+      build: 'Completos y mínimos',
+      break: 'Días cumplidos y deslices',
+    },
     full: 'Completo',
     weekdays: 'Por día de la semana',
     strongest: 'Tu día más fuerte: {{weekday}}',
-    totals: { build: 'Lo que llevas', break: 'Lo que anotaste' },
+    totals: {
+      build: 'Lo que llevas',
+      break: 'Lo que anotaste',
+    },
     average: 'Promedio por día registrado',
     most: 'Mejor día, {{date}}',
     unitsApart: 'Este hábito ha tenido más de una unidad, y cada una tiene su propio total.',
     saves: 'Qué salvó tu racha',
-    savedBy: { minimum: 'El mínimo', days: 'Un día perdonado', weeks: 'Una semana perdonada' },
+    savedBy: {
+      minimum: 'El mínimo',
+      days: 'Un día perdonado',
+      weeks: 'Una semana perdonada',
+    },
     minimumDetail: 'Con un poco bastó',
     forgivenDetail: 'Volviste a tiempo',
     times_one: '{{count, number}} vez',
@@ -538,7 +582,10 @@ export const texts = {
     forgiven_one: 'Se perdonó {{count, number}} vez: {{date}}',
     forgiven_many: 'Se perdonó {{count, number}} de veces. La última: {{date}}',
     forgiven_other: 'Se perdonó {{count, number}} veces. La última: {{date}}',
-    recent: { days: 'Últimos días', weeks: 'Últimas semanas' },
+    recent: {
+      days: 'Últimos días',
+      weeks: 'Últimas semanas',
+    },
     earlier: 'Ver anteriores',
     week: '{{done, number}} de {{times, number}}',
     effects: {
@@ -569,14 +616,17 @@ export const texts = {
     emptyTitle: 'Aún no hay historia que contar',
     emptyBody: 'Para un resumen hace falta al menos un día cumplido.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'Días en que cumplí', break: 'Días sin deslices' },
+    showedUp: {
+      build: 'Días en que cumplí',
+      break: 'Días sin deslices',
+    },
     marks_one: '{{count, number}} registro',
     marks_many: '{{count, number}} de registros',
     marks_other: '{{count, number}} registros',
     habits_one: '{{count, number}} hábito',
     habits_many: '{{count, number}} de hábitos',
     habits_other: '{{count, number}} hábitos',
-    ofDue: '{{percent, number}} % de los días previstos',
+    ofDue: '{{percent, number}}\u00a0% de los días previstos',
     steadiest: 'Mi hábito más constante',
     longest: 'Mi racha más larga',
     totals: 'Todo fue sumando',
@@ -598,7 +648,10 @@ export const texts = {
     pages_many: '{{count, number}} de páginas',
     pages_other: '{{count, number}} páginas',
     paper: 'Papel',
-    papers: { a4: 'A4', letter: 'Carta' },
+    papers: {
+      a4: 'A4',
+      letter: 'Carta',
+    },
     onePerPage: 'Un anillo por página',
     all: 'Todos los hábitos',
     habitsNote: 'Si no eliges ninguno, tendrás un anillo para ponerle nombre a mano.',
@@ -924,7 +977,11 @@ export const texts = {
     resume: 'Reanudar',
     resumeFor: 'Reanudar el cronómetro de {{name}}',
     stop: 'Detener',
-    reached: { minimum: 'Mínimo alcanzado', target: 'Meta alcanzada', limit: 'Límite alcanzado' },
+    reached: {
+      minimum: 'Mínimo alcanzado',
+      target: 'Meta alcanzada',
+      limit: 'Límite alcanzado',
+    },
     runsOn: 'Sigue contando aunque salgas de la app.',
     goesTo: 'Estos minutos cuentan para el {{date}}, cuando empezó.',
     silent:
@@ -944,8 +1001,15 @@ export const texts = {
   },
   health: {
     title: 'Datos de salud',
-    services: { appleHealth: 'Salud de Apple', healthConnect: 'Health Connect' },
-    sources: { steps: 'Pasos', sleep: 'Sueño', workouts: 'Ejercicio' },
+    services: {
+      appleHealth: 'Salud de Apple',
+      healthConnect: 'Health Connect',
+    },
+    sources: {
+      steps: 'Pasos',
+      sleep: 'Sueño',
+      workouts: 'Ejercicio',
+    },
     off: 'No',
     offHint: 'Elige una opción y este hábito se completará solo.',
     offHintFree: 'Con Pro, este hábito puede completarse solo.',
@@ -1026,15 +1090,42 @@ export const texts = {
     },
     everything: 'Todo lo que incluye Pro',
     features: {
-      habits: { title: 'Hábitos ilimitados', detail: 'Adopta unos, deja otros y ponte retos' },
-      crews: { title: 'Más grupos', detail: 'Crea el tuyo y únete a uno más' },
-      reminders: { title: 'Recordatorios por hábito', detail: 'Por hora y día de la semana' },
-      timer: { title: 'Cronómetro', detail: 'Para hábitos que se miden en minutos' },
-      order: { title: 'Tu propio orden', detail: 'En cada pantalla y widget' },
-      themes: { title: 'Siete temas más', detail: 'Cada uno en claro y oscuro' },
-      health: { title: 'Datos de salud', detail: 'Pasos, sueño y ejercicio se registran solos' },
-      recaps: { title: 'Historias', detail: 'Tus meses, años y retos' },
-      widgets: { title: 'Más widgets', detail: 'Tu año y la pantalla bloqueada del iPhone' },
+      habits: {
+        title: 'Hábitos ilimitados',
+        detail: 'Adopta unos, deja otros y ponte retos',
+      },
+      crews: {
+        title: 'Más grupos',
+        detail: 'Crea el tuyo y únete a uno más',
+      },
+      reminders: {
+        title: 'Recordatorios por hábito',
+        detail: 'Por hora y día de la semana',
+      },
+      timer: {
+        title: 'Cronómetro',
+        detail: 'Para hábitos que se miden en minutos',
+      },
+      order: {
+        title: 'Tu propio orden',
+        detail: 'En cada pantalla y widget',
+      },
+      themes: {
+        title: 'Siete temas más',
+        detail: 'Cada uno en claro y oscuro',
+      },
+      health: {
+        title: 'Datos de salud',
+        detail: 'Pasos, sueño y ejercicio se registran solos',
+      },
+      recaps: {
+        title: 'Historias',
+        detail: 'Tus meses, años y retos',
+      },
+      widgets: {
+        title: 'Más widgets',
+        detail: 'Tu año y la pantalla bloqueada del iPhone',
+      },
     },
     promise: 'Si Pro termina, no se borra nada ni se pierde ninguna racha.',
     plans: 'Planes',
@@ -1067,7 +1158,7 @@ export const texts = {
         held: 'Pro de por vida',
       },
     },
-    saving: '{{percent, number}} % menos que el mensual',
+    saving: '{{percent, number}}\u00a0% menos que el mensual',
     loadingPrices: 'Consultando los precios en la tienda',
     noPrices: 'La tienda no ha enviado los precios. Revisa tu conexión.',
     pending: 'Tu pago está pendiente de aprobación. Pro se activará en cuanto se complete.',
@@ -1084,7 +1175,10 @@ export const texts = {
       android:
         'El pago se carga a tu cuenta de Google Play al confirmar. La suscripción se renueva al mismo precio, salvo que la canceles antes de que termine el periodo. Gestiónala o cancélala en la sección Suscripciones de Google Play.',
     },
-    links: { terms: 'Términos de uso', privacy: 'Política de privacidad' },
+    links: {
+      terms: 'Términos de uso',
+      privacy: 'Política de privacidad',
+    },
     linkFailed: 'No se pudo abrir la página.',
     restore: 'Restaurar compras',
     restored: 'Compra restaurada',
@@ -1221,7 +1315,11 @@ export const texts = {
   board: {
     members: 'Miembros',
     me: 'Tú',
-    you: { open: 'Te toca', full: 'Lo lograste', minimum: 'Hiciste el mínimo' },
+    you: {
+      open: 'Te toca',
+      full: 'Lo lograste',
+      minimum: 'Hiciste el mínimo',
+    },
     showedUp_one: '{{count, number}} de {{members, number}} cumplió hoy',
     showedUp_many: '{{count, number}} de {{members, number}} cumplieron hoy',
     showedUp_other: '{{count, number}} de {{members, number}} cumplieron hoy',
@@ -1547,9 +1645,18 @@ export const texts = {
       freeDay: 'Hoy no toca nada',
       freeDayBody: 'Disfruta el día libre.',
     },
-    month: { name: 'Mes', about: 'Los anillos de este mes, con un segmento por día.' },
-    year: { name: 'Año', about: 'Tu año, con un cuadro por día.' },
-    streak: { name: 'Racha', about: 'Tu racha activa más larga.' },
+    month: {
+      name: 'Mes',
+      about: 'Los anillos de este mes, con un segmento por día.',
+    },
+    year: {
+      name: 'Año',
+      about: 'Tu año, con un cuadro por día.',
+    },
+    streak: {
+      name: 'Racha',
+      about: 'Tu racha activa más larga.',
+    },
     crew: {
       name: 'Grupo',
       about: 'Quién cumplió hoy y sus fotos.',

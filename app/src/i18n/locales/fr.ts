@@ -14,7 +14,13 @@ export const texts = {
     more: 'Plus',
     loading: 'Chargement',
   },
-  tabs: { today: 'Ce jour', month: 'Mois', year: 'Année', crews: 'Équipes', settings: 'Réglages' },
+  tabs: {
+    today: 'Ce jour',
+    month: 'Mois',
+    year: 'Année',
+    crews: 'Équipes',
+    settings: 'Réglages',
+  },
   units: {
     slips: 'écarts',
     pages: {
@@ -66,7 +72,11 @@ export const texts = {
       allowance: '{{done, number}} sur {{count, number}} {{unit}} max.',
     },
   },
-  goal: { atMost: '{{amount}} au plus', stop: 'Plus du tout', minimum: 'Minimum : {{amount}}' },
+  goal: {
+    atMost: '{{amount}} au plus',
+    stop: 'Plus du tout',
+    minimum: 'Minimum\u00a0: {{amount}}',
+  },
   schedule: {
     daily: 'Chaque jour',
     timesPerWeek_one: '{{count, number}} fois par semaine',
@@ -90,8 +100,17 @@ export const texts = {
     upcoming: 'À venir',
     outside: 'Non suivi',
   },
-  breakOutcome: { full: 'Tenu', missed: 'Écart', lapsed: 'Non renseigné' },
-  status: { full: 'Fait', minimum: 'Minimum', rest: 'Repos', missed: 'Manqué' },
+  breakOutcome: {
+    full: 'Tenu',
+    missed: 'Écart',
+    lapsed: 'Non renseigné',
+  },
+  status: {
+    full: 'Fait',
+    minimum: 'Minimum',
+    rest: 'Repos',
+    missed: 'Manqué',
+  },
   streak: {
     none: 'Pas encore de série',
     days: {
@@ -121,10 +140,10 @@ export const texts = {
     rescueBreak: 'Un jour sans écart sauve la série',
   },
   mark: {
-    done: 'Cocher {{name}} : fait',
+    done: 'Cocher {{name}}\u00a0: fait',
     clear: 'Décocher {{name}}',
     addStep: 'Ajouter {{amount}} à {{name}}',
-    kept: 'Cocher {{name}} : tenu',
+    kept: 'Cocher {{name}}\u00a0: tenu',
     open: 'Ouvrir {{name}}',
     holdHint: 'Appui long pour le minimum',
     logOne: 'Noter un de plus',
@@ -132,14 +151,14 @@ export const texts = {
     logSlip: 'Noter un écart',
     logSlipFor: 'Noter un écart pour {{name}}',
     saved: {
-      full: '{{name}} : fait',
-      minimum: '{{name}} : minimum fait',
-      rest: '{{name}} : jour de repos',
-      missed: '{{name}} : manqué',
-      unmarked: '{{name}} : décoché',
-      kept: '{{name}} : tenu',
-      slipped: '{{name}} : écart noté',
-      progress: '{{name}} : {{progress}}',
+      full: '{{name}}\u00a0: fait',
+      minimum: '{{name}}\u00a0: minimum fait',
+      rest: '{{name}}\u00a0: jour de repos',
+      missed: '{{name}}\u00a0: manqué',
+      unmarked: '{{name}}\u00a0: décoché',
+      kept: '{{name}}\u00a0: tenu',
+      slipped: '{{name}}\u00a0: écart noté',
+      progress: '{{name}}\u00a0: {{progress}}',
     },
   },
   today: {
@@ -151,11 +170,12 @@ export const texts = {
     yesterdayOpen_other: 'Hier · {{count, number}} à cocher',
     hint: 'Touchez un cercle quand c’est fait. Appui long pour le minimum.',
     yesterdayHint: 'La journée d’hier reste modifiable jusqu’à ce soir, minuit.',
-    nothingYesterday: 'Vos habitudes n’avaient pas encore commencé hier : il n’y a rien à cocher.',
+    nothingYesterday:
+      'Vos habitudes n’avaient pas encore commencé hier\u00a0: il n’y a rien à cocher.',
     notDue: 'Pas prévu aujourd’hui',
     notDueYesterday: 'Pas prévu hier',
     locked: 'Lecture seule en version gratuite',
-    tapIfKept: 'Vous avez tenu ? Touchez le cercle',
+    tapIfKept: 'Vous avez tenu\u00a0? Touchez le cercle',
     needsRepair: 'À corriger. Touchez pour voir ses réglages.',
     starts: 'Commence le {{date}}',
     ended: 'A pris fin hier',
@@ -185,8 +205,9 @@ export const texts = {
     addNote: 'Ajouter une note',
     history: 'Historique',
     summary:
-      'fait : {{full, number}}, minimum : {{minimum, number}}, repos : {{rest, number}}, manqué : {{missed, number}}',
-    ring: '{{name}}, {{period}} : {{summary}}',
+      'fait\u00a0: {{full, number}}, minimum\u00a0: {{minimum, number}}, repos\u00a0: {{rest, number}}, manqué\u00a0: {{missed, number}}',
+    ring: '{{name}}, {{period}}\u00a0: {{summary}}',
+    missedEnds: 'Met fin à la série',
   },
   editor: {
     newTitle: 'Nouvelle habitude',
@@ -194,7 +215,11 @@ export const texts = {
     name: 'Nom',
     namePlaceholder: 'Lire, s’étirer, zéro sucre…',
     kind: 'Type',
-    kinds: { build: 'Adopter', break: 'Arrêter', challenge: 'Défi' },
+    kinds: {
+      build: 'Adopter',
+      break: 'Arrêter',
+      challenge: 'Défi',
+    },
     kindHints: {
       build: 'Une chose à faire régulièrement.',
       break: 'Une chose à arrêter ou à limiter.',
@@ -249,7 +274,7 @@ export const texts = {
     sky: 'Ciel',
   },
   unsaved: {
-    title: 'Abandonner les modifications ?',
+    title: 'Abandonner les modifications\u00a0?',
     body: 'Elles n’ont pas été enregistrées.',
     discard: 'Abandonner',
     keep: 'Continuer à modifier',
@@ -274,9 +299,9 @@ export const texts = {
     action: 'Archiver',
     actionFor: 'Archiver {{name}}',
     detail: 'Libère une place et conserve l’historique.',
-    done: '{{name}} : habitude archivée',
+    done: '{{name}}\u00a0: habitude archivée',
     restore: 'Désarchiver',
-    restored: '{{name}} est de retour dans « Ce jour »',
+    restored: '{{name}} est de retour dans «\u00a0Ce jour\u00a0»',
     title: 'Archives et défis terminés',
     archived: 'Dans les archives',
     completed: 'Défis terminés',
@@ -286,20 +311,20 @@ export const texts = {
   },
   remove: {
     action: 'Supprimer',
-    title: 'Supprimer « {{name}} » ?',
+    title: 'Supprimer «\u00a0{{name}}\u00a0»\u00a0?',
     body_one: 'Cela efface aussi {{count, number}} jour coché, définitivement.',
     body_many: 'Cela efface aussi {{count, number}} de jours cochés, définitivement.',
     body_other: 'Cela efface aussi {{count, number}} jours cochés, définitivement.',
     bodyEmpty: 'Aucun jour n’a encore été coché.',
     confirm: 'Supprimer définitivement',
     archiveInstead: 'Plutôt archiver',
-    done: '{{name}} : habitude supprimée',
+    done: '{{name}}\u00a0: habitude supprimée',
   },
   month: {
     previous: 'Mois précédent',
     next: 'Mois suivant',
     of: 'sur {{due, number}}',
-    split: 'Fait : {{full, number}} · Min. : {{minimum, number}}',
+    split: 'Fait\u00a0: {{full, number}} · Min.\u00a0: {{minimum, number}}',
     emptyTitle: 'Un mois, un anneau',
     emptyBody: 'Chaque habitude a le sien, avec un segment par jour.',
     none: 'Aucune habitude suivie ce mois-là.',
@@ -335,10 +360,15 @@ export const texts = {
     showedUp_many: 'Vous avez été au rendez-vous {{count, number}} de jours.',
     showedUp_other: 'Vous avez été au rendez-vous {{count, number}} jours.',
     finish: 'Continuer',
+    keep: 'En faire une habitude',
   },
   settings: {
     appearance: 'Apparence',
-    appearances: { system: 'Système', light: 'Claire', dark: 'Sombre' },
+    appearances: {
+      system: 'Système',
+      light: 'Claire',
+      dark: 'Sombre',
+    },
     habits: 'Habitudes',
     data: 'Vos données',
     dataNote:
@@ -375,7 +405,7 @@ export const texts = {
     exportFailed: 'L’export a échoué. Réessayez.',
     restore: 'Restaurer',
     restoreDetail: 'Fusionner un export avec vos données',
-    previewTitle: 'Restaurer l’export du {{date}} ?',
+    previewTitle: 'Restaurer l’export du {{date}}\u00a0?',
     addedHabits_one: 'Ajoute {{count, number}} habitude.',
     addedHabits_many: 'Ajoute {{count, number}} d’habitudes.',
     addedHabits_other: 'Ajoute {{count, number}} habitudes.',
@@ -399,7 +429,7 @@ export const texts = {
       foreign: 'Ce n’est pas un export de cette app.',
       newer: 'Il provient d’une version plus récente de l’app. Mettez-la à jour, puis réessayez.',
       oversized: 'Il dépasse la limite de {{megabytes, number}} Mo.',
-      invalid: 'Il contient une valeur incorrecte, ici : {{where}}.',
+      invalid: 'Il contient une valeur incorrecte, ici\u00a0: {{where}}.',
     },
   },
   unreadable: {
@@ -411,7 +441,7 @@ export const texts = {
     share: 'Partager le fichier',
     failed: 'Cela n’a pas fonctionné. Le fichier est inchangé.',
     startAgain: 'Repartir de zéro',
-    startAgainTitle: 'Repartir sans aucune habitude ?',
+    startAgainTitle: 'Repartir sans aucune habitude\u00a0?',
     startAgainBody:
       'Le fichier illisible reste sur ce téléphone. Si vous avez un export, restaurez-le ensuite dans Réglages.',
   },
@@ -420,21 +450,20 @@ export const texts = {
     future: 'Ce jour n’est pas encore arrivé.',
     beforeStart: 'Ce jour précède le début de l’habitude.',
     afterEnd: 'Ce jour tombe après la fin du défi.',
-    archived: 'Cette habitude est archivée : ses jours ne sont plus modifiables.',
-    completed: 'Ce défi est terminé : ses jours ne sont plus modifiables.',
+    archived: 'Cette habitude est archivée\u00a0: ses jours ne sont plus modifiables.',
+    completed: 'Ce défi est terminé\u00a0: ses jours ne sont plus modifiables.',
     locked:
       'Cette habitude est en lecture seule dans la version gratuite. Archivez-en une autre pour la retrouver.',
     clockWrong:
       'La date de ce téléphone semble incorrecte. Votre historique est intact. Réglez la date pour continuer à cocher.',
     habitGone: 'Cette habitude n’existe plus.',
     noFreeSlot: 'Il n’y a plus de place en version gratuite. Archivez d’abord une habitude.',
-    kindSettled:
-      'Une habitude qui a un historique ne peut pas basculer entre « Adopter » et « Arrêter ». Ajoutez-en une nouvelle.',
+    kindSettled: 'Une habitude qui a un historique garde son type. Ajoutez-en une nouvelle.',
     endInPast: 'Choisissez aujourd’hui ou une date à venir.',
   },
   errors: {
     notSaved: 'Enregistrement impossible. Tout le reste est intact. Réessayez.',
-    diskFull: 'Non enregistré : ce téléphone n’a plus d’espace. Libérez-en et réessayez.',
+    diskFull: 'Non enregistré\u00a0: ce téléphone n’a plus d’espace. Libérez-en et réessayez.',
     notRead: 'Lecture impossible. Réessayez.',
   },
   invalid: {
@@ -463,28 +492,44 @@ export const texts = {
     detail: 'Semaines, mois, jours et totaux',
     emptyTitle: 'Pas encore de données',
     emptyBody: 'Cochez quelques jours, et vos tendances apparaîtront ici.',
-    percent: '{{percent, number}} %',
+    percent: '{{percent, number}}\u00a0%',
     rate_one: '{{done, number}} sur {{count, number}} jour',
     rate_many: '{{done, number}} sur {{count, number}} de jours',
     rate_other: '{{done, number}} sur {{count, number}} jours',
     nothingDue: 'Rien de prévu',
-    named: '{{name}} : {{value}}',
-    trend: { build: 'Votre régularité', break: 'Votre part de jours tenus' },
+    named: '{{name}}\u00a0: {{value}}',
+    trend: {
+      build: 'Votre régularité',
+      break: 'Votre part de jours tenus',
+    },
     trendNote: 'Les jours de repos et les pauses ne vous pénalisent jamais.',
     scale: 'Période de chaque barre',
-    scales: { weeks: 'Par semaine', months: 'Par mois' },
+    scales: {
+      weeks: 'Par semaine',
+      months: 'Par mois',
+    },
     earlier: 'Avant',
     later: 'Après',
-    split: { build: 'En entier ou au minimum', break: 'Jours tenus et écarts' },
+    split: {
+      build: 'En entier ou au minimum',
+      break: 'Jours tenus et écarts',
+    },
     full: 'En entier',
     weekdays: 'Par jour de la semaine',
-    strongest: 'Votre jour fort : {{weekday}}',
-    totals: { build: 'Mis bout à bout', break: 'Ce que vous avez noté' },
+    strongest: 'Votre jour fort\u00a0: {{weekday}}',
+    totals: {
+      build: 'Mis bout à bout',
+      break: 'Ce que vous avez noté',
+    },
     average: 'Moyenne par jour renseigné',
     most: 'Meilleur jour, le {{date}}',
     unitsApart: 'Cette habitude a eu plusieurs unités, chacune avec son propre total.',
     saves: 'Ce qui a sauvé votre série',
-    savedBy: { minimum: 'Le minimum', days: 'Un jour manqué toléré', weeks: 'Une semaine tolérée' },
+    savedBy: {
+      minimum: 'Le minimum',
+      days: 'Un jour manqué toléré',
+      weeks: 'Une semaine tolérée',
+    },
     minimumDetail: 'Un petit effort a suffi',
     forgivenDetail: 'Vous avez repris à temps',
     times_one: '{{count, number}} fois',
@@ -501,15 +546,15 @@ export const texts = {
     count_other: '{{count, number}} notes',
     emptyTitle: 'Pas encore de notes',
     emptyBody:
-      'Chaque jour peut avoir sa note : ce qui a aidé, ce qui a freiné. Aucune équipe ne les voit.',
+      'Chaque jour peut avoir sa note\u00a0: ce qui a aidé, ce qui a freiné. Aucune équipe ne les voit.',
     write: 'Écrire la note du jour',
     noMatchTitle: 'Aucune note trouvée',
     noMatchBody: 'Essayez avec moins de mots, ou des mots plus courts.',
   },
   run: {
     title: 'Série',
-    open: 'Expliquer la série : {{name}}',
-    best: 'Record : {{length}}',
+    open: 'Expliquer la série\u00a0: {{name}}',
+    best: 'Record\u00a0: {{length}}',
     length: {
       days_one: '{{count, number}} jour',
       days_many: '{{count, number}} de jours',
@@ -537,30 +582,33 @@ export const texts = {
       weeks: 'Réussissez une semaine pour lancer une série.',
       break: 'Tenez bon le prochain jour prévu pour lancer une série.',
     },
-    forgiven_one: '{{count, number}} raté toléré : {{date}}',
-    forgiven_many: '{{count, number}} de ratés tolérés. Le dernier : {{date}}',
-    forgiven_other: '{{count, number}} ratés tolérés. Le dernier : {{date}}',
-    recent: { days: 'Derniers jours', weeks: 'Dernières semaines' },
+    forgiven_one: '{{count, number}} raté toléré\u00a0: {{date}}',
+    forgiven_many: '{{count, number}} de ratés tolérés. Le dernier\u00a0: {{date}}',
+    forgiven_other: '{{count, number}} ratés tolérés. Le dernier\u00a0: {{date}}',
+    recent: {
+      days: 'Derniers jours',
+      weeks: 'Dernières semaines',
+    },
     earlier: 'Remonter plus loin',
     week: '{{done, number}} sur {{times, number}}',
     effects: {
       began: 'Une série commence',
       forgiven: 'Raté toléré',
       firstZero: 'Premier de deux ratés de suite',
-      secondZero: 'Deuxième raté de suite : fin de la série',
+      secondZero: 'Deuxième raté de suite\u00a0: fin de la série',
       excused: 'La série attend',
       extra: 'Non prévu, donc sans effet',
     },
     weekOpen: 'En cours',
     rules: {
-      days: 'Chaque jour prévu où vous atteignez l’objectif ou le minimum allonge la série. Un jour manqué est toléré ; deux de suite y mettent fin. Les jours de repos et les pauses ne la brisent jamais.',
+      days: 'Chaque jour prévu où vous atteignez l’objectif ou le minimum allonge la série. Un jour manqué est toléré\u00a0; deux de suite y mettent fin. Les jours de repos et les pauses ne la brisent jamais.',
       weeks:
-        'Une semaine compte dès qu’elle a assez de jours faits en entier ou au minimum. Une semaine incomplète est tolérée ; deux de suite mettent fin à la série. Les jours de repos et les pauses ne la brisent jamais.',
+        'Une semaine compte dès qu’elle a assez de jours faits en entier ou au minimum. Une semaine incomplète est tolérée\u00a0; deux de suite mettent fin à la série. Les jours de repos et les pauses ne la brisent jamais.',
       break:
-        'Chaque jour prévu où vous tenez bon allonge la série. Un écart ou un jour non renseigné est toléré ; deux de suite y mettent fin. Les jours de repos et les pauses ne la brisent jamais.',
+        'Chaque jour prévu où vous tenez bon allonge la série. Un écart ou un jour non renseigné est toléré\u00a0; deux de suite y mettent fin. Les jours de repos et les pauses ne la brisent jamais.',
     },
     mixedRule:
-      'Cette habitude a été suivie tantôt à la semaine, tantôt au jour : une semaine réussie ajoute donc chacun de ses jours.',
+      'Cette habitude a été suivie tantôt à la semaine, tantôt au jour\u00a0: une semaine réussie ajoute donc chacun de ses jours.',
   },
   recap: {
     title: 'Récap',
@@ -571,14 +619,17 @@ export const texts = {
     emptyTitle: 'Encore rien à raconter',
     emptyBody: 'Pour un récap, il faut au moins un jour au rendez-vous.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'Mes jours au rendez-vous', break: 'Les jours où j’ai tenu bon' },
+    showedUp: {
+      build: 'Mes jours au rendez-vous',
+      break: 'Les jours où j’ai tenu bon',
+    },
     marks_one: '{{count, number}} réussite',
     marks_many: '{{count, number}} de réussites',
     marks_other: '{{count, number}} réussites',
     habits_one: '{{count, number}} habitude',
     habits_many: '{{count, number}} d’habitudes',
     habits_other: '{{count, number}} habitudes',
-    ofDue: '{{percent, number}} % des jours prévus',
+    ofDue: '{{percent, number}}\u00a0% des jours prévus',
     steadiest: 'Mon habitude la plus régulière',
     longest: 'Ma plus longue série',
     totals: 'Mis bout à bout',
@@ -600,11 +651,14 @@ export const texts = {
     pages_many: '{{count, number}} de pages',
     pages_other: '{{count, number}} pages',
     paper: 'Papier',
-    papers: { a4: 'A4', letter: 'Lettre US' },
+    papers: {
+      a4: 'A4',
+      letter: 'Lettre US',
+    },
     onePerPage: 'Un anneau par page',
     all: 'Toutes les habitudes',
     habitsNote: 'Sans sélection, vous obtenez un anneau à nommer à la main.',
-    privacy: 'Le code QR ouvre « Ce jour » et ne contient rien de personnel.',
+    privacy: 'Le code QR ouvre «\u00a0Ce jour\u00a0» et ne contient rien de personnel.',
     print: 'Imprimer',
     sharePdf: 'Partager le PDF',
     failed: 'Impossible de créer la feuille. Réessayez.',
@@ -647,19 +701,19 @@ export const texts = {
     daysDone_one: '{{count, number}} jour réussi',
     daysDone_many: '{{count, number}} de jours réussis',
     daysDone_other: '{{count, number}} jours réussis',
-    onLine: 'Ligne {{line, number}} : {{value}}',
+    onLine: 'Ligne {{line, number}}\u00a0: {{value}}',
     morePlaces_one: 'et {{count, number}} autre',
     morePlaces_many: 'et {{count, number}} d’autres',
     morePlaces_other: 'et {{count, number}} autres',
     dateOrder: {
-      title: 'Comment lire la date {{value}} ?',
+      title: 'Comment lire la date {{value}}\u00a0?',
       body: 'Les dates de ce fichier peuvent se lire de plusieurs façons. Votre réponse vaut pour toutes.',
       dayFirst: 'Le jour d’abord',
       monthFirst: 'Le mois d’abord',
       yearFirst: 'L’année d’abord',
     },
     fromLoop: {
-      title: 'Ce fichier vient-il de Loop ?',
+      title: 'Ce fichier vient-il de Loop\u00a0?',
       body: 'Loop Habit Tracker écrit 2 pour un jour coché et 1 pour un jour libre. Dans votre propre tableau, les nombres sont des quantités.',
       yes: 'Oui, il vient de Loop',
       no: 'Non, ce sont mes quantités',
@@ -673,10 +727,10 @@ export const texts = {
       stale:
         'Le fichier s’arrête au {{date}}. Les jours non cochés depuis peuvent briser une série.',
       nothingNew: 'Ce fichier n’apporte rien de nouveau sur ce téléphone.',
-      upToDate: 'Rien de nouveau pour « {{name}} ».',
-      joins_one: 'Ajoute {{count, number}} jour à « {{name}} ».',
-      joins_many: 'Ajoute {{count, number}} de jours à « {{name}} ».',
-      joins_other: 'Ajoute {{count, number}} jours à « {{name}} ».',
+      upToDate: 'Rien de nouveau pour «\u00a0{{name}}\u00a0».',
+      joins_one: 'Ajoute {{count, number}} jour à «\u00a0{{name}}\u00a0».',
+      joins_many: 'Ajoute {{count, number}} de jours à «\u00a0{{name}}\u00a0».',
+      joins_other: 'Ajoute {{count, number}} jours à «\u00a0{{name}}\u00a0».',
       conflicts_one: '{{count, number}} jour diffère dans le fichier. Il reste tel qu’il est ici.',
       conflicts_many:
         '{{count, number}} de jours diffèrent dans le fichier. Ils restent tels qu’ils sont ici.',
@@ -685,14 +739,15 @@ export const texts = {
       shared_one: '{{count, number}} jour depuis votre arrivée dans l’équipe est ignoré.',
       shared_many: '{{count, number}} de jours depuis votre arrivée dans l’équipe sont ignorés.',
       shared_other: '{{count, number}} jours depuis votre arrivée dans l’équipe sont ignorés.',
-      namesake: 'Vous avez déjà « {{name}} »',
+      namesake: 'Vous avez déjà «\u00a0{{name}}\u00a0»',
       join: 'Fusionner',
       separate: 'Garder à part',
-      standing: 'Où placer « {{name}} »',
+      standing: 'Où placer «\u00a0{{name}}\u00a0»',
       active: 'Active',
       archived: 'Archivée',
-      schedule: 'Fréquence pour {{name}} : {{schedule}}',
-      scheduleBody: 'Quels jours étaient prévus ? La série est calculée d’après votre réponse.',
+      schedule: 'Fréquence pour {{name}}\u00a0: {{schedule}}',
+      scheduleBody:
+        'Quels jours étaient prévus\u00a0? La série est calculée d’après votre réponse.',
       useSchedule: 'Utiliser cette fréquence',
       planFull_one:
         'La version gratuite garde {{count, number}} habitude active. Les autres sont archivées, avec tout leur historique.',
@@ -701,7 +756,7 @@ export const texts = {
       planFull_other:
         'La version gratuite garde {{count, number}} habitudes actives. Les autres sont archivées, avec tout leur historique.',
       noRoom:
-        'Il n’y a plus de place en version gratuite. Passez d’abord une autre habitude sur « Archivée ».',
+        'Il n’y a plus de place en version gratuite. Passez d’abord une autre habitude sur «\u00a0Archivée\u00a0».',
       seePro: 'Voir Pro',
     },
     done: {
@@ -716,7 +771,7 @@ export const texts = {
     },
     undo: {
       action: 'Annuler l’import',
-      title: 'Annuler le dernier import ?',
+      title: 'Annuler le dernier import\u00a0?',
       body: 'Les habitudes et les jours importés sont retirés. Tout ce que vous avez coché ou écrit vous-même est conservé.',
       done: 'Import annulé',
     },
@@ -726,15 +781,17 @@ export const texts = {
       empty: 'Le fichier est vide.',
       unrecognised:
         'Ce n’est ni l’export d’une app que nous connaissons, ni un tableau avec des en-têtes et des dates.',
-      notUtf8: 'Son texte est illisible. Dans un tableur, enregistrez-le au format « CSV UTF-8 ».',
+      notUtf8:
+        'Son texte est illisible. Dans un tableur, enregistrez-le au format «\u00a0CSV UTF-8\u00a0».',
       noHabits: 'Il ne contient aucune habitude.',
       clockWrong: 'La date de ce téléphone semble incorrecte. Réglez-la, puis réessayez.',
       damagedJson: 'Le fichier est incomplet ou endommagé. Exportez-le à nouveau.',
       damagedZip: 'Le zip est incomplet ou endommagé. Exportez-le à nouveau.',
       damagedDatabase: 'La sauvegarde est incomplète ou endommagée. Exportez-la à nouveau.',
-      useRestore: 'C’est un export de cette app. « Restaurer » en récupère tout le contenu.',
+      useRestore:
+        'C’est un export de cette app. «\u00a0Restaurer\u00a0» en récupère tout le contenu.',
       saveAsCsv:
-        'C’est un classeur. Dans votre tableur, enregistrez la feuille au format « CSV UTF-8 ».',
+        'C’est un classeur. Dans votre tableur, enregistrez la feuille au format «\u00a0CSV UTF-8\u00a0».',
       useWholeZip: 'Ce n’est qu’une partie de l’export de Loop. Choisissez le zip entier.',
       brokenRow:
         'Une ligne contient un guillemet en trop ou ne se termine pas. Corrigez-la, puis réessayez.',
@@ -752,16 +809,16 @@ export const texts = {
     },
     ownExportTitle: 'Ce fichier est à restaurer',
     remarks: {
-      dateUnreadable_one: '{{count, number}} entrée est ignorée : sa date est illisible.',
+      dateUnreadable_one: '{{count, number}} entrée est ignorée\u00a0: sa date est illisible.',
       dateUnreadable_many:
-        '{{count, number}} d’entrées sont ignorées : leurs dates sont illisibles.',
+        '{{count, number}} d’entrées sont ignorées\u00a0: leurs dates sont illisibles.',
       dateUnreadable_other:
-        '{{count, number}} entrées sont ignorées : leurs dates sont illisibles.',
-      dateInFuture_one: '{{count, number}} entrée est ignorée : sa date est dans le futur.',
+        '{{count, number}} entrées sont ignorées\u00a0: leurs dates sont illisibles.',
+      dateInFuture_one: '{{count, number}} entrée est ignorée\u00a0: sa date est dans le futur.',
       dateInFuture_many:
-        '{{count, number}} d’entrées sont ignorées : leurs dates sont dans le futur.',
+        '{{count, number}} d’entrées sont ignorées\u00a0: leurs dates sont dans le futur.',
       dateInFuture_other:
-        '{{count, number}} entrées sont ignorées : leurs dates sont dans le futur.',
+        '{{count, number}} entrées sont ignorées\u00a0: leurs dates sont dans le futur.',
       valueUnreadable_one: '{{count, number}} valeur illisible est ignorée.',
       valueUnreadable_many: '{{count, number}} de valeurs illisibles sont ignorées.',
       valueUnreadable_other: '{{count, number}} valeurs illisibles sont ignorées.',
@@ -799,11 +856,11 @@ export const texts = {
       extraCells_other: 'Les cellules sans en-tête sont ignorées sur {{count, number}} lignes.',
       historyMissing: 'Le fichier mentionne cette habitude, mais ne contient aucun de ses jours.',
       historyAveraged_one:
-        '{{count, number}} ancienne ligne est ignorée : Habitica n’a gardé qu’une moyenne.',
+        '{{count, number}} ancienne ligne est ignorée\u00a0: Habitica n’a gardé qu’une moyenne.',
       historyAveraged_many:
-        '{{count, number}} d’anciennes lignes sont ignorées : Habitica n’a gardé que des moyennes.',
+        '{{count, number}} d’anciennes lignes sont ignorées\u00a0: Habitica n’a gardé que des moyennes.',
       historyAveraged_other:
-        '{{count, number}} anciennes lignes sont ignorées : Habitica n’a gardé que des moyennes.',
+        '{{count, number}} anciennes lignes sont ignorées\u00a0: Habitica n’a gardé que des moyennes.',
       description: 'Sa description n’est pas importée.',
       category: 'Sa catégorie n’est pas importée.',
       reminder: 'Son rappel n’est pas importé.',
@@ -814,12 +871,14 @@ export const texts = {
       noteShortened_many: '{{count, number}} de notes trop longues sont raccourcies.',
       noteShortened_other: '{{count, number}} notes trop longues sont raccourcies.',
       scheduleUnknown:
-        'Le fichier n’indique pas les jours prévus : nous les avons déduits de vos saisies. Touchez une fréquence pour la modifier.',
+        'Le fichier n’indique pas les jours prévus\u00a0: nous les avons déduits de vos saisies. Touchez une fréquence pour la modifier.',
       scheduleRounded: 'Sa fréquence est remplacée par la plus proche dans cette app.',
-      targetGuessed: 'Le fichier n’a pas d’objectif : votre plus petite quantité en tient lieu.',
+      targetGuessed:
+        'Le fichier n’a pas d’objectif\u00a0: votre plus petite quantité en tient lieu.',
       targetMadeDaily:
-        'Son objectif couvrait plusieurs jours : il est ramené à un objectif quotidien.',
-      limitMadeDaily: 'Sa limite couvrait plusieurs jours : elle vaut désormais pour chaque jour.',
+        'Son objectif couvrait plusieurs jours\u00a0: il est ramené à un objectif quotidien.',
+      limitMadeDaily:
+        'Sa limite couvrait plusieurs jours\u00a0: elle vaut désormais pour chaque jour.',
       restDaysAdded_one:
         '{{count, number}} jour libre devient un jour de repos, pour préserver votre série.',
       restDaysAdded_many:
@@ -830,7 +889,7 @@ export const texts = {
       keptDaysAdded_many: '{{count, number}} de jours sans écart sont comptés comme tenus.',
       keptDaysAdded_other: '{{count, number}} jours sans écart sont comptés comme tenus.',
       marksEstimated:
-        'Habitica exporte un score. Ces saisies sont donc estimées : une hausse vaut « fait », une baisse « manqué ».',
+        'Habitica exporte un score. Ces saisies sont donc estimées\u00a0: une hausse vaut «\u00a0fait\u00a0», une baisse «\u00a0manqué\u00a0».',
       readAsThousands_one:
         '{{count, number}} nombre est lu avec un séparateur de milliers, et non de décimales.',
       readAsThousands_many:
@@ -843,8 +902,9 @@ export const texts = {
         '{{count, number}} de nombres sont lus avec un séparateur de décimales, et non de milliers.',
       readAsDecimal_other:
         '{{count, number}} nombres sont lus avec un séparateur de décimales, et non de milliers.',
-      xReadAsDone: 'Un « x » est lu comme « fait ».',
-      xReadAsMissed: 'Un « x » est lu comme « manqué », car les autres jours ont des coches.',
+      xReadAsDone: 'Un «\u00a0x\u00a0» est lu comme «\u00a0fait\u00a0».',
+      xReadAsMissed:
+        'Un «\u00a0x\u00a0» est lu comme «\u00a0manqué\u00a0», car les autres jours ont des coches.',
     },
   },
   snapshots: {
@@ -852,7 +912,7 @@ export const texts = {
     detail: 'Automatiques, conservées sur ce téléphone',
     recent: 'Conservées sur ce téléphone',
     about:
-      'Une copie est créée chaque jour où vous utilisez l’app, et avant une mise à jour, une restauration ou un import. Si vous perdez ce téléphone, elles disparaissent avec lui : pensez à exporter de temps en temps.',
+      'Une copie est créée chaque jour où vous utilisez l’app, et avant une mise à jour, une restauration ou un import. Si vous perdez ce téléphone, elles disparaissent avec lui\u00a0: pensez à exporter de temps en temps.',
     emptyTitle: 'Pas encore de copies',
     notListed: 'Impossible d’afficher les copies',
     failed: 'La copie du jour n’a pas pu être créée. Ce téléphone manque peut-être d’espace.',
@@ -863,22 +923,23 @@ export const texts = {
       import: 'Avant un import',
     },
     when: '{{date}} à {{time}}',
-    restoreTitle: 'Restaurer la copie du {{when}} ?',
+    restoreTitle: 'Restaurer la copie du {{when}}\u00a0?',
     keeps:
       'Toutes les saisies, notes et modifications faites depuis sont conservées. Pro, votre session et vos équipes ne changent pas.',
     nothingNew: 'Tout le contenu de cette copie est encore sur ce téléphone.',
-    unused_one: '{{count, number}} habitude ajoutée ensuite n’a pas été cochée depuis : {{names}}',
+    unused_one:
+      '{{count, number}} habitude ajoutée ensuite n’a pas été cochée depuis\u00a0: {{names}}',
     unused_many:
-      '{{count, number}} d’habitudes ajoutées ensuite n’ont pas été cochées depuis : {{names}}',
+      '{{count, number}} d’habitudes ajoutées ensuite n’ont pas été cochées depuis\u00a0: {{names}}',
     unused_other:
-      '{{count, number}} habitudes ajoutées ensuite n’ont pas été cochées depuis : {{names}}',
+      '{{count, number}} habitudes ajoutées ensuite n’ont pas été cochées depuis\u00a0: {{names}}',
     remove_one: 'Restaurer et retirer {{count, number}} habitude',
     remove_many: 'Restaurer et retirer {{count, number}} d’habitudes',
     remove_other: 'Restaurer et retirer {{count, number}} habitudes',
     damagedTitle: 'Cette copie est illisible',
     damaged: 'Rien n’a été modifié sur ce téléphone. Essayez une autre copie.',
     discard: 'Supprimer la copie',
-    discardTitle: 'Supprimer cette copie ?',
+    discardTitle: 'Supprimer cette copie\u00a0?',
     discardBody:
       'Vos habitudes restent telles quelles. Ce qui n’existe que dans cette copie sera définitivement perdu.',
     earlier: 'Ce téléphone a une copie de vos anciennes habitudes.',
@@ -905,20 +966,21 @@ export const texts = {
     timeOf: 'Heure du rappel {{number, number}}',
     daysOf: 'Jours du rappel {{number, number}}',
     remove: 'Supprimer le rappel {{number, number}}',
-    denied: 'Les notifications sont désactivées : vous ne recevez ni rappels ni coups de pouce.',
+    denied:
+      'Les notifications sont désactivées\u00a0: vous ne recevez ni rappels ni coups de pouce.',
     allow: 'Autoriser les notifications',
     openSettings: 'Ouvrir les réglages système',
     failed: 'Certains rappels n’ont pas pu être programmés.',
     notOpened: 'Ouverture impossible. Réessayez.',
     askCheck: 'Il est encore temps. Un peu, ça compte.',
-    askBreak: 'Avez-vous tenu bon aujourd’hui ?',
+    askBreak: 'Avez-vous tenu bon aujourd’hui\u00a0?',
     open_one: 'Il reste {{count, number}} habitude à cocher',
     open_many: 'Il reste {{count, number}} d’habitudes à cocher',
     open_other: 'Il reste {{count, number}} habitudes à cocher',
     more_one: '{{count, number}} autre',
     more_many: '{{count, number}} d’autres',
     more_other: '{{count, number}} autres',
-    atRisk: '{{name}} : {{rescue}}',
+    atRisk: '{{name}}\u00a0: {{rescue}}',
   },
   timer: {
     title: 'Chrono',
@@ -927,37 +989,49 @@ export const texts = {
     saveFirst: 'Enregistrez d’abord vos modifications',
     running: 'Chrono en cours',
     paused: 'Chrono en pause',
-    open: 'Ouvrir le chrono : {{name}}',
+    open: 'Ouvrir le chrono\u00a0: {{name}}',
     start: 'Démarrer',
     pause: 'Pause',
-    pauseFor: 'Mettre le chrono en pause : {{name}}',
+    pauseFor: 'Mettre le chrono en pause\u00a0: {{name}}',
     resume: 'Reprendre',
-    resumeFor: 'Reprendre le chrono : {{name}}',
+    resumeFor: 'Reprendre le chrono\u00a0: {{name}}',
     stop: 'Arrêter',
-    reached: { minimum: 'Minimum atteint', target: 'Objectif atteint', limit: 'Limite atteinte' },
+    reached: {
+      minimum: 'Minimum atteint',
+      target: 'Objectif atteint',
+      limit: 'Limite atteinte',
+    },
     runsOn: 'Il continue de tourner quand vous quittez l’app.',
     goesTo: 'Ces minutes comptent pour le {{date}}, jour où il a démarré.',
     silent:
-      'Les notifications sont désactivées : le chrono ne vous prévient que si l’app est ouverte.',
-    notMinutes: 'Cette habitude ne se compte pas en minutes : impossible d’y ajouter du temps.',
-    added_one: '{{name}} : {{count, number}} min ajoutée',
-    added_many: '{{name}} : {{count, number}} min ajoutées',
-    added_other: '{{name}} : {{count, number}} min ajoutées',
-    tooShort: 'Trop court pour compter : rien n’a été ajouté.',
+      'Les notifications sont désactivées\u00a0: le chrono ne vous prévient que si l’app est ouverte.',
+    notMinutes:
+      'Cette habitude ne se compte pas en minutes\u00a0: impossible d’y ajouter du temps.',
+    added_one: '{{name}}\u00a0: {{count, number}} min ajoutée',
+    added_many: '{{name}}\u00a0: {{count, number}} min ajoutées',
+    added_other: '{{name}}\u00a0: {{count, number}} min ajoutées',
+    tooShort: 'Trop court pour compter\u00a0: rien n’a été ajouté.',
     correct: 'Corriger la durée',
-    correctTitle: 'Combien de temps ?',
+    correctTitle: 'Combien de temps\u00a0?',
     doubtful:
       'Ce chrono affiche {{time}}. Si vous avez oublié de l’arrêter, saisissez les minutes réellement passées.',
     minutes: 'Minutes',
     addMinutes: 'Arrêter et ajouter',
     discard: 'Abandonner le chrono',
-    discardTitle: 'Abandonner ce chrono ?',
+    discardTitle: 'Abandonner ce chrono\u00a0?',
     discardBody: 'Sa durée ne sera pas ajoutée.',
   },
   health: {
     title: 'Données de santé',
-    services: { appleHealth: 'Apple Santé', healthConnect: 'Santé Connect' },
-    sources: { steps: 'Pas', sleep: 'Sommeil', workouts: 'Sport' },
+    services: {
+      appleHealth: 'Apple Santé',
+      healthConnect: 'Santé Connect',
+    },
+    sources: {
+      steps: 'Pas',
+      sleep: 'Sommeil',
+      workouts: 'Sport',
+    },
     off: 'Non',
     offHint: 'Choisissez une source, et cette habitude se remplit toute seule.',
     offHintFree: 'Avec Pro, cette habitude peut se remplir toute seule.',
@@ -972,16 +1046,16 @@ export const texts = {
     },
     manualWins: 'Un jour que vous cochez vous-même reste tel quel.',
     lapsed: 'Le remplissage automatique reviendra avec Pro. D’ici là, cochez à la main.',
-    unlinked: 'L’app {{service}} n’est pas associée sur ce téléphone : rien n’est rempli.',
+    unlinked: 'L’app {{service}} n’est pas associée sur ce téléphone\u00a0: rien n’est rempli.',
     link: 'Associer',
     denied:
-      '{{service}} ne partage pas les données nécessaires à une habitude : elle reste à cocher à la main.',
+      '{{service}} ne partage pas les données nécessaires à une habitude\u00a0: elle reste à cocher à la main.',
     allow: 'Autoriser l’accès',
     access: 'Choisir les données partagées',
     accessDetail: 'À vérifier si rien ne se remplit',
     unavailable:
       '{{service}} n’est pas sur ce téléphone ou nécessite une mise à jour. Les habitudes restent à cocher à la main.',
-    failed: '{{service}} : impossible de lire les données.',
+    failed: '{{service}}\u00a0: impossible de lire les données.',
   },
   pro: {
     name: 'Pro',
@@ -1038,7 +1112,10 @@ export const texts = {
     },
     everything: 'Tout ce que Pro inclut',
     features: {
-      habits: { title: 'Habitudes illimitées', detail: 'À adopter, à arrêter ou en défi' },
+      habits: {
+        title: 'Habitudes illimitées',
+        detail: 'À adopter, à arrêter ou en défi',
+      },
       crews: {
         title: 'Davantage d’équipes',
         detail: 'Créez la vôtre et rejoignez-en une deuxième',
@@ -1047,11 +1124,26 @@ export const texts = {
         title: 'Rappels par habitude',
         detail: 'Selon l’heure et le jour de la semaine',
       },
-      timer: { title: 'Chrono', detail: 'Pour les habitudes comptées en minutes' },
-      order: { title: 'Ordre personnalisé', detail: 'Sur tous les écrans et widgets' },
-      themes: { title: 'Sept thèmes de plus', detail: 'Chacun en clair et en sombre' },
-      health: { title: 'Données de santé', detail: 'Pas, sommeil et sport remplis pour vous' },
-      recaps: { title: 'Stories', detail: 'Vos mois, vos années et vos défis' },
+      timer: {
+        title: 'Chrono',
+        detail: 'Pour les habitudes comptées en minutes',
+      },
+      order: {
+        title: 'Ordre personnalisé',
+        detail: 'Sur tous les écrans et widgets',
+      },
+      themes: {
+        title: 'Sept thèmes de plus',
+        detail: 'Chacun en clair et en sombre',
+      },
+      health: {
+        title: 'Données de santé',
+        detail: 'Pas, sommeil et sport remplis pour vous',
+      },
+      recaps: {
+        title: 'Stories',
+        detail: 'Vos mois, vos années et vos défis',
+      },
       widgets: {
         title: 'Davantage de widgets',
         detail: 'Votre année, et l’écran verrouillé de l’iPhone',
@@ -1088,14 +1180,14 @@ export const texts = {
         held: 'Pro à vie',
       },
     },
-    saving: '{{percent, number}} % de moins qu’au mois',
+    saving: '{{percent, number}}\u00a0% de moins qu’au mois',
     loadingPrices: 'Chargement des prix de la boutique',
     noPrices: 'La boutique n’a pas transmis ses prix. Vérifiez votre connexion.',
     pending: 'Votre paiement est en attente d’approbation. Pro s’activera dès qu’il sera validé.',
     setbacks: {
       pending: 'En attente d’approbation',
       owned:
-        'Vous avez déjà fait cet achat. Si Pro n’est pas activé, utilisez « Restaurer les achats ».',
+        'Vous avez déjà fait cet achat. Si Pro n’est pas activé, utilisez «\u00a0Restaurer les achats\u00a0».',
       unreachable: 'La boutique est injoignable. Vérifiez votre connexion et réessayez.',
       notAllowed:
         'Ce téléphone ne permet pas les achats. Vérifiez le compte de la boutique et les restrictions.',
@@ -1106,7 +1198,10 @@ export const texts = {
       android:
         'Le paiement est débité de votre compte Google Play à la confirmation. L’abonnement se renouvelle au même prix, sauf résiliation avant la fin de la période. Gérez-le ou résiliez-le dans la section Abonnements de Google Play.',
     },
-    links: { terms: 'Conditions d’utilisation', privacy: 'Politique de confidentialité' },
+    links: {
+      terms: 'Conditions d’utilisation',
+      privacy: 'Politique de confidentialité',
+    },
     linkFailed: 'Impossible d’ouvrir cette page.',
     restore: 'Restaurer les achats',
     restored: 'Votre achat est restauré',
@@ -1177,14 +1272,14 @@ export const texts = {
       graphite: 'Graphite',
     },
     try: 'Essayer un thème',
-    trying: 'À l’essai : {{name}}',
+    trying: 'À l’essai\u00a0: {{name}}',
     tryHint: 'Essayez ici tous les thèmes gratuitement. Pour en garder un, il faut Pro.',
     waiting: 'Le thème {{name}} vous attend et reviendra avec Pro.',
     keep: 'Garder {{name}} avec Pro',
   },
   order: {
     title: 'Ordre des habitudes',
-    hint: 'Faites glisser une habitude par sa poignée, ou utilisez les flèches. « Ce jour », « Mois », « Année » et les widgets suivent cet ordre.',
+    hint: 'Faites glisser une habitude par sa poignée, ou utilisez les flèches. «\u00a0Ce jour\u00a0», «\u00a0Mois\u00a0», «\u00a0Année\u00a0» et les widgets suivent cet ordre.',
     withoutPro:
       'Sans Pro, les {{limit, number}} premières restent actives, en commençant par les habitudes d’équipe. Les autres attendent, sans perdre leur série.',
     up: 'Monter {{name}}',
@@ -1199,7 +1294,7 @@ export const texts = {
       'Une équipe réunit jusqu’à 20 proches autour d’une habitude. Ils voient celle-ci, et aucune de vos autres habitudes.',
     join: 'Rejoindre une équipe',
     start: 'Créer une équipe',
-    returning: 'Déjà membre ? Se connecter',
+    returning: 'Déjà membre\u00a0? Se connecter',
     pending: 'En attente',
     offline: 'Hors ligne. Voici les dernières données reçues.',
     offlinePending_one:
@@ -1246,21 +1341,27 @@ export const texts = {
   board: {
     members: 'Membres',
     me: 'Vous',
-    you: { open: 'À vous de jouer', full: 'C’est fait', minimum: 'Le minimum est fait' },
+    you: {
+      open: 'À vous de jouer',
+      full: 'C’est fait',
+      minimum: 'Le minimum est fait',
+    },
     showedUp_one: '{{count, number}} sur {{members, number}} au rendez-vous',
     showedUp_many: '{{count, number}} sur {{members, number}} au rendez-vous',
     showedUp_other: '{{count, number}} sur {{members, number}} au rendez-vous',
     there: '{{weekday}} là-bas',
-    lastSeven: 'Sept derniers jours : {{summary}}',
+    lastSeven: 'Sept derniers jours\u00a0: {{summary}}',
     nudge: 'Motiver',
     nudgeName: 'Motiver {{name}}',
     nudged: 'Envoyé',
     nudgedYou: '{{name}} vous envoie un coup de pouce',
-    nudgedBy: '{{name}} vous attend : {{habit}}',
-    nudgedByMany_one: '{{name}} et {{count, number}} autre personne vous attendent : {{habit}}',
+    nudgedBy: '{{name}} vous attend\u00a0: {{habit}}',
+    nudgedByMany_one:
+      '{{name}} et {{count, number}} autre personne vous attendent\u00a0: {{habit}}',
     nudgedByMany_many:
-      '{{name}} et {{count, number}} d’autres personnes vous attendent : {{habit}}',
-    nudgedByMany_other: '{{name}} et {{count, number}} autres personnes vous attendent : {{habit}}',
+      '{{name}} et {{count, number}} d’autres personnes vous attendent\u00a0: {{habit}}',
+    nudgedByMany_other:
+      '{{name}} et {{count, number}} autres personnes vous attendent\u00a0: {{habit}}',
     reactTo: 'Envoyer une réaction à {{name}}',
     reactions_one: '{{count, number}} réaction pour {{name}}',
     reactions_many: '{{count, number}} de réactions pour {{name}}',
@@ -1302,13 +1403,13 @@ export const texts = {
     emailNote: 'Cet e-mail permet de vous reconnecter sur n’importe quel téléphone.',
     signOut: {
       action: 'Se déconnecter',
-      title: 'Se déconnecter ?',
+      title: 'Se déconnecter\u00a0?',
       done: 'Session fermée',
       body: 'Vos habitudes restent sur ce téléphone, et vous pouvez toujours les cocher. Vos équipes recevront ces saisies à votre prochaine connexion.',
     },
     delete: {
       action: 'Supprimer le compte d’équipe',
-      title: 'Supprimer votre compte d’équipe ?',
+      title: 'Supprimer votre compte d’équipe\u00a0?',
       done: 'Votre compte d’équipe est supprimé',
       body: 'Vous quittez vos équipes, et le serveur efface définitivement votre profil, vos saisies et vos photos. Rien n’est supprimé de ce téléphone.',
     },
@@ -1349,7 +1450,7 @@ export const texts = {
     copied: 'Lien copié',
     failed: 'Cela n’a pas fonctionné. Montrez plutôt le code.',
     message:
-      'Rejoins mon équipe {{name}} sur Habit Tracker Crews : {{link}}\nSi tu dois d’abord installer l’app, le code est {{code}}.',
+      'Rejoins mon équipe {{name}} sur Habit Tracker Crews\u00a0: {{link}}\nSi tu dois d’abord installer l’app, le code est {{code}}.',
     reward_one:
       'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit {{days, number}} jours de Pro, et vous aussi. Vous pouvez en profiter encore {{count, number}} fois cette année.',
     reward_many:
@@ -1380,7 +1481,7 @@ export const texts = {
     admin: 'Admin',
     remove: 'Retirer',
     removeName: 'Retirer {{name}}',
-    removeTitle: 'Retirer {{name}} ?',
+    removeTitle: 'Retirer {{name}}\u00a0?',
     removeBody: 'Cette personne garde son historique et ne pourra revenir qu’avec votre accord.',
     removed: 'Personnes retirées',
     removedNote: 'Une personne réadmise a toujours besoin d’une invitation.',
@@ -1388,23 +1489,23 @@ export const texts = {
     allowBackName: 'Réadmettre {{name}}',
     replace: 'Remplacer les codes d’invitation',
     replaceDetail: 'Si un lien a trop circulé',
-    replaceTitle: 'Remplacer tous les codes d’invitation ?',
+    replaceTitle: 'Remplacer tous les codes d’invitation\u00a0?',
     replaceBody:
       'Chaque membre en reçoit un nouveau. Les liens et codes QR déjà partagés cessent de fonctionner.',
     leaveCrew: {
       action: 'Quitter l’équipe',
-      title: 'Quitter « {{name}} » ?',
+      title: 'Quitter «\u00a0{{name}}\u00a0»\u00a0?',
       body: 'Vous gardez l’habitude et son historique.',
       asAdmin: 'Le membre le plus ancien devient admin. Vous gardez l’habitude et son historique.',
       asLast:
-        'Il ne reste que vous : l’équipe prendra fin. Vous gardez l’habitude et son historique.',
-      firstTitle: 'Quitter aussi l’équipe ?',
+        'Il ne reste que vous\u00a0: l’équipe prendra fin. Vous gardez l’habitude et son historique.',
+      firstTitle: 'Quitter aussi l’équipe\u00a0?',
       firstBody:
         'Cette habitude est partagée avec une équipe. L’archiver ou la supprimer vous fait quitter cette équipe.',
     },
     deleteCrew: {
       action: 'Supprimer l’équipe',
-      title: 'Supprimer « {{name}} » ?',
+      title: 'Supprimer «\u00a0{{name}}\u00a0»\u00a0?',
       body: 'L’équipe et ses photos disparaissent pour tout le monde. Chaque membre garde l’habitude et son propre historique.',
     },
   },
@@ -1415,7 +1516,7 @@ export const texts = {
     adminOnly: 'Cette action est réservée à l’admin de l’équipe.',
     profileIncomplete: 'Choisissez d’abord un pseudo et acceptez les conditions.',
     proRequired:
-      'Cela nécessite Pro. Si vous l’avez déjà, utilisez « Restaurer les achats » dans Réglages.',
+      'Cela nécessite Pro. Si vous l’avez déjà, utilisez «\u00a0Restaurer les achats\u00a0» dans Réglages.',
     crewLimit: 'Pro permet de rejoindre deux équipes et d’en créer une. Quittez-en une d’abord.',
     removedFromCrew: 'Votre accès à cette équipe a été retiré. Son admin peut vous réadmettre.',
     routeNotFound: 'Le serveur ne reconnaît pas cette demande. Mettez l’app à jour.',
@@ -1427,7 +1528,8 @@ export const texts = {
     crewFull: 'Cette équipe est complète.',
     crewIdTaken: 'Impossible de créer l’équipe. Fermez cet écran et réessayez.',
     challengeOver: 'Le défi est terminé.',
-    kindFixed: 'L’habitude d’une équipe ne peut pas basculer entre « Adopter » et « Arrêter ».',
+    kindFixed:
+      'L’habitude d’une équipe ne peut pas basculer entre «\u00a0Adopter\u00a0» et «\u00a0Arrêter\u00a0».',
     dayClosed: 'Cette journée était déjà close.',
     beforeJoin: 'Ce jour précède votre arrivée.',
     nudgeNotNeeded: 'Cette personne a déjà coché sa journée.',
@@ -1439,7 +1541,7 @@ export const texts = {
     commentLimit: 'Cette photo ne peut plus recevoir de commentaires.',
     photoInvalid: 'Ce fichier n’est pas une photo publiable.',
     purchaseTaken:
-      'Votre achat est lié à un autre compte d’équipe. « Restaurer les achats » le transfère ici.',
+      'Votre achat est lié à un autre compte d’équipe. «\u00a0Restaurer les achats\u00a0» le transfère ici.',
     purchaseInvalid: 'La boutique n’a pas confirmé votre achat.',
     storeUnavailable: 'La boutique est injoignable. Réessayez dans un instant.',
     storageUnavailable: 'Les photos sont indisponibles pour le moment. Réessayez dans un instant.',
@@ -1484,7 +1586,7 @@ export const texts = {
     kept: 'Elle est enregistrée sur ce téléphone.',
     retry: 'Réessayer',
     discard: 'Abandonner',
-    discardTitle: 'Abandonner cet envoi ?',
+    discardTitle: 'Abandonner cet envoi\u00a0?',
     discardBody: 'Votre équipe ne verra pas cette photo.',
   },
   story: {
@@ -1497,7 +1599,7 @@ export const texts = {
     options: 'Options de la photo',
     react: 'Réagir à cette photo',
     delete: 'Supprimer la photo',
-    deleteTitle: 'Supprimer cette photo ?',
+    deleteTitle: 'Supprimer cette photo\u00a0?',
     deleteBody: 'Elle disparaît pour toute l’équipe, avec ses commentaires et ses réactions.',
     deleted: 'Photo supprimée',
   },
@@ -1512,13 +1614,13 @@ export const texts = {
     notLoaded: 'Impossible de charger les commentaires.',
     options: 'Options du commentaire écrit par {{name}}',
     delete: 'Supprimer le commentaire',
-    deleteTitle: 'Supprimer ce commentaire ?',
+    deleteTitle: 'Supprimer ce commentaire\u00a0?',
   },
   report: {
     photo: 'Signaler la photo',
     comment: 'Signaler le commentaire',
     member: 'Signaler {{name}}',
-    why: 'Quel est le problème ? Votre nom n’est communiqué à personne dans l’équipe.',
+    why: 'Quel est le problème\u00a0? Votre nom n’est communiqué à personne dans l’équipe.',
     reasons: {
       spam: 'Spam',
       nudity: 'Nudité ou contenu sexuel',
@@ -1531,7 +1633,7 @@ export const texts = {
   },
   block: {
     action: 'Bloquer {{name}}',
-    title: 'Bloquer {{name}} ?',
+    title: 'Bloquer {{name}}\u00a0?',
     body: 'Cette personne et vous restez sur le tableau, mais n’échangez plus ni photos, ni commentaires, ni réactions, ni coups de pouce. Elle n’en est pas informée.',
     confirm: 'Bloquer',
     done: 'Vous avez bloqué {{name}}',
@@ -1550,7 +1652,11 @@ export const texts = {
     open_other: '{{count, number}} signalements à traiter',
     emptyTitle: 'Rien à examiner',
     emptyBody: 'Les photos, commentaires et membres signalés attendent ici votre décision.',
-    kinds: { photo: 'Photo signalée', comment: 'Commentaire signalé', member: 'Personne signalée' },
+    kinds: {
+      photo: 'Photo signalée',
+      comment: 'Commentaire signalé',
+      member: 'Personne signalée',
+    },
     reasonTimes: '{{reason}} ({{times, number}})',
     keep: 'Garder',
     remove: 'Retirer',
@@ -1563,7 +1669,7 @@ export const texts = {
     mute: 'Mettre l’équipe en sourdine',
     muteDetail: 'Aucune notification de coup de pouce ou de photo',
     denied:
-      'Les notifications sont désactivées : coups de pouce et nouvelles photos n’apparaissent que dans l’app.',
+      'Les notifications sont désactivées\u00a0: coups de pouce et nouvelles photos n’apparaissent que dans l’app.',
   },
   widgets: {
     today: {
@@ -1573,9 +1679,18 @@ export const texts = {
       freeDay: 'Rien pour aujourd’hui',
       freeDayBody: 'Profitez-en bien.',
     },
-    month: { name: 'Mois', about: 'Les anneaux du mois, avec un segment par jour.' },
-    year: { name: 'Année', about: 'Votre année, avec une case par jour.' },
-    streak: { name: 'Série', about: 'Votre plus longue série en cours.' },
+    month: {
+      name: 'Mois',
+      about: 'Les anneaux du mois, avec un segment par jour.',
+    },
+    year: {
+      name: 'Année',
+      about: 'Votre année, avec une case par jour.',
+    },
+    streak: {
+      name: 'Série',
+      about: 'Votre plus longue série en cours.',
+    },
     crew: {
       name: 'Équipe',
       about: 'Qui est au rendez-vous aujourd’hui, avec les photos.',

@@ -14,7 +14,13 @@ export const texts = {
     more: 'Più',
     loading: 'Caricamento',
   },
-  tabs: { today: 'Oggi', month: 'Mese', year: 'Anno', crews: 'Squadre', settings: 'Opzioni' },
+  tabs: {
+    today: 'Oggi',
+    month: 'Mese',
+    year: 'Anno',
+    crews: 'Squadre',
+    settings: 'Opzioni',
+  },
   units: {
     slips: 'sgarri',
     pages: {
@@ -66,7 +72,11 @@ export const texts = {
       allowance: '{{done, number}} su max {{count, number}} {{unit}}',
     },
   },
-  goal: { atMost: 'Massimo {{amount}}', stop: 'Neanche una volta', minimum: 'Minimo {{amount}}' },
+  goal: {
+    atMost: 'Massimo {{amount}}',
+    stop: 'Neanche una volta',
+    minimum: 'Minimo {{amount}}',
+  },
   schedule: {
     daily: 'Ogni giorno',
     timesPerWeek_one: '{{count, number}} volta a settimana',
@@ -90,8 +100,17 @@ export const texts = {
     upcoming: 'In arrivo',
     outside: 'Non monitorato',
   },
-  breakOutcome: { full: 'Rispettato', missed: 'Sgarro', lapsed: 'Non confermato' },
-  status: { full: 'Fatto', minimum: 'Minimo', rest: 'Riposo', missed: 'Saltato' },
+  breakOutcome: {
+    full: 'Rispettato',
+    missed: 'Sgarro',
+    lapsed: 'Non confermato',
+  },
+  status: {
+    full: 'Fatto',
+    minimum: 'Minimo',
+    rest: 'Riposo',
+    missed: 'Saltato',
+  },
   streak: {
     none: 'Nessuna serie',
     days: {
@@ -188,6 +207,7 @@ export const texts = {
     summary:
       'fatto: {{full, number}}, minimo: {{minimum, number}}, riposo: {{rest, number}}, saltato: {{missed, number}}',
     ring: '{{name}}, {{period}}: {{summary}}',
+    missedEnds: 'Chiude la serie',
   },
   editor: {
     newTitle: 'Nuova abitudine',
@@ -195,7 +215,11 @@ export const texts = {
     name: 'Nome',
     namePlaceholder: 'Leggere, stretching, niente dolci…',
     kind: 'Tipo',
-    kinds: { build: 'Coltivare', break: 'Smettere', challenge: 'Sfida' },
+    kinds: {
+      build: 'Coltivare',
+      break: 'Smettere',
+      challenge: 'Sfida',
+    },
     kindHints: {
       build: 'Qualcosa da fare con regolarità.',
       break: 'Qualcosa da eliminare o da tenere entro un limite.',
@@ -334,10 +358,15 @@ export const texts = {
     showedUp_many: 'Ce l’hai fatta per {{count, number}} di giorni.',
     showedUp_other: 'Ce l’hai fatta per {{count, number}} giorni.',
     finish: 'Continua',
+    keep: 'Fanne un’abitudine',
   },
   settings: {
     appearance: 'Aspetto',
-    appearances: { system: 'Sistema', light: 'Chiaro', dark: 'Scuro' },
+    appearances: {
+      system: 'Sistema',
+      light: 'Chiaro',
+      dark: 'Scuro',
+    },
     habits: 'Abitudini',
     data: 'I tuoi dati',
     dataNote:
@@ -429,8 +458,7 @@ export const texts = {
       'La data di questo telefono sembra errata. Il tuo storico è al sicuro. Correggi la data per continuare a segnare.',
     habitGone: 'Questa abitudine non esiste più.',
     noFreeSlot: 'Il piano gratuito è al completo. Prima archivia un’abitudine.',
-    kindSettled:
-      'Un’abitudine con uno storico non può passare da “Coltivare” a “Smettere” o viceversa. Aggiungine una nuova.',
+    kindSettled: 'Un’abitudine con uno storico non cambia tipo. Aggiungine una nuova.',
     endInPast: 'Scegli oggi o un giorno successivo.',
   },
   errors: {
@@ -470,17 +498,29 @@ export const texts = {
     rate_other: '{{done, number}} su {{count, number}} giorni',
     nothingDue: 'Niente in programma',
     named: '{{name}}: {{value}}',
-    trend: { build: 'La tua costanza', break: 'Quanto spesso hai resistito' },
+    trend: {
+      build: 'La tua costanza',
+      break: 'Quanto spesso hai resistito',
+    },
     trendNote: 'I giorni di riposo e le pause non ti penalizzano mai.',
     scale: 'Periodo di ogni barra',
-    scales: { weeks: 'Per settimana', months: 'Per mese' },
+    scales: {
+      weeks: 'Per settimana',
+      months: 'Per mese',
+    },
     earlier: 'Prima',
     later: 'Dopo',
-    split: { build: 'Completi e minimi', break: 'Giorni rispettati e sgarri' },
+    split: {
+      build: 'Completi e minimi',
+      break: 'Giorni rispettati e sgarri',
+    },
     full: 'Completo',
     weekdays: 'Per giorno della settimana',
     strongest: 'Il tuo giorno forte: {{weekday}}',
-    totals: { build: 'Un po’ alla volta', break: 'Cosa hai registrato' },
+    totals: {
+      build: 'Un po’ alla volta',
+      break: 'Cosa hai registrato',
+    },
     average: 'Media per giorno registrato',
     most: 'Giorno migliore, {{date}}',
     unitsApart: 'Questa abitudine ha avuto più unità, e ognuna ha il suo totale.',
@@ -544,7 +584,10 @@ export const texts = {
     forgiven_one: '{{count, number}} passo falso perdonato: {{date}}',
     forgiven_many: '{{count, number}} di passi falsi perdonati. L’ultimo: {{date}}',
     forgiven_other: '{{count, number}} passi falsi perdonati. L’ultimo: {{date}}',
-    recent: { days: 'Ultimi giorni', weeks: 'Ultime settimane' },
+    recent: {
+      days: 'Ultimi giorni',
+      weeks: 'Ultime settimane',
+    },
     earlier: 'Mostra precedenti',
     week: '{{done, number}} su {{times, number}}',
     effects: {
@@ -575,7 +618,10 @@ export const texts = {
     emptyTitle: 'Ancora niente da raccontare',
     emptyBody: 'Per un riepilogo serve almeno un giorno in cui ce l’hai fatta.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'Giorni in cui ce l’ho fatta', break: 'Giorni in cui ho resistito' },
+    showedUp: {
+      build: 'Giorni in cui ce l’ho fatta',
+      break: 'Giorni in cui ho resistito',
+    },
     marks_one: '{{count, number}} spunta',
     marks_many: '{{count, number}} di spunte',
     marks_other: '{{count, number}} spunte',
@@ -604,7 +650,10 @@ export const texts = {
     pages_many: '{{count, number}} di pagine',
     pages_other: '{{count, number}} pagine',
     paper: 'Carta',
-    papers: { a4: 'A4', letter: 'Lettera USA' },
+    papers: {
+      a4: 'A4',
+      letter: 'Lettera USA',
+    },
     onePerPage: 'Un anello per pagina',
     all: 'Tutte le abitudini',
     habitsNote: 'Se non ne scegli nessuna, avrai un anello su cui scrivere il nome a mano.',
@@ -956,8 +1005,15 @@ export const texts = {
   },
   health: {
     title: 'Dati sulla salute',
-    services: { appleHealth: 'Apple Salute', healthConnect: 'Connessione Salute' },
-    sources: { steps: 'Passi', sleep: 'Sonno', workouts: 'Sport' },
+    services: {
+      appleHealth: 'Apple Salute',
+      healthConnect: 'Connessione Salute',
+    },
+    sources: {
+      steps: 'Passi',
+      sleep: 'Sonno',
+      workouts: 'Sport',
+    },
     off: 'No',
     offHint: 'Scegli una fonte e questa abitudine si aggiorna da sola.',
     offHintFree: 'Con Pro, questa abitudine può aggiornarsi da sola.',
@@ -1039,18 +1095,42 @@ export const texts = {
     },
     everything: 'Tutto ciò che offre Pro',
     features: {
-      habits: { title: 'Abitudini illimitate', detail: 'Per coltivare, smettere e sfidarti' },
-      crews: { title: 'Più squadre', detail: 'Crea la tua e unisciti a una seconda' },
+      habits: {
+        title: 'Abitudini illimitate',
+        detail: 'Per coltivare, smettere e sfidarti',
+      },
+      crews: {
+        title: 'Più squadre',
+        detail: 'Crea la tua e unisciti a una seconda',
+      },
       reminders: {
         title: 'Promemoria per ogni abitudine',
         detail: 'Per orario e giorno della settimana',
       },
-      timer: { title: 'Timer', detail: 'Per le abitudini misurate in minuti' },
-      order: { title: 'L’ordine che vuoi tu', detail: 'In ogni schermata e widget' },
-      themes: { title: 'Sette temi in più', detail: 'Ognuno in versione chiara e scura' },
-      health: { title: 'Dati sulla salute', detail: 'Passi, sonno e allenamenti in automatico' },
-      recaps: { title: 'Storie', detail: 'I tuoi mesi, i tuoi anni e le tue sfide' },
-      widgets: { title: 'Più widget', detail: 'Il tuo anno e la schermata di blocco di iPhone' },
+      timer: {
+        title: 'Timer',
+        detail: 'Per le abitudini misurate in minuti',
+      },
+      order: {
+        title: 'L’ordine che vuoi tu',
+        detail: 'In ogni schermata e widget',
+      },
+      themes: {
+        title: 'Sette temi in più',
+        detail: 'Ognuno in versione chiara e scura',
+      },
+      health: {
+        title: 'Dati sulla salute',
+        detail: 'Passi, sonno e allenamenti in automatico',
+      },
+      recaps: {
+        title: 'Storie',
+        detail: 'I tuoi mesi, i tuoi anni e le tue sfide',
+      },
+      widgets: {
+        title: 'Più widget',
+        detail: 'Il tuo anno e la schermata di blocco di iPhone',
+      },
     },
     promise: 'Se Pro termina, non viene eliminato nulla e non perdi nessuna serie.',
     plans: 'Piani',
@@ -1100,7 +1180,10 @@ export const texts = {
       android:
         'Il pagamento viene addebitato sul tuo account Google Play alla conferma. L’abbonamento si rinnova allo stesso prezzo, salvo disdetta prima della fine del periodo. Puoi gestirlo o disdirlo nella sezione Abbonamenti di Google Play.',
     },
-    links: { terms: 'Termini d’uso', privacy: 'Informativa privacy' },
+    links: {
+      terms: 'Termini d’uso',
+      privacy: 'Informativa privacy',
+    },
     linkFailed: 'Impossibile aprire la pagina.',
     restore: 'Ripristina acquisti',
     restored: 'Acquisto ripristinato',
@@ -1239,7 +1322,11 @@ export const texts = {
   board: {
     members: 'Membri',
     me: 'Tu',
-    you: { open: 'Tocca a te', full: 'Ce l’hai fatta', minimum: 'Hai fatto il minimo' },
+    you: {
+      open: 'Tocca a te',
+      full: 'Ce l’hai fatta',
+      minimum: 'Hai fatto il minimo',
+    },
     showedUp_one: 'Oggi {{count, number}} presente su {{members, number}}',
     showedUp_many: 'Oggi {{count, number}} di presenti su {{members, number}}',
     showedUp_other: 'Oggi {{count, number}} presenti su {{members, number}}',
@@ -1541,7 +1628,11 @@ export const texts = {
     open_other: '{{count, number}} segnalazioni aperte',
     emptyTitle: 'Niente da esaminare',
     emptyBody: 'Foto, commenti e membri segnalati aspettano qui la tua decisione.',
-    kinds: { photo: 'Foto segnalata', comment: 'Commento segnalato', member: 'Persona segnalata' },
+    kinds: {
+      photo: 'Foto segnalata',
+      comment: 'Commento segnalato',
+      member: 'Persona segnalata',
+    },
     reasonTimes: '{{reason}} ({{times, number}})',
     keep: 'Mantieni',
     remove: 'Rimuovi',
@@ -1564,9 +1655,18 @@ export const texts = {
       freeDay: 'Niente per oggi',
       freeDayBody: 'Goditi la giornata.',
     },
-    month: { name: 'Mese', about: 'Gli anelli del mese, con uno spicchio per ogni giorno.' },
-    year: { name: 'Anno', about: 'Il tuo anno, con un quadratino per ogni giorno.' },
-    streak: { name: 'Serie', about: 'La tua serie in corso più lunga.' },
+    month: {
+      name: 'Mese',
+      about: 'Gli anelli del mese, con uno spicchio per ogni giorno.',
+    },
+    year: {
+      name: 'Anno',
+      about: 'Il tuo anno, con un quadratino per ogni giorno.',
+    },
+    streak: {
+      name: 'Serie',
+      about: 'La tua serie in corso più lunga.',
+    },
     crew: {
       name: 'Squadra',
       about: 'Chi ce l’ha fatta oggi, con le sue foto.',

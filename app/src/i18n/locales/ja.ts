@@ -13,7 +13,13 @@ export const texts = {
     more: '増やす',
     loading: '読み込み中',
   },
-  tabs: { today: '今日', month: '月間', year: '年間', crews: 'クルー', settings: '設定' },
+  tabs: {
+    today: '今日',
+    month: '月間',
+    year: '年間',
+    crews: 'クルー',
+    settings: '設定',
+  },
   units: {
     slips: 'つまずいた回数',
     pages: {
@@ -51,7 +57,11 @@ export const texts = {
       allowance: '{{done, number}} / 上限{{count, number}}{{unit}}',
     },
   },
-  goal: { atMost: '{{amount}}まで', stop: 'きっぱりやめる', minimum: '最低ライン{{amount}}' },
+  goal: {
+    atMost: '{{amount}}まで',
+    stop: 'きっぱりやめる',
+    minimum: '最低ライン{{amount}}',
+  },
   schedule: {
     daily: '毎日',
     timesPerWeek_other: '週{{count, number}}回',
@@ -71,8 +81,17 @@ export const texts = {
     upcoming: 'これから',
     outside: '期間外',
   },
-  breakOutcome: { full: '守れた', missed: 'つまずいた', lapsed: '記録なし' },
-  status: { full: '達成', minimum: '最低ライン', rest: 'お休み', missed: '未達成' },
+  breakOutcome: {
+    full: '守れた',
+    missed: 'つまずいた',
+    lapsed: '記録なし',
+  },
+  status: {
+    full: '達成',
+    minimum: '最低ライン',
+    rest: 'お休み',
+    missed: '未達成',
+  },
   streak: {
     none: '連続記録はこれから',
     days: {
@@ -154,6 +173,7 @@ export const texts = {
     summary:
       '達成{{full, number}}日、最低ライン{{minimum, number}}日、お休み{{rest, number}}日、未達成{{missed, number}}日',
     ring: '{{name}}、{{period}}：{{summary}}',
+    missedEnds: '連続記録が途切れる',
   },
   editor: {
     newTitle: '新しい習慣',
@@ -161,7 +181,11 @@ export const texts = {
     name: '名前',
     namePlaceholder: '読書、ストレッチ、間食しない…',
     kind: '種類',
-    kinds: { build: '続ける', break: 'やめる', challenge: 'チャレンジ' },
+    kinds: {
+      build: '続ける',
+      break: 'やめる',
+      challenge: 'チャレンジ',
+    },
     kindHints: {
       build: 'コツコツ続けたいこと。',
       break: 'やめたいこと、または控えたいこと。',
@@ -288,10 +312,15 @@ export const texts = {
     dates: '{{from}}〜{{to}}',
     showedUp_other: '合計{{count, number}}日、取り組めました。',
     finish: '次へ',
+    keep: '習慣として続ける',
   },
   settings: {
     appearance: '外観',
-    appearances: { system: 'システム', light: 'ライト', dark: 'ダーク' },
+    appearances: {
+      system: 'システム',
+      light: 'ライト',
+      dark: 'ダーク',
+    },
     habits: '習慣',
     data: 'データ',
     dataNote:
@@ -377,8 +406,7 @@ export const texts = {
       '端末の日付が正しくないようです。履歴は残っています。記録を続けるには、日付を設定し直してください。',
     habitGone: 'この習慣はもう存在しません。',
     noFreeSlot: '無料プランの枠がいっぱいです。先に習慣を1つアーカイブしてください。',
-    kindSettled:
-      '履歴のある習慣では、「続ける」と「やめる」を切り替えられません。新しい習慣を追加してください。',
+    kindSettled: '履歴のある習慣は種類を変えられません。新しく追加してください。',
     endInPast: '今日以降の日付を選んでください。',
   },
   errors: {
@@ -417,22 +445,38 @@ export const texts = {
     rate_other: '{{count, number}}日中{{done, number}}日',
     nothingDue: '予定なし',
     named: '{{name}}：{{value}}',
-    trend: { build: 'できた日の割合', break: '守れた日の割合' },
+    trend: {
+      build: 'できた日の割合',
+      break: '守れた日の割合',
+    },
     trendNote: 'お休みや一時停止で割合が下がることはありません。',
     scale: 'グラフの集計単位',
-    scales: { weeks: '週別', months: '月別' },
+    scales: {
+      weeks: '週別',
+      months: '月別',
+    },
     earlier: '前の期間',
     later: '次の期間',
-    split: { build: '達成と最低ライン', break: '守れた日とつまずいた日' },
+    split: {
+      build: '達成と最低ライン',
+      break: '守れた日とつまずいた日',
+    },
     full: '達成',
     weekdays: '曜日別',
     strongest: 'いちばん好調なのは{{weekday}}',
-    totals: { build: 'これまでの積み重ね', break: '記録した量' },
+    totals: {
+      build: 'これまでの積み重ね',
+      break: '記録した量',
+    },
     average: '記録した日の平均',
     most: '自己ベスト（{{date}}）',
     unitsApart: '途中で単位が変わったため、単位ごとに合計しています。',
     saves: '連続記録を救ったもの',
-    savedBy: { minimum: '最低ライン', days: 'セーフの日', weeks: 'セーフの週' },
+    savedBy: {
+      minimum: '最低ライン',
+      days: 'セーフの日',
+      weeks: 'セーフの週',
+    },
     minimumDetail: '少しの一歩でつながりました',
     forgivenDetail: '途切れる前に再開できました',
     times_other: '{{count, number}}回',
@@ -477,7 +521,10 @@ export const texts = {
       break: '次の予定日に守れたら、連続記録が始まります。',
     },
     forgiven_other: 'セーフ{{count, number}}回（直近：{{date}}）',
-    recent: { days: '最近の記録', weeks: '最近の週の記録' },
+    recent: {
+      days: '最近の記録',
+      weeks: '最近の週の記録',
+    },
     earlier: 'さらに前を表示',
     week: '{{done, number}}/{{times, number}}回',
     effects: {
@@ -508,7 +555,10 @@ export const texts = {
     emptyTitle: 'ストーリーはこれから',
     emptyBody: 'できた日が1日でもあれば、ふり返りを見られます。',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'できた日数', break: '守れた日数' },
+    showedUp: {
+      build: 'できた日数',
+      break: '守れた日数',
+    },
     marks_other: '記録{{count, number}}回',
     habits_other: '習慣{{count, number}}件',
     ofDue: '予定していた日の{{percent, number}}%',
@@ -529,7 +579,10 @@ export const texts = {
     preview: '{{pages, number}}ページ中{{page, number}}ページ目のプレビュー',
     pages_other: '{{count, number}}ページ',
     paper: '用紙',
-    papers: { a4: 'A4', letter: 'レター' },
+    papers: {
+      a4: 'A4',
+      letter: 'レター',
+    },
     onePerPage: '1ページにリング1つ',
     all: 'すべての習慣',
     habitsNote: '何も選ばないと、名前を手書きできるリングになります。',
@@ -774,7 +827,11 @@ export const texts = {
     resume: '再開',
     resumeFor: '「{{name}}」のタイマーを再開',
     stop: '終了',
-    reached: { minimum: '最低ライン達成', target: '目標達成', limit: '上限に達しました' },
+    reached: {
+      minimum: '最低ライン達成',
+      target: '目標達成',
+      limit: '上限に達しました',
+    },
     runsOn: 'アプリを離れても計測は続きます。',
     goesTo: 'この時間は、計測を始めた{{date}}の記録になります。',
     silent: '通知がオフのため、タイマーのお知らせはアプリを開いている間だけ届きます。',
@@ -793,8 +850,15 @@ export const texts = {
   },
   health: {
     title: '健康データ',
-    services: { appleHealth: 'Appleヘルスケア', healthConnect: 'ヘルスコネクト' },
-    sources: { steps: '歩数', sleep: '睡眠', workouts: 'ワークアウト' },
+    services: {
+      appleHealth: 'Appleヘルスケア',
+      healthConnect: 'ヘルスコネクト',
+    },
+    sources: {
+      steps: '歩数',
+      sleep: '睡眠',
+      workouts: 'ワークアウト',
+    },
     off: 'オフ',
     offHint: 'どれかを選ぶと、この習慣が自動で記録されます。',
     offHintFree: 'Proなら、この習慣を自動で記録できます。',
@@ -874,15 +938,42 @@ export const texts = {
     },
     everything: 'Proでできること',
     features: {
-      habits: { title: '習慣の数が無制限', detail: '続けることも、やめることも、チャレンジも' },
-      crews: { title: 'クルーをもっと', detail: '自分で作成、2つ目にも参加' },
-      reminders: { title: '習慣ごとのリマインダー', detail: '時刻と曜日を指定' },
-      timer: { title: 'タイマー', detail: '分単位で記録する習慣に' },
-      order: { title: '自由な並べ替え', detail: 'すべての画面とウィジェットに反映' },
-      themes: { title: '7種類の追加テーマ', detail: 'どれもライトとダークに対応' },
-      health: { title: '健康データ', detail: '歩数、睡眠、ワークアウトを自動で記録' },
-      recaps: { title: 'ストーリー', detail: '1か月、1年、チャレンジのふり返り' },
-      widgets: { title: '追加のウィジェット', detail: '年間表示と、iPhoneのロック画面' },
+      habits: {
+        title: '習慣の数が無制限',
+        detail: '続けることも、やめることも、チャレンジも',
+      },
+      crews: {
+        title: 'クルーをもっと',
+        detail: '自分で作成、2つ目にも参加',
+      },
+      reminders: {
+        title: '習慣ごとのリマインダー',
+        detail: '時刻と曜日を指定',
+      },
+      timer: {
+        title: 'タイマー',
+        detail: '分単位で記録する習慣に',
+      },
+      order: {
+        title: '自由な並べ替え',
+        detail: 'すべての画面とウィジェットに反映',
+      },
+      themes: {
+        title: '7種類の追加テーマ',
+        detail: 'どれもライトとダークに対応',
+      },
+      health: {
+        title: '健康データ',
+        detail: '歩数、睡眠、ワークアウトを自動で記録',
+      },
+      recaps: {
+        title: 'ストーリー',
+        detail: '1か月、1年、チャレンジのふり返り',
+      },
+      widgets: {
+        title: '追加のウィジェット',
+        detail: '年間表示と、iPhoneのロック画面',
+      },
     },
     promise: 'Proが終了しても、データや連続記録は失われません。',
     plans: 'プラン',
@@ -931,7 +1022,10 @@ export const texts = {
       android:
         '料金は、購入の確定時にGoogle Playアカウントに請求されます。期間終了までに解約しない限り、定期購入は同じ価格で自動更新されます。管理や解約は、Google Playの「定期購入」から行えます。',
     },
-    links: { terms: '利用規約', privacy: 'プライバシーポリシー' },
+    links: {
+      terms: '利用規約',
+      privacy: 'プライバシーポリシー',
+    },
     linkFailed: 'ページを開けませんでした。',
     restore: '購入を復元',
     restored: '購入を復元しました',
@@ -1054,7 +1148,11 @@ export const texts = {
   board: {
     members: 'メンバー',
     me: '自分',
-    you: { open: 'あなたの番です', full: '達成しました', minimum: '最低ライン達成' },
+    you: {
+      open: 'あなたの番です',
+      full: '達成しました',
+      minimum: '最低ライン達成',
+    },
     showedUp_other: '今日は{{members, number}}人中{{count, number}}人が達成',
     there: '現地は{{weekday}}',
     lastSeven: '直近7日間：{{summary}}',
@@ -1328,7 +1426,11 @@ export const texts = {
     open_other: '未対応の通報{{count, number}}件',
     emptyTitle: '確認が必要な通報はありません',
     emptyBody: '通報された写真、コメント、メンバーがここに表示され、対応を決められます。',
-    kinds: { photo: '通報された写真', comment: '通報されたコメント', member: '通報されたメンバー' },
+    kinds: {
+      photo: '通報された写真',
+      comment: '通報されたコメント',
+      member: '通報されたメンバー',
+    },
     reasonTimes: '{{reason}}（{{times, number}}件）',
     keep: '残す',
     remove: '削除',
@@ -1350,9 +1452,18 @@ export const texts = {
       freeDay: '今日は予定なし',
       freeDayBody: 'ゆっくり休みましょう。',
     },
-    month: { name: '月間', about: '今月の記録を、1日1コマのリングで表示します。' },
-    year: { name: '年間', about: '1年の記録を、1日1マスで表示します。' },
-    streak: { name: '連続記録', about: '継続中のいちばん長い連続記録を表示します。' },
+    month: {
+      name: '月間',
+      about: '今月の記録を、1日1コマのリングで表示します。',
+    },
+    year: {
+      name: '年間',
+      about: '1年の記録を、1日1マスで表示します。',
+    },
+    streak: {
+      name: '連続記録',
+      about: '継続中のいちばん長い連続記録を表示します。',
+    },
     crew: {
       name: 'クルー',
       about: '今日達成したメンバーと、その写真を表示します。',

@@ -13,7 +13,13 @@ export const texts = {
     more: '늘리기',
     loading: '불러오는 중',
   },
-  tabs: { today: '오늘', month: '월간', year: '연간', crews: '크루', settings: '설정' },
+  tabs: {
+    today: '오늘',
+    month: '월간',
+    year: '연간',
+    crews: '크루',
+    settings: '설정',
+  },
   units: {
     slips: '실수 횟수',
     pages: {
@@ -51,7 +57,11 @@ export const texts = {
       allowance: '{{done, number}} / 최대 {{count, number}}{{unit}}',
     },
   },
-  goal: { atMost: '최대 {{amount}}', stop: '완전히 끊기', minimum: '최소 {{amount}}' },
+  goal: {
+    atMost: '최대 {{amount}}',
+    stop: '완전히 끊기',
+    minimum: '최소 {{amount}}',
+  },
   schedule: {
     daily: '매일',
     timesPerWeek_other: '주 {{count, number}}회',
@@ -71,8 +81,17 @@ export const texts = {
     upcoming: '예정',
     outside: '기간 아님',
   },
-  breakOutcome: { full: '지킴', missed: '실수', lapsed: '기록 없음' },
-  status: { full: '완료', minimum: '최소', rest: '휴식', missed: '놓침' },
+  breakOutcome: {
+    full: '지킴',
+    missed: '실수',
+    lapsed: '기록 없음',
+  },
+  status: {
+    full: '완료',
+    minimum: '최소',
+    rest: '휴식',
+    missed: '놓침',
+  },
   streak: {
     none: '아직 연속 기록 없음',
     days: {
@@ -154,6 +173,7 @@ export const texts = {
     summary:
       '완료 {{full, number}}일, 최소 {{minimum, number}}일, 휴식 {{rest, number}}일, 놓침 {{missed, number}}일',
     ring: '{{name}}, {{period}}: {{summary}}',
+    missedEnds: '연속 기록이 끝나요',
   },
   editor: {
     newTitle: '새 습관',
@@ -161,7 +181,11 @@ export const texts = {
     name: '이름',
     namePlaceholder: '독서, 스트레칭, 야식 끊기…',
     kind: '유형',
-    kinds: { build: '기르기', break: '끊기', challenge: '챌린지' },
+    kinds: {
+      build: '기르기',
+      break: '끊기',
+      challenge: '챌린지',
+    },
     kindHints: {
       build: '꾸준히 하고 싶은 일이에요.',
       break: '끊거나 줄이고 싶은 일이에요.',
@@ -288,10 +312,15 @@ export const texts = {
     dates: '{{from}} ~ {{to}}',
     showedUp_other: '모두 {{count, number}}일을 실천했어요.',
     finish: '계속',
+    keep: '습관으로 이어가기',
   },
   settings: {
     appearance: '화면',
-    appearances: { system: '시스템', light: '라이트', dark: '다크' },
+    appearances: {
+      system: '시스템',
+      light: '라이트',
+      dark: '다크',
+    },
     habits: '습관',
     data: '내 데이터',
     dataNote:
@@ -373,8 +402,7 @@ export const texts = {
       '기기의 날짜가 맞지 않는 것 같아요. 지난 기록은 안전해요. 계속 기록하려면 날짜를 맞춰 주세요.',
     habitGone: '더 이상 없는 습관이에요.',
     noFreeSlot: '무료 플랜의 자리가 다 찼어요. 먼저 습관을 하나 보관해 주세요.',
-    kindSettled:
-      '기록이 있는 습관은 ‘기르기’와 ‘끊기’를 서로 바꿀 수 없어요. 새 습관을 추가해 주세요.',
+    kindSettled: '기록이 있는 습관은 종류를 바꿀 수 없어요. 새로 추가해 주세요.',
     endInPast: '오늘이나 그 이후의 날짜를 선택해 주세요.',
   },
   errors: {
@@ -412,22 +440,38 @@ export const texts = {
     rate_other: '{{count, number}}일 중 {{done, number}}일',
     nothingDue: '일정 없음',
     named: '{{name}}: {{value}}',
-    trend: { build: '실천한 비율', break: '지킨 비율' },
+    trend: {
+      build: '실천한 비율',
+      break: '지킨 비율',
+    },
     trendNote: '휴식일과 일시 정지 때문에 비율이 낮아지지는 않아요.',
     scale: '막대 하나의 기간',
-    scales: { weeks: '주별', months: '월별' },
+    scales: {
+      weeks: '주별',
+      months: '월별',
+    },
     earlier: '이전 기간',
     later: '다음 기간',
-    split: { build: '완료와 최소 달성', break: '지킨 날과 실수한 날' },
+    split: {
+      build: '완료와 최소 달성',
+      break: '지킨 날과 실수한 날',
+    },
     full: '완료',
     weekdays: '요일별',
     strongest: '가장 잘하는 요일: {{weekday}}',
-    totals: { build: '차곡차곡 쌓인 양', break: '기록한 양' },
+    totals: {
+      build: '차곡차곡 쌓인 양',
+      break: '기록한 양',
+    },
     average: '기록한 날 평균',
     most: '하루 최고({{date}})',
     unitsApart: '단위가 바뀐 적이 있어 단위별로 따로 합산했어요.',
     saves: '연속 기록을 살린 순간',
-    savedBy: { minimum: '최소 목표', days: '패스한 날', weeks: '패스한 주' },
+    savedBy: {
+      minimum: '최소 목표',
+      days: '패스한 날',
+      weeks: '패스한 주',
+    },
     minimumDetail: '조금이라도 해서 이어졌어요',
     forgivenDetail: '늦지 않게 돌아왔어요',
     times_other: '{{count, number}}번',
@@ -472,7 +516,10 @@ export const texts = {
       break: '다음 일정에 맞춰 지키면 연속 기록이 시작돼요.',
     },
     forgiven_other: '패스 {{count, number}}번(최근: {{date}})',
-    recent: { days: '최근 일별 기록', weeks: '최근 주별 기록' },
+    recent: {
+      days: '최근 일별 기록',
+      weeks: '최근 주별 기록',
+    },
     earlier: '이전 기록 보기',
     week: '{{done, number}}/{{times, number}}회',
     effects: {
@@ -503,7 +550,10 @@ export const texts = {
     emptyTitle: '아직 돌아볼 이야기가 없어요',
     emptyBody: '실천한 날이 하루라도 있으면 돌아볼 수 있어요.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: '내가 실천한 날', break: '내가 지켜 낸 날' },
+    showedUp: {
+      build: '내가 실천한 날',
+      break: '내가 지켜 낸 날',
+    },
     marks_other: '실천 {{count, number}}번',
     habits_other: '습관 {{count, number}}개',
     ofDue: '계획한 날의 {{percent, number}}%',
@@ -524,7 +574,10 @@ export const texts = {
     preview: '{{pages, number}}페이지 중 {{page, number}}페이지 미리보기',
     pages_other: '{{count, number}}페이지',
     paper: '용지',
-    papers: { a4: 'A4', letter: '레터' },
+    papers: {
+      a4: 'A4',
+      letter: '레터',
+    },
     onePerPage: '한 페이지에 링 하나',
     all: '모든 습관',
     habitsNote: '아무것도 고르지 않으면 이름을 직접 적는 링이 나와요.',
@@ -762,7 +815,11 @@ export const texts = {
     resume: '재개',
     resumeFor: '{{name}} 타이머 재개',
     stop: '종료',
-    reached: { minimum: '최소 목표 달성', target: '목표 달성', limit: '한도 도달' },
+    reached: {
+      minimum: '최소 목표 달성',
+      target: '목표 달성',
+      limit: '한도 도달',
+    },
     runsOn: '앱을 나가도 시간은 계속 측정돼요.',
     goesTo: '이 시간은 타이머를 시작한 {{date}} 기록에 더해져요.',
     silent: '알림이 꺼져 있어 앱이 열려 있을 때만 타이머가 알려 줄 수 있어요.',
@@ -781,8 +838,15 @@ export const texts = {
   },
   health: {
     title: '건강 데이터',
-    services: { appleHealth: 'Apple 건강', healthConnect: '헬스 커넥트' },
-    sources: { steps: '걸음 수', sleep: '수면', workouts: '운동' },
+    services: {
+      appleHealth: 'Apple 건강',
+      healthConnect: '헬스 커넥트',
+    },
+    sources: {
+      steps: '걸음 수',
+      sleep: '수면',
+      workouts: '운동',
+    },
     off: '사용 안 함',
     offHint: '하나를 고르면 이 습관이 자동으로 기록돼요.',
     offHintFree: 'Pro에서는 이 습관을 자동으로 기록할 수 있어요.',
@@ -862,15 +926,42 @@ export const texts = {
     },
     everything: 'Pro의 모든 혜택',
     features: {
-      habits: { title: '습관 무제한', detail: '기르기, 끊기, 챌린지까지' },
-      crews: { title: '더 많은 크루', detail: '직접 만들고, 두 번째 크루에도 참여' },
-      reminders: { title: '습관별 리마인더', detail: '원하는 시간과 요일에' },
-      timer: { title: '타이머', detail: '분 단위로 기록하는 습관에' },
-      order: { title: '나만의 순서', detail: '모든 화면과 위젯에 적용' },
-      themes: { title: '추가 테마 7개', detail: '모두 라이트와 다크 모드 지원' },
-      health: { title: '건강 데이터', detail: '걸음 수, 수면, 운동 자동 기록' },
-      recaps: { title: '스토리', detail: '한 달, 한 해, 챌린지 돌아보기' },
-      widgets: { title: '더 많은 위젯', detail: '연간 위젯과 iPhone 잠금 화면' },
+      habits: {
+        title: '습관 무제한',
+        detail: '기르기, 끊기, 챌린지까지',
+      },
+      crews: {
+        title: '더 많은 크루',
+        detail: '직접 만들고, 두 번째 크루에도 참여',
+      },
+      reminders: {
+        title: '습관별 리마인더',
+        detail: '원하는 시간과 요일에',
+      },
+      timer: {
+        title: '타이머',
+        detail: '분 단위로 기록하는 습관에',
+      },
+      order: {
+        title: '나만의 순서',
+        detail: '모든 화면과 위젯에 적용',
+      },
+      themes: {
+        title: '추가 테마 7개',
+        detail: '모두 라이트와 다크 모드 지원',
+      },
+      health: {
+        title: '건강 데이터',
+        detail: '걸음 수, 수면, 운동 자동 기록',
+      },
+      recaps: {
+        title: '스토리',
+        detail: '한 달, 한 해, 챌린지 돌아보기',
+      },
+      widgets: {
+        title: '더 많은 위젯',
+        detail: '연간 위젯과 iPhone 잠금 화면',
+      },
     },
     promise: 'Pro가 끝나도 데이터와 연속 기록은 사라지지 않아요.',
     plans: '플랜',
@@ -919,7 +1010,10 @@ export const texts = {
       android:
         '구매를 확정하면 Google Play 계정으로 요금이 청구돼요. 구독 기간이 끝나기 전에 해지하지 않으면 같은 가격으로 자동 갱신돼요. Google Play의 ‘정기 결제’에서 관리하거나 해지할 수 있어요.',
     },
-    links: { terms: '이용약관', privacy: '개인정보 처리방침' },
+    links: {
+      terms: '이용약관',
+      privacy: '개인정보 처리방침',
+    },
     linkFailed: '페이지를 열지 못했어요.',
     restore: '구매 복원',
     restored: '구매 내역을 복원했어요',
@@ -1042,7 +1136,11 @@ export const texts = {
   board: {
     members: '멤버',
     me: '나',
-    you: { open: '내 차례예요', full: '해냈어요', minimum: '최소 목표를 채웠어요' },
+    you: {
+      open: '내 차례예요',
+      full: '해냈어요',
+      minimum: '최소 목표를 채웠어요',
+    },
     showedUp_other: '오늘 {{members, number}}명 중 {{count, number}}명 실천',
     there: '현지는 {{weekday}}',
     lastSeven: '최근 7일: {{summary}}',
@@ -1312,7 +1410,11 @@ export const texts = {
     open_other: '처리할 신고 {{count, number}}건',
     emptyTitle: '검토할 신고가 없어요',
     emptyBody: '신고된 사진, 댓글, 멤버를 여기서 확인하고 처리할 수 있어요.',
-    kinds: { photo: '신고된 사진', comment: '신고된 댓글', member: '신고된 멤버' },
+    kinds: {
+      photo: '신고된 사진',
+      comment: '신고된 댓글',
+      member: '신고된 멤버',
+    },
     reasonTimes: '{{reason}}({{times, number}}건)',
     keep: '유지',
     remove: '삭제',
@@ -1334,9 +1436,18 @@ export const texts = {
       freeDay: '오늘은 일정이 없어요',
       freeDayBody: '편히 쉬세요.',
     },
-    month: { name: '월간', about: '하루 한 조각씩 채워지는 이번 달의 링이에요.' },
-    year: { name: '연간', about: '하루 한 칸씩 채워지는 나의 한 해예요.' },
-    streak: { name: '연속 기록', about: '지금 가장 길게 이어지는 연속 기록이에요.' },
+    month: {
+      name: '월간',
+      about: '하루 한 조각씩 채워지는 이번 달의 링이에요.',
+    },
+    year: {
+      name: '연간',
+      about: '하루 한 칸씩 채워지는 나의 한 해예요.',
+    },
+    streak: {
+      name: '연속 기록',
+      about: '지금 가장 길게 이어지는 연속 기록이에요.',
+    },
     crew: {
       name: '크루',
       about: '오늘 실천한 멤버와 사진을 확인하세요.',

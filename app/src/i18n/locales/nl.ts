@@ -13,7 +13,13 @@ export const texts = {
     more: 'Meer',
     loading: 'Laden',
   },
-  tabs: { today: 'Vandaag', month: 'Maand', year: 'Jaar', crews: 'Crews', settings: 'Opties' },
+  tabs: {
+    today: 'Vandaag',
+    month: 'Maand',
+    year: 'Jaar',
+    crews: 'Crews',
+    settings: 'Opties',
+  },
   units: {
     slips: 'uitglijders',
     pages: {
@@ -58,7 +64,11 @@ export const texts = {
       allowance: '{{done, number}} van max. {{count, number}} {{unit}}',
     },
   },
-  goal: { atMost: 'Max. {{amount}}', stop: 'Helemaal niet', minimum: 'Minimum: {{amount}}' },
+  goal: {
+    atMost: 'Max. {{amount}}',
+    stop: 'Helemaal niet',
+    minimum: 'Minimum: {{amount}}',
+  },
   schedule: {
     daily: 'Elke dag',
     timesPerWeek_one: '{{count, number}} keer per week',
@@ -80,8 +90,17 @@ export const texts = {
     upcoming: 'Komt nog',
     outside: 'Niet bijgehouden',
   },
-  breakOutcome: { full: 'Gelukt', missed: 'Uitglijder', lapsed: 'Niet bevestigd' },
-  status: { full: 'Gedaan', minimum: 'Minimum', rest: 'Rust', missed: 'Gemist' },
+  breakOutcome: {
+    full: 'Gelukt',
+    missed: 'Uitglijder',
+    lapsed: 'Niet bevestigd',
+  },
+  status: {
+    full: 'Gedaan',
+    minimum: 'Minimum',
+    rest: 'Rust',
+    missed: 'Gemist',
+  },
   streak: {
     none: 'Nog geen reeks',
     days: {
@@ -171,6 +190,7 @@ export const texts = {
     summary:
       '{{full, number}} keer gedaan, {{minimum, number}} keer minimum, {{rest, number}} keer rust, {{missed, number}} keer gemist',
     ring: '{{name}}, {{period}}: {{summary}}',
+    missedEnds: 'Beëindigt de reeks',
   },
   editor: {
     newTitle: 'Nieuwe gewoonte',
@@ -178,7 +198,11 @@ export const texts = {
     name: 'Naam',
     namePlaceholder: 'Lezen, stretchen, geen suiker…',
     kind: 'Soort',
-    kinds: { build: 'Aanleren', break: 'Afleren', challenge: 'Challenge' },
+    kinds: {
+      build: 'Aanleren',
+      break: 'Afleren',
+      challenge: 'Challenge',
+    },
     kindHints: {
       build: 'Iets wat je regelmatig wilt doen.',
       break: 'Iets waarmee je wilt stoppen of minderen.',
@@ -311,10 +335,15 @@ export const texts = {
     showedUp_one: 'Je was {{count, number}} dag actief.',
     showedUp_other: 'Je was {{count, number}} dagen actief.',
     finish: 'Doorgaan',
+    keep: 'Maak er een gewoonte van',
   },
   settings: {
     appearance: 'Weergave',
-    appearances: { system: 'Systeem', light: 'Licht', dark: 'Donker' },
+    appearances: {
+      system: 'Systeem',
+      light: 'Licht',
+      dark: 'Donker',
+    },
     habits: 'Gewoontes',
     data: 'Je gegevens',
     dataNote:
@@ -401,8 +430,7 @@ export const texts = {
       'De datum op deze telefoon lijkt niet te kloppen. Je geschiedenis is veilig. Zet de datum goed om weer in te vullen.',
     habitGone: 'Deze gewoonte bestaat niet meer.',
     noFreeSlot: 'Alle gratis plekken zijn bezet. Archiveer eerst een gewoonte.',
-    kindSettled:
-      'Een gewoonte met geschiedenis kan niet wisselen tussen aanleren en afleren. Maak daarvoor een nieuwe.',
+    kindSettled: 'Een gewoonte met geschiedenis houdt haar soort. Voeg een nieuwe toe.',
     endInPast: 'Kies vandaag of een latere dag.',
   },
   errors: {
@@ -441,22 +469,38 @@ export const texts = {
     rate_other: '{{done, number}} van de {{count, number}} dagen',
     nothingDue: 'Niets gepland',
     named: '{{name}}: {{value}}',
-    trend: { build: 'Hoe vaak je actief was', break: 'Hoe vaak het lukte' },
+    trend: {
+      build: 'Hoe vaak je actief was',
+      break: 'Hoe vaak het lukte',
+    },
     trendNote: 'Rustdagen en pauzes tellen nooit in je nadeel.',
     scale: 'Periode per staaf',
-    scales: { weeks: 'Per week', months: 'Per maand' },
+    scales: {
+      weeks: 'Per week',
+      months: 'Per maand',
+    },
     earlier: 'Eerder',
     later: 'Later',
-    split: { build: 'Volledig en minimum', break: 'Gelukte dagen en uitglijders' },
+    split: {
+      build: 'Volledig en minimum',
+      break: 'Gelukte dagen en uitglijders',
+    },
     full: 'Volledig',
     weekdays: 'Per dag van de week',
     strongest: 'Je sterkste dag: {{weekday}}',
-    totals: { build: 'Het telt lekker op', break: 'Wat je hebt genoteerd' },
+    totals: {
+      build: 'Het telt lekker op',
+      break: 'Wat je hebt genoteerd',
+    },
     average: 'Gemiddeld per ingevulde dag',
     most: 'Beste dag, {{date}}',
     unitsApart: 'Deze gewoonte heeft meerdere eenheden gehad, elk met een eigen totaal.',
     saves: 'Wat je reeks heeft gered',
-    savedBy: { minimum: 'Het minimum', days: 'Een dag speling', weeks: 'Een week speling' },
+    savedBy: {
+      minimum: 'Het minimum',
+      days: 'Een dag speling',
+      weeks: 'Een week speling',
+    },
     minimumDetail: 'Een beetje was genoeg',
     forgivenDetail: 'Je was op tijd terug',
     times_one: '{{count, number}} keer',
@@ -506,7 +550,10 @@ export const texts = {
     },
     forgiven_one: '{{count, number}} keer speling gekregen: {{date}}',
     forgiven_other: '{{count, number}} keer speling gekregen, voor het laatst: {{date}}',
-    recent: { days: 'Afgelopen dagen', weeks: 'Afgelopen weken' },
+    recent: {
+      days: 'Afgelopen dagen',
+      weeks: 'Afgelopen weken',
+    },
     earlier: 'Eerdere tonen',
     week: '{{done, number}} van {{times, number}}',
     effects: {
@@ -537,7 +584,10 @@ export const texts = {
     emptyTitle: 'Nog niets te vertellen',
     emptyBody: 'Voor een terugblik heb je minstens één actieve dag nodig.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'Mijn actieve dagen', break: 'Dagen dat het me lukte' },
+    showedUp: {
+      build: 'Mijn actieve dagen',
+      break: 'Dagen dat het me lukte',
+    },
     marks_one: '{{count, number}} check-in',
     marks_other: '{{count, number}} check-ins',
     habits_one: '{{count, number}} gewoonte',
@@ -562,7 +612,10 @@ export const texts = {
     pages_one: '{{count, number}} pagina',
     pages_other: '{{count, number}} pagina’s',
     paper: 'Papier',
-    papers: { a4: 'A4', letter: 'US Letter' },
+    papers: {
+      a4: 'A4',
+      letter: 'US Letter',
+    },
     onePerPage: 'Eén ring per pagina',
     all: 'Alle gewoontes',
     habitsNote: 'Kies je niets, dan krijg je een ring waar je zelf een naam bij schrijft.',
@@ -853,7 +906,11 @@ export const texts = {
     resume: 'Hervat',
     resumeFor: 'Timer voor ‘{{name}}’ hervatten',
     stop: 'Stop',
-    reached: { minimum: 'Minimum gehaald', target: 'Doel gehaald', limit: 'Limiet bereikt' },
+    reached: {
+      minimum: 'Minimum gehaald',
+      target: 'Doel gehaald',
+      limit: 'Limiet bereikt',
+    },
     runsOn: 'De timer loopt door als je de app verlaat.',
     goesTo: 'Deze minuten tellen voor {{date}}, toen de timer startte.',
     silent: 'Meldingen staan uit, dus de timer geeft alleen een seintje als de app open is.',
@@ -872,8 +929,15 @@ export const texts = {
   },
   health: {
     title: 'Gezondheid',
-    services: { appleHealth: 'Apple Gezondheid', healthConnect: 'Health Connect' },
-    sources: { steps: 'Stappen', sleep: 'Slaap', workouts: 'Work-outs' },
+    services: {
+      appleHealth: 'Apple Gezondheid',
+      healthConnect: 'Health Connect',
+    },
+    sources: {
+      steps: 'Stappen',
+      sleep: 'Slaap',
+      workouts: 'Work-outs',
+    },
     off: 'Uit',
     offHint: 'Kies er een, dan wordt deze gewoonte vanzelf ingevuld.',
     offHintFree: 'Met Pro kan deze gewoonte zichzelf invullen.',
@@ -953,18 +1017,42 @@ export const texts = {
     },
     everything: 'Dit zit in Pro',
     features: {
-      habits: { title: 'Onbeperkt gewoontes', detail: 'Aanleren, afleren en challenges aangaan' },
-      crews: { title: 'Meer crews', detail: 'Start er zelf een en word lid van een tweede' },
+      habits: {
+        title: 'Onbeperkt gewoontes',
+        detail: 'Aanleren, afleren en challenges aangaan',
+      },
+      crews: {
+        title: 'Meer crews',
+        detail: 'Start er zelf een en word lid van een tweede',
+      },
       reminders: {
         title: 'Herinneringen per gewoonte',
         detail: 'Op de tijden en dagen die jij kiest',
       },
-      timer: { title: 'Timer', detail: 'Voor gewoontes die je in minuten telt' },
-      order: { title: 'Je eigen volgorde', detail: 'Op elk scherm en in elke widget' },
-      themes: { title: 'Zeven extra thema’s', detail: 'Elk in licht en donker' },
-      health: { title: 'Gezondheid', detail: 'Stappen, slaap en work-outs vanzelf ingevuld' },
-      recaps: { title: 'Verhalen', detail: 'Je maanden, jaren en challenges' },
-      widgets: { title: 'Meer widgets', detail: 'Je jaar, en het toegangsscherm van de iPhone' },
+      timer: {
+        title: 'Timer',
+        detail: 'Voor gewoontes die je in minuten telt',
+      },
+      order: {
+        title: 'Je eigen volgorde',
+        detail: 'Op elk scherm en in elke widget',
+      },
+      themes: {
+        title: 'Zeven extra thema’s',
+        detail: 'Elk in licht en donker',
+      },
+      health: {
+        title: 'Gezondheid',
+        detail: 'Stappen, slaap en work-outs vanzelf ingevuld',
+      },
+      recaps: {
+        title: 'Verhalen',
+        detail: 'Je maanden, jaren en challenges',
+      },
+      widgets: {
+        title: 'Meer widgets',
+        detail: 'Je jaar, en het toegangsscherm van de iPhone',
+      },
     },
     promise: 'Als Pro stopt, wordt er niets verwijderd en raak je geen reeks kwijt.',
     plans: 'Pakketten',
@@ -1014,7 +1102,10 @@ export const texts = {
       android:
         'Na je bevestiging wordt het bedrag via je Google Play-account afgeschreven. Een abonnement wordt voor dezelfde prijs verlengd, tenzij je voor het einde van de periode opzegt. Beheren of opzeggen kan bij Abonnementen in Google Play.',
     },
-    links: { terms: 'Voorwaarden', privacy: 'Privacybeleid' },
+    links: {
+      terms: 'Voorwaarden',
+      privacy: 'Privacybeleid',
+    },
     linkFailed: 'Die pagina kon niet worden geopend.',
     restore: 'Aankopen herstellen',
     restored: 'Je aankoop is hersteld',
@@ -1146,7 +1237,11 @@ export const texts = {
   board: {
     members: 'Leden',
     me: 'Jij',
-    you: { open: 'Jouw beurt', full: 'Het is je gelukt', minimum: 'Minimum gehaald' },
+    you: {
+      open: 'Jouw beurt',
+      full: 'Het is je gelukt',
+      minimum: 'Minimum gehaald',
+    },
     showedUp_one: '{{count, number}} van {{members, number}} vandaag actief',
     showedUp_other: '{{count, number}} van {{members, number}} vandaag actief',
     there: 'daar is het {{weekday}}',
@@ -1461,9 +1556,18 @@ export const texts = {
       freeDay: 'Vandaag niets gepland',
       freeDayBody: 'Geniet van je vrije dag.',
     },
-    month: { name: 'Maand', about: 'De ringen van deze maand, met een partje per dag.' },
-    year: { name: 'Jaar', about: 'Je jaar, met een vakje per dag.' },
-    streak: { name: 'Reeks', about: 'Je langste lopende reeks.' },
+    month: {
+      name: 'Maand',
+      about: 'De ringen van deze maand, met een partje per dag.',
+    },
+    year: {
+      name: 'Jaar',
+      about: 'Je jaar, met een vakje per dag.',
+    },
+    streak: {
+      name: 'Reeks',
+      about: 'Je langste lopende reeks.',
+    },
     crew: {
       name: 'Crew',
       about: 'Wie er vandaag actief waren, en hun foto’s.',

@@ -14,7 +14,13 @@ export const texts = {
     more: 'Więcej',
     loading: 'Wczytywanie',
   },
-  tabs: { today: 'Dzisiaj', month: 'Miesiąc', year: 'Rok', crews: 'Ekipy', settings: 'Ustawienia' },
+  tabs: {
+    today: 'Dzisiaj',
+    month: 'Miesiąc',
+    year: 'Rok',
+    crews: 'Ekipy',
+    settings: 'Ustawienia',
+  },
   units: {
     slips: 'wpadki',
     pages: {
@@ -73,7 +79,11 @@ export const texts = {
       allowance: '{{done, number}} z maks. {{count, number}} {{unit}}',
     },
   },
-  goal: { atMost: 'Najwyżej {{amount}}', stop: 'Ani razu', minimum: 'Minimum {{amount}}' },
+  goal: {
+    atMost: 'Najwyżej {{amount}}',
+    stop: 'Ani razu',
+    minimum: 'Minimum {{amount}}',
+  },
   schedule: {
     daily: 'Codziennie',
     timesPerWeek_one: '{{count, number}} raz w tygodniu',
@@ -99,8 +109,17 @@ export const texts = {
     upcoming: 'Przed Tobą',
     outside: 'Bez śledzenia',
   },
-  breakOutcome: { full: 'Bez wpadki', missed: 'Wpadka', lapsed: 'Bez wpisu' },
-  status: { full: 'Zrobione', minimum: 'Minimum', rest: 'Odpoczynek', missed: 'Opuszczone' },
+  breakOutcome: {
+    full: 'Bez wpadki',
+    missed: 'Wpadka',
+    lapsed: 'Bez wpisu',
+  },
+  status: {
+    full: 'Zrobione',
+    minimum: 'Minimum',
+    rest: 'Odpoczynek',
+    missed: 'Opuszczone',
+  },
   streak: {
     none: 'Jeszcze bez serii',
     days: {
@@ -203,6 +222,7 @@ export const texts = {
     summary:
       'zrobione – {{full, number}}, minimum – {{minimum, number}}, odpoczynek – {{rest, number}}, opuszczone – {{missed, number}}',
     ring: '{{name}}, {{period}}: {{summary}}',
+    missedEnds: 'Kończy serię',
   },
   editor: {
     newTitle: 'Nowy nawyk',
@@ -210,7 +230,11 @@ export const texts = {
     name: 'Nazwa',
     namePlaceholder: 'Czytanie, joga, bez cukru…',
     kind: 'Rodzaj',
-    kinds: { build: 'Buduję', break: 'Rzucam', challenge: 'Wyzwanie' },
+    kinds: {
+      build: 'Buduję',
+      break: 'Rzucam',
+      challenge: 'Wyzwanie',
+    },
     kindHints: {
       build: 'Coś, co chcesz robić regularnie.',
       break: 'Coś, co chcesz rzucić lub ograniczyć.',
@@ -355,10 +379,15 @@ export const texts = {
     showedUp_many: 'Masz na koncie {{count, number}} dni.',
     showedUp_other: 'Masz na koncie {{count, number}} dnia.',
     finish: 'Dalej',
+    keep: 'Zrób z tego nawyk',
   },
   settings: {
     appearance: 'Wygląd',
-    appearances: { system: 'Auto', light: 'Jasny', dark: 'Ciemny' },
+    appearances: {
+      system: 'Auto',
+      light: 'Jasny',
+      dark: 'Ciemny',
+    },
     habits: 'Nawyki',
     data: 'Twoje dane',
     dataNote:
@@ -449,8 +478,7 @@ export const texts = {
       'Data w telefonie wygląda na błędną. Twoja historia jest bezpieczna. Ustaw datę, aby dalej oznaczać dni.',
     habitGone: 'Tego nawyku już nie ma.',
     noFreeSlot: 'W wersji darmowej nie ma już miejsca. Najpierw zarchiwizuj któryś nawyk.',
-    kindSettled:
-      'W nawyku z historią nie można zmienić budowania na rzucanie ani odwrotnie. Dodaj nowy.',
+    kindSettled: 'Nawyk z historią nie zmienia rodzaju. Dodaj nowy.',
     endInPast: 'Wybierz dzisiejszy lub późniejszy dzień.',
   },
   errors: {
@@ -491,22 +519,38 @@ export const texts = {
     rate_other: '{{done, number}} z {{count, number}} dnia',
     nothingDue: 'Nic nie było w planie',
     named: '{{name}}: {{value}}',
-    trend: { build: 'Jak często się udawało', break: 'Jak często było bez wpadki' },
+    trend: {
+      build: 'Jak często się udawało',
+      break: 'Jak często było bez wpadki',
+    },
     trendNote: 'Dni odpoczynku i pauzy nigdy nie psują wyniku.',
     scale: 'Okres jednego słupka',
-    scales: { weeks: 'Tygodnie', months: 'Miesiące' },
+    scales: {
+      weeks: 'Tygodnie',
+      months: 'Miesiące',
+    },
     earlier: 'Wcześniej',
     later: 'Później',
-    split: { build: 'Pełne dni i minimum', break: 'Dni bez wpadki i wpadki' },
+    split: {
+      build: 'Pełne dni i minimum',
+      break: 'Dni bez wpadki i wpadki',
+    },
     full: 'Pełne',
     weekdays: 'Według dni tygodnia',
     strongest: 'Twój najmocniejszy dzień: {{weekday}}',
-    totals: { build: 'Ziarnko do ziarnka', break: 'Co zapisano' },
+    totals: {
+      build: 'Ziarnko do ziarnka',
+      break: 'Co zapisano',
+    },
     average: 'Średnio w dniu z wpisem',
     most: 'Najlepszy dzień, {{date}}',
     unitsApart: 'Ten nawyk miał różne jednostki i każda ma osobną sumę.',
     saves: 'Co ratowało serię',
-    savedBy: { minimum: 'Minimum', days: 'Wybaczony dzień', weeks: 'Wybaczony tydzień' },
+    savedBy: {
+      minimum: 'Minimum',
+      days: 'Wybaczony dzień',
+      weeks: 'Wybaczony tydzień',
+    },
     minimumDetail: 'Wystarczyła odrobina',
     forgivenDetail: 'Powrót w samą porę',
     times_one: '{{count, number}} raz',
@@ -566,7 +610,10 @@ export const texts = {
     forgiven_few: 'Wybaczono {{count, number}} razy, ostatnio: {{date}}',
     forgiven_many: 'Wybaczono {{count, number}} razy, ostatnio: {{date}}',
     forgiven_other: 'Wybaczono {{count, number}} raza, ostatnio: {{date}}',
-    recent: { days: 'Ostatnie dni', weeks: 'Ostatnie tygodnie' },
+    recent: {
+      days: 'Ostatnie dni',
+      weeks: 'Ostatnie tygodnie',
+    },
     earlier: 'Pokaż wcześniejsze',
     week: '{{done, number}} z {{times, number}}',
     effects: {
@@ -597,7 +644,10 @@ export const texts = {
     emptyTitle: 'Jeszcze nie ma o czym opowiadać',
     emptyBody: 'Do podsumowania potrzeba choć jednego zaliczonego dnia.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'Moje zaliczone dni', break: 'Moje dni bez wpadki' },
+    showedUp: {
+      build: 'Moje zaliczone dni',
+      break: 'Moje dni bez wpadki',
+    },
     marks_one: '{{count, number}} wpis',
     marks_few: '{{count, number}} wpisy',
     marks_many: '{{count, number}} wpisów',
@@ -630,7 +680,10 @@ export const texts = {
     pages_many: '{{count, number}} stron',
     pages_other: '{{count, number}} strony',
     paper: 'Papier',
-    papers: { a4: 'A4', letter: 'Letter' },
+    papers: {
+      a4: 'A4',
+      letter: 'Letter',
+    },
     onePerPage: 'Jeden pierścień na stronę',
     all: 'Wszystkie nawyki',
     habitsNote: 'Jeśli nic nie wybierzesz, dostaniesz pierścień do ręcznego podpisania.',
@@ -989,7 +1042,11 @@ export const texts = {
     resume: 'Wznów',
     resumeFor: 'Wznów stoper: {{name}}',
     stop: 'Stop',
-    reached: { minimum: 'Minimum osiągnięte', target: 'Cel osiągnięty', limit: 'Limit wyczerpany' },
+    reached: {
+      minimum: 'Minimum osiągnięte',
+      target: 'Cel osiągnięty',
+      limit: 'Limit wyczerpany',
+    },
     runsOn: 'Liczy dalej, gdy wyjdziesz z aplikacji.',
     goesTo: 'Te minuty trafią do dnia włączenia stopera ({{date}}).',
     silent: 'Powiadomienia są wyłączone, więc stoper da znać tylko przy otwartej aplikacji.',
@@ -1007,8 +1064,15 @@ export const texts = {
   },
   health: {
     title: 'Dane zdrowotne',
-    services: { appleHealth: 'Apple Zdrowie', healthConnect: 'Health Connect' },
-    sources: { steps: 'Kroki', sleep: 'Sen', workouts: 'Treningi' },
+    services: {
+      appleHealth: 'Apple Zdrowie',
+      healthConnect: 'Health Connect',
+    },
+    sources: {
+      steps: 'Kroki',
+      sleep: 'Sen',
+      workouts: 'Treningi',
+    },
     off: 'Wył.',
     offHint: 'Wybierz źródło, a nawyk będzie uzupełniał się sam.',
     offHintFree: 'Z Pro ten nawyk może uzupełniać się sam.',
@@ -1090,18 +1154,42 @@ export const texts = {
     },
     everything: 'Wszystko w Pro',
     features: {
-      habits: { title: 'Nawyki bez limitu', detail: 'Budowanie, rzucanie i wyzwania' },
-      crews: { title: 'Więcej ekip', detail: 'Załóż własną i dołącz do drugiej' },
+      habits: {
+        title: 'Nawyki bez limitu',
+        detail: 'Budowanie, rzucanie i wyzwania',
+      },
+      crews: {
+        title: 'Więcej ekip',
+        detail: 'Załóż własną i dołącz do drugiej',
+      },
       reminders: {
         title: 'Przypomnienia o każdym nawyku',
         detail: 'O wybranej godzinie, w wybrane dni',
       },
-      timer: { title: 'Stoper', detail: 'Do nawyków liczonych w minutach' },
-      order: { title: 'Własna kolejność', detail: 'Na każdym ekranie i widżecie' },
-      themes: { title: 'Siedem dodatkowych motywów', detail: 'Każdy w wersji jasnej i ciemnej' },
-      health: { title: 'Dane zdrowotne', detail: 'Kroki, sen i treningi wpisują się same' },
-      recaps: { title: 'Relacje', detail: 'Twoje miesiące, lata i wyzwania' },
-      widgets: { title: 'Więcej widżetów', detail: 'Twój rok i ekran blokady iPhone’a' },
+      timer: {
+        title: 'Stoper',
+        detail: 'Do nawyków liczonych w minutach',
+      },
+      order: {
+        title: 'Własna kolejność',
+        detail: 'Na każdym ekranie i widżecie',
+      },
+      themes: {
+        title: 'Siedem dodatkowych motywów',
+        detail: 'Każdy w wersji jasnej i ciemnej',
+      },
+      health: {
+        title: 'Dane zdrowotne',
+        detail: 'Kroki, sen i treningi wpisują się same',
+      },
+      recaps: {
+        title: 'Relacje',
+        detail: 'Twoje miesiące, lata i wyzwania',
+      },
+      widgets: {
+        title: 'Więcej widżetów',
+        detail: 'Twój rok i ekran blokady iPhone’a',
+      },
     },
     promise: 'Jeśli Pro wygaśnie, nic nie zniknie i nie stracisz żadnej serii.',
     plans: 'Pakiety',
@@ -1151,7 +1239,10 @@ export const texts = {
       android:
         'Po potwierdzeniu opłata zostanie pobrana z Twojego konta Google Play. Subskrypcja odnawia się w tej samej cenie, chyba że anulujesz ją przed końcem okresu. Możesz nią zarządzać lub ją anulować w sekcji Subskrypcje w Google Play.',
     },
-    links: { terms: 'Regulamin', privacy: 'Polityka prywatności' },
+    links: {
+      terms: 'Regulamin',
+      privacy: 'Polityka prywatności',
+    },
     linkFailed: 'Nie udało się otworzyć strony.',
     restore: 'Przywróć zakupy',
     restored: 'Zakup przywrócony',
@@ -1292,7 +1383,11 @@ export const texts = {
   board: {
     members: 'Skład ekipy',
     me: 'Ty',
-    you: { open: 'Twoja kolej', full: 'Udało Ci się', minimum: 'Masz minimum' },
+    you: {
+      open: 'Twoja kolej',
+      full: 'Udało Ci się',
+      minimum: 'Masz minimum',
+    },
     showedUp_one: 'Dziś zaliczone: {{count, number}} z {{members, number}}',
     showedUp_few: 'Dziś zaliczone: {{count, number}} z {{members, number}}',
     showedUp_many: 'Dziś zaliczone: {{count, number}} z {{members, number}}',
@@ -1627,9 +1722,18 @@ export const texts = {
       freeDay: 'Dziś nic w planie',
       freeDayBody: 'Ciesz się wolnym dniem.',
     },
-    month: { name: 'Miesiąc', about: 'Pierścienie tego miesiąca, z cząstką na każdy dzień.' },
-    year: { name: 'Rok', about: 'Twój rok, z kratką na każdy dzień.' },
-    streak: { name: 'Seria', about: 'Twoja najdłuższa trwająca seria.' },
+    month: {
+      name: 'Miesiąc',
+      about: 'Pierścienie tego miesiąca, z cząstką na każdy dzień.',
+    },
+    year: {
+      name: 'Rok',
+      about: 'Twój rok, z kratką na każdy dzień.',
+    },
+    streak: {
+      name: 'Seria',
+      about: 'Twoja najdłuższa trwająca seria.',
+    },
     crew: {
       name: 'Ekipa',
       about: 'Dzisiejsze postępy ekipy i jej zdjęcia.',

@@ -14,7 +14,13 @@ export const texts = {
     more: 'Mais',
     loading: 'Carregando',
   },
-  tabs: { today: 'Hoje', month: 'Mês', year: 'Ano', crews: 'Turmas', settings: 'Ajustes' },
+  tabs: {
+    today: 'Hoje',
+    month: 'Mês',
+    year: 'Ano',
+    crews: 'Turmas',
+    settings: 'Ajustes',
+  },
   units: {
     slips: 'deslizes',
     pages: {
@@ -66,7 +72,11 @@ export const texts = {
       allowance: '{{done, number}} de até {{count, number}} {{unit}}',
     },
   },
-  goal: { atMost: 'No máximo {{amount}}', stop: 'Nenhuma vez', minimum: 'Mínimo: {{amount}}' },
+  goal: {
+    atMost: 'No máximo {{amount}}',
+    stop: 'Nenhuma vez',
+    minimum: 'Mínimo: {{amount}}',
+  },
   schedule: {
     daily: 'Todo dia',
     timesPerWeek_one: '{{count, number}} vez por semana',
@@ -90,8 +100,17 @@ export const texts = {
     upcoming: 'Ainda por vir',
     outside: 'Não acompanhado',
   },
-  breakOutcome: { full: 'Cumprido', missed: 'Deslize', lapsed: 'Sem check-in' },
-  status: { full: 'Feito', minimum: 'Mínimo', rest: 'Descanso', missed: 'Não feito' },
+  breakOutcome: {
+    full: 'Cumprido',
+    missed: 'Deslize',
+    lapsed: 'Sem check-in',
+  },
+  status: {
+    full: 'Feito',
+    minimum: 'Mínimo',
+    rest: 'Descanso',
+    missed: 'Não feito',
+  },
   streak: {
     none: 'Ainda sem sequência',
     days: {
@@ -187,6 +206,7 @@ export const texts = {
     summary:
       'feito: {{full, number}}, mínimo: {{minimum, number}}, descanso: {{rest, number}}, não feito: {{missed, number}}',
     ring: '{{name}}, {{period}}: {{summary}}',
+    missedEnds: 'Encerra a sequência',
   },
   editor: {
     newTitle: 'Novo hábito',
@@ -194,7 +214,11 @@ export const texts = {
     name: 'Nome',
     namePlaceholder: 'Ler, alongar, sem açúcar…',
     kind: 'Tipo',
-    kinds: { build: 'Cultivar', break: 'Largar', challenge: 'Desafio' },
+    kinds: {
+      build: 'Cultivar',
+      break: 'Largar',
+      challenge: 'Desafio',
+    },
     kindHints: {
       build: 'Algo para fazer com regularidade.',
       break: 'Algo para largar ou manter dentro de um limite.',
@@ -335,10 +359,15 @@ export const texts = {
     showedUp_many: 'Você marcou presença em {{count, number}} de dias.',
     showedUp_other: 'Você marcou presença em {{count, number}} dias.',
     finish: 'Continuar',
+    keep: 'Manter como hábito',
   },
   settings: {
     appearance: 'Aparência',
-    appearances: { system: 'Sistema', light: 'Clara', dark: 'Escura' },
+    appearances: {
+      system: 'Sistema',
+      light: 'Clara',
+      dark: 'Escura',
+    },
     habits: 'Hábitos',
     data: 'Seus dados',
     dataNote:
@@ -426,8 +455,7 @@ export const texts = {
       'A data deste celular parece errada. Seu histórico está a salvo. Acerte a data para continuar marcando.',
     habitGone: 'Este hábito não existe mais.',
     noFreeSlot: 'Não há mais vagas no plano grátis. Arquive um hábito primeiro.',
-    kindSettled:
-      'Um hábito com histórico não pode mudar entre “Cultivar” e “Largar”. Adicione um novo.',
+    kindSettled: 'Um hábito com histórico não muda de tipo. Adicione um novo.',
     endInPast: 'Escolha hoje ou uma data futura.',
   },
   errors: {
@@ -467,22 +495,38 @@ export const texts = {
     rate_other: '{{done, number}} de {{count, number}} dias',
     nothingDue: 'Nada previsto',
     named: '{{name}}: {{value}}',
-    trend: { build: 'Sua constância', break: 'Com que frequência você cumpriu' },
+    trend: {
+      build: 'Sua constância',
+      break: 'Com que frequência você cumpriu',
+    },
     trendNote: 'Dias de descanso e pausas nunca contam contra você.',
     scale: 'Período de cada barra',
-    scales: { weeks: 'Por semana', months: 'Por mês' },
+    scales: {
+      weeks: 'Por semana',
+      months: 'Por mês',
+    },
     earlier: 'Antes',
     later: 'Depois',
-    split: { build: 'Completos e mínimos', break: 'Dias cumpridos e deslizes' },
+    split: {
+      build: 'Completos e mínimos',
+      break: 'Dias cumpridos e deslizes',
+    },
     full: 'Completo',
     weekdays: 'Por dia da semana',
     strongest: 'Seu dia mais forte: {{weekday}}',
-    totals: { build: 'Somando tudo', break: 'O que você registrou' },
+    totals: {
+      build: 'Somando tudo',
+      break: 'O que você registrou',
+    },
     average: 'Média por dia registrado',
     most: 'Melhor dia, {{date}}',
     unitsApart: 'Este hábito já teve mais de uma unidade, e cada uma tem seu próprio total.',
     saves: 'O que salvou sua sequência',
-    savedBy: { minimum: 'O mínimo', days: 'Um dia perdoado', weeks: 'Uma semana perdoada' },
+    savedBy: {
+      minimum: 'O mínimo',
+      days: 'Um dia perdoado',
+      weeks: 'Uma semana perdoada',
+    },
     minimumDetail: 'Um pouco já bastou',
     forgivenDetail: 'Você voltou a tempo',
     times_one: '{{count, number}} vez',
@@ -537,7 +581,10 @@ export const texts = {
     forgiven_one: '{{count, number}} falta perdoada: {{date}}',
     forgiven_many: '{{count, number}} de faltas perdoadas. A última: {{date}}',
     forgiven_other: '{{count, number}} faltas perdoadas. A última: {{date}}',
-    recent: { days: 'Últimos dias', weeks: 'Últimas semanas' },
+    recent: {
+      days: 'Últimos dias',
+      weeks: 'Últimas semanas',
+    },
     earlier: 'Ver anteriores',
     week: '{{done, number}} de {{times, number}}',
     effects: {
@@ -568,7 +615,10 @@ export const texts = {
     emptyTitle: 'Ainda sem história para contar',
     emptyBody: 'A retrospectiva precisa de pelo menos um dia cumprido.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'Dias em que marquei presença', break: 'Dias sem deslize' },
+    showedUp: {
+      build: 'Dias em que marquei presença',
+      break: 'Dias sem deslize',
+    },
     marks_one: '{{count, number}} check-in',
     marks_many: '{{count, number}} de check-ins',
     marks_other: '{{count, number}} check-ins',
@@ -597,7 +647,10 @@ export const texts = {
     pages_many: '{{count, number}} de páginas',
     pages_other: '{{count, number}} páginas',
     paper: 'Papel',
-    papers: { a4: 'A4', letter: 'Carta' },
+    papers: {
+      a4: 'A4',
+      letter: 'Carta',
+    },
     onePerPage: 'Um anel por página',
     all: 'Todos os hábitos',
     habitsNote: 'Se não escolher nenhum, sai um anel para você dar nome à mão.',
@@ -920,7 +973,11 @@ export const texts = {
     resume: 'Retomar',
     resumeFor: 'Retomar o cronômetro de {{name}}',
     stop: 'Parar',
-    reached: { minimum: 'Mínimo atingido', target: 'Meta atingida', limit: 'Limite atingido' },
+    reached: {
+      minimum: 'Mínimo atingido',
+      target: 'Meta atingida',
+      limit: 'Limite atingido',
+    },
     runsOn: 'Ele continua contando quando você sai do app.',
     goesTo: 'Estes minutos vão para o dia em que ele começou: {{date}}.',
     silent: 'As notificações estão desativadas, então o cronômetro só avisa com o app aberto.',
@@ -939,8 +996,15 @@ export const texts = {
   },
   health: {
     title: 'Dados de saúde',
-    services: { appleHealth: 'Saúde da Apple', healthConnect: 'Conexão Saúde' },
-    sources: { steps: 'Passos', sleep: 'Sono', workouts: 'Treinos' },
+    services: {
+      appleHealth: 'Saúde da Apple',
+      healthConnect: 'Conexão Saúde',
+    },
+    sources: {
+      steps: 'Passos',
+      sleep: 'Sono',
+      workouts: 'Treinos',
+    },
     off: 'Não',
     offHint: 'Escolha uma opção e este hábito se preenche sozinho.',
     offHintFree: 'Com o Pro, este hábito pode se preencher sozinho.',
@@ -1025,14 +1089,38 @@ export const texts = {
         title: 'Hábitos ilimitados',
         detail: 'Cultive uns, largue outros e encare desafios',
       },
-      crews: { title: 'Mais turmas', detail: 'Crie a sua e entre em mais uma' },
-      reminders: { title: 'Lembretes por hábito', detail: 'Por horário e dia da semana' },
-      timer: { title: 'Cronômetro', detail: 'Para hábitos medidos em minutos' },
-      order: { title: 'Sua própria ordem', detail: 'Em todas as telas e widgets' },
-      themes: { title: 'Mais sete temas', detail: 'Cada um em claro e escuro' },
-      health: { title: 'Dados de saúde', detail: 'Passos, sono e treinos já preenchidos' },
-      recaps: { title: 'Stories', detail: 'Seus meses, anos e desafios' },
-      widgets: { title: 'Mais widgets', detail: 'Seu ano e a Tela Bloqueada do iPhone' },
+      crews: {
+        title: 'Mais turmas',
+        detail: 'Crie a sua e entre em mais uma',
+      },
+      reminders: {
+        title: 'Lembretes por hábito',
+        detail: 'Por horário e dia da semana',
+      },
+      timer: {
+        title: 'Cronômetro',
+        detail: 'Para hábitos medidos em minutos',
+      },
+      order: {
+        title: 'Sua própria ordem',
+        detail: 'Em todas as telas e widgets',
+      },
+      themes: {
+        title: 'Mais sete temas',
+        detail: 'Cada um em claro e escuro',
+      },
+      health: {
+        title: 'Dados de saúde',
+        detail: 'Passos, sono e treinos já preenchidos',
+      },
+      recaps: {
+        title: 'Stories',
+        detail: 'Seus meses, anos e desafios',
+      },
+      widgets: {
+        title: 'Mais widgets',
+        detail: 'Seu ano e a Tela Bloqueada do iPhone',
+      },
     },
     promise: 'Se o Pro acabar, nada é excluído e nenhuma sequência se perde.',
     plans: 'Planos',
@@ -1081,7 +1169,10 @@ export const texts = {
       android:
         'O pagamento é cobrado na sua conta do Google Play quando você confirma. A assinatura é renovada pelo mesmo preço, a menos que você cancele antes do fim do período. Gerencie ou cancele em Assinaturas, no Google Play.',
     },
-    links: { terms: 'Termos de uso', privacy: 'Política de privacidade' },
+    links: {
+      terms: 'Termos de uso',
+      privacy: 'Política de privacidade',
+    },
     linkFailed: 'Não foi possível abrir a página.',
     restore: 'Restaurar compras',
     restored: 'Compra restaurada',
@@ -1217,7 +1308,11 @@ export const texts = {
   board: {
     members: 'Membros',
     me: 'Você',
-    you: { open: 'Sua vez', full: 'Você conseguiu', minimum: 'Você fez o mínimo' },
+    you: {
+      open: 'Sua vez',
+      full: 'Você conseguiu',
+      minimum: 'Você fez o mínimo',
+    },
     showedUp_one: '{{count, number}} de {{members, number}} cumpriu hoje',
     showedUp_many: '{{count, number}} de {{members, number}} cumpriram hoje',
     showedUp_other: '{{count, number}} de {{members, number}} cumpriram hoje',
@@ -1543,9 +1638,18 @@ export const texts = {
       freeDay: 'Nada para hoje',
       freeDayBody: 'Aproveite a folga.',
     },
-    month: { name: 'Mês', about: 'Os anéis deste mês, com uma fatia por dia.' },
-    year: { name: 'Ano', about: 'Seu ano, com um quadradinho por dia.' },
-    streak: { name: 'Sequência', about: 'Sua maior sequência em andamento.' },
+    month: {
+      name: 'Mês',
+      about: 'Os anéis deste mês, com uma fatia por dia.',
+    },
+    year: {
+      name: 'Ano',
+      about: 'Seu ano, com um quadradinho por dia.',
+    },
+    streak: {
+      name: 'Sequência',
+      about: 'Sua maior sequência em andamento.',
+    },
     crew: {
       name: 'Turma',
       about: 'Quem cumpriu hoje e as fotos da turma.',

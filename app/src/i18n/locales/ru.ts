@@ -14,7 +14,13 @@ export const texts = {
     more: 'Больше',
     loading: 'Загрузка',
   },
-  tabs: { today: 'Сегодня', month: 'Месяц', year: 'Год', crews: 'Команды', settings: 'Настройки' },
+  tabs: {
+    today: 'Сегодня',
+    month: 'Месяц',
+    year: 'Год',
+    crews: 'Команды',
+    settings: 'Настройки',
+  },
   units: {
     slips: 'срывов',
     pages: {
@@ -73,7 +79,11 @@ export const texts = {
       allowance: '{{done, number}} при лимите {{count, number}} {{unit}}',
     },
   },
-  goal: { atMost: 'Максимум {{amount}}', stop: 'Полный отказ', minimum: 'Минимум {{amount}}' },
+  goal: {
+    atMost: 'Максимум {{amount}}',
+    stop: 'Полный отказ',
+    minimum: 'Минимум {{amount}}',
+  },
   schedule: {
     daily: 'Каждый день',
     timesPerWeek_one: '{{count, number}} раз в неделю',
@@ -99,8 +109,17 @@ export const texts = {
     upcoming: 'Ещё впереди',
     outside: 'Не отслеживается',
   },
-  breakOutcome: { full: 'Без срыва', missed: 'Срыв', lapsed: 'Без отметки' },
-  status: { full: 'Сделано', minimum: 'Минимум', rest: 'Отдых', missed: 'Пропуск' },
+  breakOutcome: {
+    full: 'Без срыва',
+    missed: 'Срыв',
+    lapsed: 'Без отметки',
+  },
+  status: {
+    full: 'Сделано',
+    minimum: 'Минимум',
+    rest: 'Отдых',
+    missed: 'Пропуск',
+  },
   streak: {
     none: 'Серии пока нет',
     days: {
@@ -203,6 +222,7 @@ export const texts = {
     summary:
       'сделано — {{full, number}}, минимум — {{minimum, number}}, отдых — {{rest, number}}, пропущено — {{missed, number}}',
     ring: '{{name}}, {{period}}: {{summary}}',
+    missedEnds: 'Прервёт серию',
   },
   editor: {
     newTitle: 'Новая привычка',
@@ -210,7 +230,11 @@ export const texts = {
     name: 'Название',
     namePlaceholder: 'Чтение, растяжка, без сахара…',
     kind: 'Тип',
-    kinds: { build: 'Полезная', break: 'Вредная', challenge: 'Челлендж' },
+    kinds: {
+      build: 'Полезная',
+      break: 'Вредная',
+      challenge: 'Челлендж',
+    },
     kindHints: {
       build: 'То, что вы хотите делать регулярно.',
       break: 'То, что вы хотите бросить или ограничить.',
@@ -355,10 +379,15 @@ export const texts = {
     showedUp_many: 'На вашем счету {{count, number}} дней.',
     showedUp_other: 'На вашем счету {{count, number}} дня.',
     finish: 'Продолжить',
+    keep: 'Сделать привычкой',
   },
   settings: {
     appearance: 'Оформление',
-    appearances: { system: 'Авто', light: 'Светлое', dark: 'Тёмное' },
+    appearances: {
+      system: 'Авто',
+      light: 'Светлое',
+      dark: 'Тёмное',
+    },
     habits: 'Привычки',
     data: 'Ваши данные',
     dataNote:
@@ -451,8 +480,7 @@ export const texts = {
       'Похоже, на телефоне неверная дата. История в сохранности. Исправьте дату, чтобы снова ставить отметки.',
     habitGone: 'Этой привычки больше нет.',
     noFreeSlot: 'На бесплатном тарифе больше нет места. Сначала уберите одну привычку в архив.',
-    kindSettled:
-      'Привычку с историей нельзя превратить из полезной во вредную и наоборот. Добавьте новую.',
+    kindSettled: 'У привычки с историей нельзя сменить тип. Добавьте новую.',
     endInPast: 'Выберите сегодняшний день или более поздний.',
   },
   errors: {
@@ -493,22 +521,38 @@ export const texts = {
     rate_other: '{{done, number}} из {{count, number}} дня',
     nothingDue: 'В плане ничего не было',
     named: '{{name}}: {{value}}',
-    trend: { build: 'Как часто получалось', break: 'Как часто вы держались' },
+    trend: {
+      build: 'Как часто получалось',
+      break: 'Как часто вы держались',
+    },
     trendNote: 'Дни отдыха и паузы не портят статистику.',
     scale: 'Период одного столбца',
-    scales: { weeks: 'По неделям', months: 'По месяцам' },
+    scales: {
+      weeks: 'По неделям',
+      months: 'По месяцам',
+    },
     earlier: 'Раньше',
     later: 'Позже',
-    split: { build: 'Полностью и минимум', break: 'Дни без срыва и срывы' },
+    split: {
+      build: 'Полностью и минимум',
+      break: 'Дни без срыва и срывы',
+    },
     full: 'Полностью',
     weekdays: 'По дням недели',
     strongest: 'Ваш лучший день — {{weekday}}',
-    totals: { build: 'Сколько набралось', break: 'Что вы записали' },
+    totals: {
+      build: 'Сколько набралось',
+      break: 'Что вы записали',
+    },
     average: 'В среднем за день с записью',
     most: 'Лучший день, {{date}}',
     unitsApart: 'У этой привычки менялись единицы, и для каждой свой итог.',
     saves: 'Что спасало серию',
-    savedBy: { minimum: 'Минимум', days: 'Прощённый день', weeks: 'Прощённая неделя' },
+    savedBy: {
+      minimum: 'Минимум',
+      days: 'Прощённый день',
+      weeks: 'Прощённая неделя',
+    },
     minimumDetail: 'Хватило и малого',
     forgivenDetail: 'Вы вовремя вернулись',
     times_one: '{{count, number}} раз',
@@ -568,7 +612,10 @@ export const texts = {
     forgiven_few: 'Прощено {{count, number}} раза, последний: {{date}}',
     forgiven_many: 'Прощено {{count, number}} раз, последний: {{date}}',
     forgiven_other: 'Прощено {{count, number}} раза, последний: {{date}}',
-    recent: { days: 'Последние дни', weeks: 'Последние недели' },
+    recent: {
+      days: 'Последние дни',
+      weeks: 'Последние недели',
+    },
     earlier: 'Показать более ранние',
     week: '{{done, number}} из {{times, number}}',
     effects: {
@@ -599,7 +646,10 @@ export const texts = {
     emptyTitle: 'Подводить итоги пока рано',
     emptyBody: 'Для итогов нужен хотя бы один выполненный день.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'Дни, когда у меня получилось', break: 'Мои дни без срывов' },
+    showedUp: {
+      build: 'Дни, когда у меня получилось',
+      break: 'Мои дни без срывов',
+    },
     marks_one: '{{count, number}} отметка',
     marks_few: '{{count, number}} отметки',
     marks_many: '{{count, number}} отметок',
@@ -632,7 +682,10 @@ export const texts = {
     pages_many: '{{count, number}} страниц',
     pages_other: '{{count, number}} страницы',
     paper: 'Бумага',
-    papers: { a4: 'A4', letter: 'Letter' },
+    papers: {
+      a4: 'A4',
+      letter: 'Letter',
+    },
     onePerPage: 'По кольцу на страницу',
     all: 'Все привычки',
     habitsNote: 'Если ничего не выбрать, кольцо можно будет подписать от руки.',
@@ -1001,7 +1054,11 @@ export const texts = {
     resume: 'Продолжить',
     resumeFor: 'Возобновить таймер: {{name}}',
     stop: 'Стоп',
-    reached: { minimum: 'Минимум сделан', target: 'Цель достигнута', limit: 'Лимит исчерпан' },
+    reached: {
+      minimum: 'Минимум сделан',
+      target: 'Цель достигнута',
+      limit: 'Лимит исчерпан',
+    },
     runsOn: 'Отсчёт продолжится, даже если выйти из приложения.',
     goesTo: 'Эти минуты запишутся на день запуска таймера ({{date}}).',
     silent: 'Уведомления выключены, поэтому таймер подаст сигнал, только если приложение открыто.',
@@ -1020,8 +1077,15 @@ export const texts = {
   },
   health: {
     title: 'Данные о здоровье',
-    services: { appleHealth: 'Apple Здоровье', healthConnect: 'Здоровье и спорт' },
-    sources: { steps: 'Шаги', sleep: 'Сон', workouts: 'Тренировки' },
+    services: {
+      appleHealth: 'Apple Здоровье',
+      healthConnect: 'Здоровье и спорт',
+    },
+    sources: {
+      steps: 'Шаги',
+      sleep: 'Сон',
+      workouts: 'Тренировки',
+    },
     off: 'Выкл.',
     offHint: 'Выберите источник, и привычка будет отмечаться сама.',
     offHintFree: 'С Pro эта привычка может отмечаться сама.',
@@ -1107,14 +1171,38 @@ export const texts = {
         title: 'Привычки без ограничений',
         detail: 'Заводите, бросайте, проходите челленджи',
       },
-      crews: { title: 'Больше команд', detail: 'Создайте свою и вступите во вторую' },
-      reminders: { title: 'Напоминания для каждой привычки', detail: 'По времени и дням недели' },
-      timer: { title: 'Таймер', detail: 'Для привычек со счётом в минутах' },
-      order: { title: 'Свой порядок', detail: 'На всех экранах и в виджетах' },
-      themes: { title: 'Ещё семь тем', detail: 'В светлом и тёмном варианте' },
-      health: { title: 'Данные о здоровье', detail: 'Автозапись шагов, сна и тренировок' },
-      recaps: { title: 'Итоги в сторис', detail: 'Ваши месяцы, годы и челленджи' },
-      widgets: { title: 'Больше виджетов', detail: 'Ваш год и экран блокировки iPhone' },
+      crews: {
+        title: 'Больше команд',
+        detail: 'Создайте свою и вступите во вторую',
+      },
+      reminders: {
+        title: 'Напоминания для каждой привычки',
+        detail: 'По времени и дням недели',
+      },
+      timer: {
+        title: 'Таймер',
+        detail: 'Для привычек со счётом в минутах',
+      },
+      order: {
+        title: 'Свой порядок',
+        detail: 'На всех экранах и в виджетах',
+      },
+      themes: {
+        title: 'Ещё семь тем',
+        detail: 'В светлом и тёмном варианте',
+      },
+      health: {
+        title: 'Данные о здоровье',
+        detail: 'Автозапись шагов, сна и тренировок',
+      },
+      recaps: {
+        title: 'Итоги в сторис',
+        detail: 'Ваши месяцы, годы и челленджи',
+      },
+      widgets: {
+        title: 'Больше виджетов',
+        detail: 'Ваш год и экран блокировки iPhone',
+      },
     },
     promise: 'Если Pro закончится, ничего не удалится и все серии сохранятся.',
     plans: 'Тарифы',
@@ -1163,7 +1251,10 @@ export const texts = {
       android:
         'Оплата спишется с вашего аккаунта Google Play после подтверждения. Подписка продлевается по той же цене, если не отменить её до конца периода. Изменить или отменить её можно в разделе «Подписки» в Google Play.',
     },
-    links: { terms: 'Условия использования', privacy: 'Политика конфиденциальности' },
+    links: {
+      terms: 'Условия использования',
+      privacy: 'Политика конфиденциальности',
+    },
     linkFailed: 'Не удалось открыть страницу.',
     restore: 'Восстановить покупки',
     restored: 'Покупка восстановлена',
@@ -1303,7 +1394,11 @@ export const texts = {
   board: {
     members: 'Участники',
     me: 'Вы',
-    you: { open: 'Ваша очередь', full: 'Вы справились', minimum: 'Вы сделали минимум' },
+    you: {
+      open: 'Ваша очередь',
+      full: 'Вы справились',
+      minimum: 'Вы сделали минимум',
+    },
     showedUp_one: 'Сегодня справились: {{count, number}} из {{members, number}}',
     showedUp_few: 'Сегодня справились: {{count, number}} из {{members, number}}',
     showedUp_many: 'Сегодня справились: {{count, number}} из {{members, number}}',
@@ -1643,9 +1738,18 @@ export const texts = {
       freeDay: 'На сегодня планов нет',
       freeDayBody: 'Хорошего отдыха.',
     },
-    month: { name: 'Месяц', about: 'Кольца этого месяца, по дольке на каждый день.' },
-    year: { name: 'Год', about: 'Ваш год, по клетке на каждый день.' },
-    streak: { name: 'Серия', about: 'Самая длинная из ваших текущих серий.' },
+    month: {
+      name: 'Месяц',
+      about: 'Кольца этого месяца, по дольке на каждый день.',
+    },
+    year: {
+      name: 'Год',
+      about: 'Ваш год, по клетке на каждый день.',
+    },
+    streak: {
+      name: 'Серия',
+      about: 'Самая длинная из ваших текущих серий.',
+    },
     crew: {
       name: 'Команда',
       about: 'Кто сегодня справился, и фото команды.',

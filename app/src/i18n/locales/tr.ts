@@ -13,7 +13,13 @@ export const texts = {
     more: 'Artır',
     loading: 'Yükleniyor',
   },
-  tabs: { today: 'Bugün', month: 'Ay', year: 'Yıl', crews: 'Ekipler', settings: 'Ayarlar' },
+  tabs: {
+    today: 'Bugün',
+    month: 'Ay',
+    year: 'Yıl',
+    crews: 'Ekipler',
+    settings: 'Ayarlar',
+  },
   units: {
     slips: 'kaçamak',
     pages: {
@@ -58,7 +64,11 @@ export const texts = {
       allowance: '{{done, number}} {{unit}} (en çok {{count, number}})',
     },
   },
-  goal: { atMost: 'En çok {{amount}}', stop: 'Hiç yapmamak', minimum: 'Minimum {{amount}}' },
+  goal: {
+    atMost: 'En çok {{amount}}',
+    stop: 'Hiç yapmamak',
+    minimum: 'Minimum {{amount}}',
+  },
   schedule: {
     daily: 'Her gün',
     timesPerWeek_one: 'Haftada {{count, number}} kez',
@@ -80,8 +90,17 @@ export const texts = {
     upcoming: 'Günü gelmedi',
     outside: 'Takip dışı',
   },
-  breakOutcome: { full: 'Başarılı', missed: 'Kaçamak', lapsed: 'Bildirilmedi' },
-  status: { full: 'Yapıldı', minimum: 'Minimum', rest: 'Dinlenme', missed: 'Kaçırıldı' },
+  breakOutcome: {
+    full: 'Başarılı',
+    missed: 'Kaçamak',
+    lapsed: 'Bildirilmedi',
+  },
+  status: {
+    full: 'Yapıldı',
+    minimum: 'Minimum',
+    rest: 'Dinlenme',
+    missed: 'Kaçırıldı',
+  },
   streak: {
     none: 'Henüz seri yok',
     days: {
@@ -170,6 +189,7 @@ export const texts = {
     summary:
       '{{full, number}} tam, {{minimum, number}} minimum, {{rest, number}} dinlenme, {{missed, number}} kaçırılan gün',
     ring: '{{name}}, {{period}}: {{summary}}',
+    missedEnds: 'Seriyi bitirir',
   },
   editor: {
     newTitle: 'Yeni alışkanlık',
@@ -177,7 +197,11 @@ export const texts = {
     name: 'Ad',
     namePlaceholder: 'Kitap oku, esneme yap, şekeri bırak…',
     kind: 'Tür',
-    kinds: { build: 'Edin', break: 'Bırak', challenge: 'Meydan oku' },
+    kinds: {
+      build: 'Edin',
+      break: 'Bırak',
+      challenge: 'Meydan oku',
+    },
     kindHints: {
       build: 'Düzenli yapmak istediğin bir şey.',
       break: 'Bırakmak ya da sınırlamak istediğin bir şey.',
@@ -311,10 +335,15 @@ export const texts = {
     showedUp_one: '{{count, number}} gün emek verdin.',
     showedUp_other: '{{count, number}} gün emek verdin.',
     finish: 'Devam et',
+    keep: 'Alışkanlık olarak sürdür',
   },
   settings: {
     appearance: 'Görünüm',
-    appearances: { system: 'Sistem', light: 'Açık', dark: 'Koyu' },
+    appearances: {
+      system: 'Sistem',
+      light: 'Açık',
+      dark: 'Koyu',
+    },
     habits: 'Alışkanlıklar',
     data: 'Verilerin',
     dataNote:
@@ -400,8 +429,7 @@ export const texts = {
       'Telefonun tarihi yanlış görünüyor. Geçmişin güvende. İşaretlemeye devam etmek için tarihi düzelt.',
     habitGone: 'Bu alışkanlık artık yok.',
     noFreeSlot: 'Ücretsiz planda yer kalmadı. Önce bir alışkanlığı arşivle.',
-    kindSettled:
-      'Geçmişi olan bir alışkanlıkta edinme ile bırakma arasında geçiş yapılamaz. Yeni bir alışkanlık ekle.',
+    kindSettled: 'Geçmişi olan bir alışkanlığın türü değişmez. Yeni bir tane ekle.',
     endInPast: 'Bugünü ya da sonraki bir günü seç.',
   },
   errors: {
@@ -440,22 +468,38 @@ export const texts = {
     rate_other: '{{done, number}}/{{count, number}} gün',
     nothingDue: 'Program boştu',
     named: '{{name}}: {{value}}',
-    trend: { build: 'Ne sıklıkta yaptın?', break: 'Ne sıklıkta başardın?' },
+    trend: {
+      build: 'Ne sıklıkta yaptın?',
+      break: 'Ne sıklıkta başardın?',
+    },
     trendNote: 'Dinlenme günleri ve aralar oranını asla düşürmez.',
     scale: 'Her çubuğun gösterdiği süre',
-    scales: { weeks: 'Haftalık', months: 'Aylık' },
+    scales: {
+      weeks: 'Haftalık',
+      months: 'Aylık',
+    },
     earlier: 'Öncesi',
     later: 'Sonrası',
-    split: { build: 'Tam ve minimum', break: 'Başarılı günler ve kaçamaklar' },
+    split: {
+      build: 'Tam ve minimum',
+      break: 'Başarılı günler ve kaçamaklar',
+    },
     full: 'Tam',
     weekdays: 'Günlere göre',
     strongest: 'En güçlü günün: {{weekday}}',
-    totals: { build: 'Damlaya damlaya göl olur', break: 'Kaydettiklerin' },
+    totals: {
+      build: 'Damlaya damlaya göl olur',
+      break: 'Kaydettiklerin',
+    },
     average: 'Kayıtlı günlerin ortalaması',
     most: 'En iyi gün, {{date}}',
     unitsApart: 'Bu alışkanlıkta birden fazla birim kullanıldı. Her birinin toplamı ayrı.',
     saves: 'Serini kurtaranlar',
-    savedBy: { minimum: 'Minimum', days: 'Affedilen gün', weeks: 'Affedilen hafta' },
+    savedBy: {
+      minimum: 'Minimum',
+      days: 'Affedilen gün',
+      weeks: 'Affedilen hafta',
+    },
     minimumDetail: 'Azı bile yetti',
     forgivenDetail: 'Zamanında geri döndün',
     times_one: '{{count, number}} kez',
@@ -505,7 +549,10 @@ export const texts = {
     },
     forgiven_one: '{{count, number}} kez affedildi: {{date}}',
     forgiven_other: '{{count, number}} kez affedildi, en son: {{date}}',
-    recent: { days: 'Son günler', weeks: 'Son haftalar' },
+    recent: {
+      days: 'Son günler',
+      weeks: 'Son haftalar',
+    },
     earlier: 'Öncekileri göster',
     week: '{{done, number}}/{{times, number}}',
     effects: {
@@ -536,7 +583,10 @@ export const texts = {
     emptyTitle: 'Henüz anlatacak hikâye yok',
     emptyBody: 'Özet için alışkanlığını en az bir gün yapmış olmalısın.',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: 'Emek verdiğim günler', break: 'Başardığım günler' },
+    showedUp: {
+      build: 'Emek verdiğim günler',
+      break: 'Başardığım günler',
+    },
     marks_one: '{{count, number}} işaret',
     marks_other: '{{count, number}} işaret',
     habits_one: '{{count, number}} alışkanlık',
@@ -561,7 +611,10 @@ export const texts = {
     pages_one: '{{count, number}} sayfa',
     pages_other: '{{count, number}} sayfa',
     paper: 'Kâğıt',
-    papers: { a4: 'A4', letter: 'Letter' },
+    papers: {
+      a4: 'A4',
+      letter: 'Letter',
+    },
     onePerPage: 'Her sayfaya bir halka',
     all: 'Tüm alışkanlıklar',
     habitsNote: 'Hiçbirini seçmezsen adını elle yazacağın bir halka hazırlanır.',
@@ -840,7 +893,11 @@ export const texts = {
     resume: 'Sürdür',
     resumeFor: '{{name}} için kronometreyi sürdür',
     stop: 'Bitir',
-    reached: { minimum: 'Minimuma ulaştın', target: 'Hedefe ulaştın', limit: 'Sınıra ulaştın' },
+    reached: {
+      minimum: 'Minimuma ulaştın',
+      target: 'Hedefe ulaştın',
+      limit: 'Sınıra ulaştın',
+    },
     runsOn: 'Uygulamadan çıksan da saymaya devam eder.',
     goesTo: 'Bu dakikalar, kronometrenin başladığı {{date}} gününe eklenir.',
     silent: 'Bildirimler kapalı olduğu için kronometre yalnızca uygulama açıkken haber verebilir.',
@@ -858,8 +915,15 @@ export const texts = {
   },
   health: {
     title: 'Sağlık verileri',
-    services: { appleHealth: 'Apple Sağlık', healthConnect: 'Health Connect' },
-    sources: { steps: 'Adım', sleep: 'Uyku', workouts: 'Antrenman' },
+    services: {
+      appleHealth: 'Apple Sağlık',
+      healthConnect: 'Health Connect',
+    },
+    sources: {
+      steps: 'Adım',
+      sleep: 'Uyku',
+      workouts: 'Antrenman',
+    },
     off: 'Kapalı',
     offHint: 'Birini seç, bu alışkanlık kendiliğinden dolsun.',
     offHintFree: 'Pro ile bu alışkanlık kendiliğinden dolabilir.',
@@ -940,15 +1004,42 @@ export const texts = {
     },
     everything: 'Pro’da neler var?',
     features: {
-      habits: { title: 'Sınırsız alışkanlık', detail: 'Edin, bırak, kendine meydan oku' },
-      crews: { title: 'Daha fazla ekip', detail: 'Kendi ekibini kur, ikinci bir ekibe katıl' },
-      reminders: { title: 'Her alışkanlığa hatırlatıcı', detail: 'Saate ve haftanın gününe göre' },
-      timer: { title: 'Kronometre', detail: 'Dakikayla ölçülen alışkanlıklar için' },
-      order: { title: 'Kendi sıralaman', detail: 'Her ekranda ve widget’ta' },
-      themes: { title: 'Yedi tema daha', detail: 'Hepsi açık ve koyu seçenekli' },
-      health: { title: 'Sağlık verileri', detail: 'Adım, uyku ve antrenmanlar otomatik işlenir' },
-      recaps: { title: 'Hikâyeler', detail: 'Ayların, yılların ve meydan okumaların' },
-      widgets: { title: 'Daha fazla widget', detail: 'Yıl görünümü ve iPhone’un kilitli ekranı' },
+      habits: {
+        title: 'Sınırsız alışkanlık',
+        detail: 'Edin, bırak, kendine meydan oku',
+      },
+      crews: {
+        title: 'Daha fazla ekip',
+        detail: 'Kendi ekibini kur, ikinci bir ekibe katıl',
+      },
+      reminders: {
+        title: 'Her alışkanlığa hatırlatıcı',
+        detail: 'Saate ve haftanın gününe göre',
+      },
+      timer: {
+        title: 'Kronometre',
+        detail: 'Dakikayla ölçülen alışkanlıklar için',
+      },
+      order: {
+        title: 'Kendi sıralaman',
+        detail: 'Her ekranda ve widget’ta',
+      },
+      themes: {
+        title: 'Yedi tema daha',
+        detail: 'Hepsi açık ve koyu seçenekli',
+      },
+      health: {
+        title: 'Sağlık verileri',
+        detail: 'Adım, uyku ve antrenmanlar otomatik işlenir',
+      },
+      recaps: {
+        title: 'Hikâyeler',
+        detail: 'Ayların, yılların ve meydan okumaların',
+      },
+      widgets: {
+        title: 'Daha fazla widget',
+        detail: 'Yıl görünümü ve iPhone’un kilitli ekranı',
+      },
     },
     promise: 'Pro sona ererse hiçbir şey silinmez, hiçbir seri bozulmaz.',
     plans: 'Planlar',
@@ -999,7 +1090,10 @@ export const texts = {
       android:
         'Onayladığında ücret Google Play hesabından alınır. Dönem bitmeden iptal etmezsen abonelik aynı fiyatla yenilenir. Aboneliğini Google Play’deki Abonelikler bölümünden yönetebilir ya da iptal edebilirsin.',
     },
-    links: { terms: 'Kullanım koşulları', privacy: 'Gizlilik politikası' },
+    links: {
+      terms: 'Kullanım koşulları',
+      privacy: 'Gizlilik politikası',
+    },
     linkFailed: 'Sayfa açılamadı.',
     restore: 'Satın alımları geri yükle',
     restored: 'Satın alımın geri yüklendi',
@@ -1130,7 +1224,11 @@ export const texts = {
   board: {
     members: 'Üyeler',
     me: 'Sen',
-    you: { open: 'Sıra sende', full: 'Başardın', minimum: 'Minimumu yaptın' },
+    you: {
+      open: 'Sıra sende',
+      full: 'Başardın',
+      minimum: 'Minimumu yaptın',
+    },
     showedUp_one: 'Bugün {{count, number}}/{{members, number}} kişi başardı',
     showedUp_other: 'Bugün {{count, number}}/{{members, number}} kişi başardı',
     there: 'Orada {{weekday}}',
@@ -1444,9 +1542,18 @@ export const texts = {
       freeDay: 'Bugün program boş',
       freeDayBody: 'Günün tadını çıkar.',
     },
-    month: { name: 'Ay', about: 'Bu ayın halkaları, her güne bir dilim.' },
-    year: { name: 'Yıl', about: 'Bütün yılın, her güne bir kare.' },
-    streak: { name: 'Seri', about: 'Devam eden en uzun serin.' },
+    month: {
+      name: 'Ay',
+      about: 'Bu ayın halkaları, her güne bir dilim.',
+    },
+    year: {
+      name: 'Yıl',
+      about: 'Bütün yılın, her güne bir kare.',
+    },
+    streak: {
+      name: 'Seri',
+      about: 'Devam eden en uzun serin.',
+    },
     crew: {
       name: 'Ekip',
       about: 'Bugün başaranlar ve fotoğrafları.',

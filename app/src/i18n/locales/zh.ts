@@ -13,7 +13,13 @@ export const texts = {
     more: '增加',
     loading: '正在加载',
   },
-  tabs: { today: '今天', month: '月度', year: '年度', crews: '小队', settings: '设置' },
+  tabs: {
+    today: '今天',
+    month: '月度',
+    year: '年度',
+    crews: '小队',
+    settings: '设置',
+  },
   units: {
     slips: '次破例',
     pages: {
@@ -51,7 +57,11 @@ export const texts = {
       allowance: '{{done, number}} / 上限 {{count, number}} {{unit}}',
     },
   },
-  goal: { atMost: '最多 {{amount}}', stop: '完全戒除', minimum: '保底 {{amount}}' },
+  goal: {
+    atMost: '最多 {{amount}}',
+    stop: '完全戒除',
+    minimum: '保底 {{amount}}',
+  },
   schedule: {
     daily: '每天',
     timesPerWeek_other: '每周 {{count, number}} 次',
@@ -71,8 +81,17 @@ export const texts = {
     upcoming: '还没到',
     outside: '不在记录期内',
   },
-  breakOutcome: { full: '守住了', missed: '破例了', lapsed: '未打卡' },
-  status: { full: '完成', minimum: '保底', rest: '休息', missed: '未完成' },
+  breakOutcome: {
+    full: '守住了',
+    missed: '破例了',
+    lapsed: '未打卡',
+  },
+  status: {
+    full: '完成',
+    minimum: '保底',
+    rest: '休息',
+    missed: '未完成',
+  },
   streak: {
     none: '暂无连续记录',
     days: {
@@ -153,6 +172,7 @@ export const texts = {
     summary:
       '完成 {{full, number}} 天，保底 {{minimum, number}} 天，休息 {{rest, number}} 天，未完成 {{missed, number}} 天',
     ring: '{{name}}，{{period}}：{{summary}}',
+    missedEnds: '连续记录将中断',
   },
   editor: {
     newTitle: '新建习惯',
@@ -160,7 +180,11 @@ export const texts = {
     name: '名称',
     namePlaceholder: '阅读、拉伸、戒糖…',
     kind: '类型',
-    kinds: { build: '养成', break: '戒除', challenge: '挑战' },
+    kinds: {
+      build: '养成',
+      break: '戒除',
+      challenge: '挑战',
+    },
     kindHints: {
       build: '想长期坚持的事。',
       break: '想戒掉或有所节制的事。',
@@ -286,10 +310,15 @@ export const texts = {
     dates: '{{from}}至{{to}}',
     showedUp_other: '你一共坚持了 {{count, number}} 天。',
     finish: '继续',
+    keep: '作为习惯继续',
   },
   settings: {
     appearance: '外观',
-    appearances: { system: '跟随系统', light: '浅色', dark: '深色' },
+    appearances: {
+      system: '跟随系统',
+      light: '浅色',
+      dark: '深色',
+    },
     habits: '习惯',
     data: '我的数据',
     dataNote: '你的习惯保存在本机。手机自带的备份包含这些习惯，但不含登录信息和小队照片。',
@@ -365,7 +394,7 @@ export const texts = {
     clockWrong: '手机的日期似乎不对。历史记录不受影响，校准日期后即可继续打卡。',
     habitGone: '此习惯已不存在。',
     noFreeSlot: '免费版名额已满，请先归档一个习惯。',
-    kindSettled: '已有记录的习惯不能在“养成”和“戒除”之间切换，请新建一个习惯。',
+    kindSettled: '已有记录的习惯不能更改类型，请新建一个。',
     endInPast: '请选择今天或之后的日期。',
   },
   errors: {
@@ -403,22 +432,38 @@ export const texts = {
     rate_other: '{{done, number}}/{{count, number}} 天',
     nothingDue: '无需打卡',
     named: '{{name}}：{{value}}',
-    trend: { build: '坚持的比例', break: '守住的比例' },
+    trend: {
+      build: '坚持的比例',
+      break: '守住的比例',
+    },
     trendNote: '休息日和暂停不会拉低比例。',
     scale: '图表的统计周期',
-    scales: { weeks: '按周', months: '按月' },
+    scales: {
+      weeks: '按周',
+      months: '按月',
+    },
     earlier: '上一时段',
     later: '下一时段',
-    split: { build: '完成与保底', break: '守住与破例' },
+    split: {
+      build: '完成与保底',
+      break: '守住与破例',
+    },
     full: '完成',
     weekdays: '星期分布',
     strongest: '状态最好的一天：{{weekday}}',
-    totals: { build: '积少成多', break: '记录的总量' },
+    totals: {
+      build: '积少成多',
+      break: '记录的总量',
+    },
     average: '有记录时的日均',
     most: '单日最佳（{{date}}）',
     unitsApart: '此习惯用过不止一种单位，各单位分别累计。',
     saves: '是什么保住了连续记录',
-    savedBy: { minimum: '保底', days: '宽限的一天', weeks: '宽限的一周' },
+    savedBy: {
+      minimum: '保底',
+      days: '宽限的一天',
+      weeks: '宽限的一周',
+    },
     minimumDetail: '做了一点，就没有中断',
     forgivenDetail: '你及时回来了',
     times_other: '{{count, number}} 次',
@@ -462,7 +507,10 @@ export const texts = {
       break: '在下一个打卡日守住，就能开启连续记录。',
     },
     forgiven_other: '已宽限 {{count, number}} 次，最近一次：{{date}}',
-    recent: { days: '最近几天', weeks: '最近几周' },
+    recent: {
+      days: '最近几天',
+      weeks: '最近几周',
+    },
     earlier: '查看更早记录',
     week: '{{done, number}}/{{times, number}} 次',
     effects: {
@@ -492,7 +540,10 @@ export const texts = {
     emptyTitle: '故事还没开始',
     emptyBody: '至少坚持一天，才能生成回顾。',
     signature: 'Habit Tracker Crews',
-    showedUp: { build: '我坚持的天数', break: '我守住的天数' },
+    showedUp: {
+      build: '我坚持的天数',
+      break: '我守住的天数',
+    },
     marks_other: '{{count, number}} 次打卡',
     habits_other: '{{count, number}} 个习惯',
     ofDue: '占应打卡天数的 {{percent, number}}%',
@@ -513,7 +564,10 @@ export const texts = {
     preview: '第 {{page, number}} 页预览，共 {{pages, number}} 页',
     pages_other: '{{count, number}} 页',
     paper: '纸张',
-    papers: { a4: 'A4', letter: 'Letter' },
+    papers: {
+      a4: 'A4',
+      letter: 'Letter',
+    },
     onePerPage: '每页一个圆环',
     all: '所有习惯',
     habitsNote: '不选择习惯，会得到一个可手写名称的圆环。',
@@ -737,7 +791,11 @@ export const texts = {
     resume: '继续',
     resumeFor: '继续“{{name}}”的计时',
     stop: '结束',
-    reached: { minimum: '已达到保底', target: '已达到目标', limit: '已达到上限' },
+    reached: {
+      minimum: '已达到保底',
+      target: '已达到目标',
+      limit: '已达到上限',
+    },
     runsOn: '离开应用后也会继续计时。',
     goesTo: '这段时长将计入开始计时的那天：{{date}}。',
     silent: '通知已关闭，计时器只能在应用打开时提示你。',
@@ -755,8 +813,15 @@ export const texts = {
   },
   health: {
     title: '健康数据',
-    services: { appleHealth: 'Apple 健康', healthConnect: '健康数据共享' },
-    sources: { steps: '步数', sleep: '睡眠', workouts: '锻炼' },
+    services: {
+      appleHealth: 'Apple 健康',
+      healthConnect: '健康数据共享',
+    },
+    sources: {
+      steps: '步数',
+      sleep: '睡眠',
+      workouts: '锻炼',
+    },
     off: '关闭',
     offHint: '选择一项，此习惯就会自动打卡。',
     offHintFree: '开通 Pro 后，此习惯可以自动打卡。',
@@ -835,15 +900,42 @@ export const texts = {
     },
     everything: 'Pro 全部权益',
     features: {
-      habits: { title: '习惯数量不限', detail: '养成、戒除、挑战，随心添加' },
-      crews: { title: '更多小队', detail: '自己创建，还能加入第二个' },
-      reminders: { title: '每个习惯单独提醒', detail: '按时间和星期设置' },
-      timer: { title: '计时器', detail: '适合按分钟记录的习惯' },
-      order: { title: '自定义排序', detail: '所有页面和小组件都适用' },
-      themes: { title: '七款额外主题', detail: '每款都有浅色和深色' },
-      health: { title: '健康数据', detail: '自动记录步数、睡眠和锻炼' },
-      recaps: { title: '故事回顾', detail: '每个月、每一年、每次挑战' },
-      widgets: { title: '更多小组件', detail: '年度小组件和 iPhone 锁定屏幕' },
+      habits: {
+        title: '习惯数量不限',
+        detail: '养成、戒除、挑战，随心添加',
+      },
+      crews: {
+        title: '更多小队',
+        detail: '自己创建，还能加入第二个',
+      },
+      reminders: {
+        title: '每个习惯单独提醒',
+        detail: '按时间和星期设置',
+      },
+      timer: {
+        title: '计时器',
+        detail: '适合按分钟记录的习惯',
+      },
+      order: {
+        title: '自定义排序',
+        detail: '所有页面和小组件都适用',
+      },
+      themes: {
+        title: '七款额外主题',
+        detail: '每款都有浅色和深色',
+      },
+      health: {
+        title: '健康数据',
+        detail: '自动记录步数、睡眠和锻炼',
+      },
+      recaps: {
+        title: '故事回顾',
+        detail: '每个月、每一年、每次挑战',
+      },
+      widgets: {
+        title: '更多小组件',
+        detail: '年度小组件和 iPhone 锁定屏幕',
+      },
     },
     promise: 'Pro 到期后，数据不会删除，连续记录也不会丢失。',
     plans: '方案',
@@ -892,7 +984,10 @@ export const texts = {
       android:
         '确认购买后，将从你的 Google Play 账号扣款。除非在当前周期结束前取消，否则订阅将按相同价格自动续费。你可以在 Google Play 的“订阅”中管理或取消。',
     },
-    links: { terms: '使用条款', privacy: '隐私政策' },
+    links: {
+      terms: '使用条款',
+      privacy: '隐私政策',
+    },
     linkFailed: '无法打开该页面。',
     restore: '恢复购买',
     restored: '已恢复购买',
@@ -1009,7 +1104,11 @@ export const texts = {
   board: {
     members: '成员',
     me: '我',
-    you: { open: '该你啦', full: '你做到了', minimum: '你做到了保底' },
+    you: {
+      open: '该你啦',
+      full: '你做到了',
+      minimum: '你做到了保底',
+    },
     showedUp_other: '今天 {{count, number}}/{{members, number}} 人已打卡',
     there: '当地是{{weekday}}',
     lastSeven: '最近七天：{{summary}}',
@@ -1277,7 +1376,11 @@ export const texts = {
     open_other: '{{count, number}} 条举报待处理',
     emptyTitle: '没有待处理的举报',
     emptyBody: '被举报的照片、评论和成员会出现在这里，等你处理。',
-    kinds: { photo: '被举报的照片', comment: '被举报的评论', member: '被举报的成员' },
+    kinds: {
+      photo: '被举报的照片',
+      comment: '被举报的评论',
+      member: '被举报的成员',
+    },
     reasonTimes: '{{reason}}（{{times, number}} 次）',
     keep: '保留',
     remove: '移除',
@@ -1299,9 +1402,18 @@ export const texts = {
       freeDay: '今天无需打卡',
       freeDayBody: '好好休息一天吧。',
     },
-    month: { name: '月度', about: '本月的圆环，一天一格。' },
-    year: { name: '年度', about: '你的一整年，一天一个小方格。' },
-    streak: { name: '连续记录', about: '你正在保持的最长连续记录。' },
+    month: {
+      name: '月度',
+      about: '本月的圆环，一天一格。',
+    },
+    year: {
+      name: '年度',
+      about: '你的一整年，一天一个小方格。',
+    },
+    streak: {
+      name: '连续记录',
+      about: '你正在保持的最长连续记录。',
+    },
     crew: {
       name: '小队',
       about: '看看今天谁打了卡，发了什么照片。',

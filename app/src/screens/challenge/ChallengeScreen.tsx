@@ -17,6 +17,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { HabitGone } from '../HabitGone';
+import { useGate } from '../paywall/useGate';
 import { RecapButton } from '../recap/RecapButton';
 import { Confetti } from './Confetti';
 
@@ -30,7 +31,8 @@ export function ChallengeScreen({ route }: ScreenProps<'Challenge'>) {
 }
 
 function Challenge({ tracked, end }: { tracked: Tracked; end: Day }) {
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'Challenge'>['navigation']>();
+  const gate = useGate();
   const { ports } = usePhone();
   const words = useWords();
   const { t, format } = words;
@@ -45,14 +47,15 @@ function Challenge({ tracked, end }: { tracked: Tracked; end: Day }) {
   );
   const { done } = attendanceOf(outcomes);
   const closed = hasClosedRing(habit, tracked.history, today);
+  const earned = closed && done > 0;
   const period = t('challenge.dates', {
     from: format.date(span.from, 'dated'),
     to: format.date(end, 'dated'),
   });
 
   useEffect(() => {
-    if (closed) ports.haptics('success');
-  }, [closed, ports]);
+    if (earned) ports.haptics('success');
+  }, [earned, ports]);
 
   return (
     <Screen
@@ -60,7 +63,7 @@ function Challenge({ tracked, end }: { tracked: Tracked; end: Day }) {
       footer={
         closed && (
           <>
-            <RecapButton of={{ period: 'challenge', habitId: habit.id }} />
+            {earned && <RecapButton of={{ period: 'challenge', habitId: habit.id }} />}
             <Button label={t('challenge.finish')} onPress={() => navigation.goBack()} />
           </>
         )
@@ -89,7 +92,7 @@ function Challenge({ tracked, end }: { tracked: Tracked; end: Day }) {
             <RingFigure large figure={done} caption={t('month.of', { due: outcomes.length })} />
           </HabitRing>
         </DrawingSurface>
-        {closed && <Confetti />}
+        {earned && <Confetti />}
       </View>
       <Text role="heading" variant="title" centered>
         {closed
@@ -100,6 +103,15 @@ function Challenge({ tracked, end }: { tracked: Tracked; end: Day }) {
         {t('challenge.showedUp', { count: done })}
       </Text>
       <Legend />
+      {closed && (
+        <Button
+          tone="plain"
+          label={t('challenge.keep')}
+          onPress={() =>
+            gate('habits', () => navigation.replace('HabitEditor', { sequelTo: habit.id }))
+          }
+        />
+      )}
     </Screen>
   );
 }

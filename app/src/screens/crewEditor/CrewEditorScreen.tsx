@@ -142,7 +142,7 @@ export function CrewEditorScreen({ navigation, route: { params } }: ScreenProps<
         {crew || shared ? (
           kind === 'challenge' && <LengthSection footing={footing} />
         ) : (
-          <KindFields footing={footing} allows={() => true} />
+          <KindFields footing={footing} />
         )}
         <GoalFields />
         <ScheduleFields footing={footing} lived={crew?.habit.schedules} />

@@ -1,4 +1,4 @@
-import { MAX_COUNT, type Goal } from '@crews/core';
+import { MAX_COUNT, stepOf, type Goal } from '@crews/core';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { describeUnit } from '../../i18n/describe';
@@ -9,11 +9,6 @@ import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { FONTS, TYPE } from '../../ui/theme';
 import type { DayForm } from './useDayForm';
-
-function stepOf(goal: Goal): number {
-  if (goal.type !== 'count') return 1;
-  return goal.step || (goal.unit === 'steps' ? 500 : 1);
-}
 
 export function CountCard({
   goal,
@@ -31,7 +26,7 @@ export function CountCard({
         value={form.mark.count ?? 0}
         range={{ min: 0, max: MAX_COUNT }}
         disabled={disabled}
-        onStep={(direction) => form.act({ type: 'add', amount: direction * stepOf(goal) })}
+        onStep={(direction) => form.add(direction * stepOf(goal))}
       >
         <Input
           label={words.t('day.count')}

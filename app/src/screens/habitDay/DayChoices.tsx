@@ -8,14 +8,19 @@ import { Text } from '../../ui/Text';
 import { GAP, RADIUS, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-function choicesFor(words: Words, goal: Goal): { status: Status; title: string; detail: string }[] {
+function choicesFor(
+  words: Words,
+  goal: Goal,
+  missEndsStreak: boolean,
+): { status: Status; title: string; detail: string }[] {
   const { t } = words;
   const target = describeGoal(words, goal) ?? t('day.fullDetail');
+  const missed = missEndsStreak ? t('day.missedEnds') : t('day.missedDetail');
   const rest = { status: 'rest', title: t('status.rest'), detail: t('day.restDetail') } as const;
   if (isBreakGoal(goal)) {
     return [
       { status: 'full', title: t('breakOutcome.full'), detail: target },
-      { status: 'missed', title: t('breakOutcome.missed'), detail: t('day.missedDetail') },
+      { status: 'missed', title: t('breakOutcome.missed'), detail: missed },
       rest,
     ];
   }
@@ -24,7 +29,7 @@ function choicesFor(words: Words, goal: Goal): { status: Status; title: string; 
     { status: 'full', title: t('status.full'), detail: target },
     { status: 'minimum', title: t('status.minimum'), detail: minimum ?? t('day.minimumDetail') },
     rest,
-    { status: 'missed', title: t('status.missed'), detail: t('day.missedDetail') },
+    { status: 'missed', title: t('status.missed'), detail: missed },
   ];
 }
 
@@ -32,17 +37,18 @@ interface Props {
   goal: Goal;
   color: string;
   value: Status;
+  missEndsStreak: boolean;
   disabled: boolean;
   /** Pressing the chosen one again gives `unmarked`. */
   onChange: (status: Status) => void;
 }
 
-export function DayChoices({ goal, color, value, disabled, onChange }: Props) {
+export function DayChoices({ goal, color, value, missEndsStreak, disabled, onChange }: Props) {
   const words = useWords();
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={words.t('day.choices')} style={styles.choices}>
-      {choicesFor(words, goal).map(({ status, title, detail }) => {
+      {choicesFor(words, goal, missEndsStreak).map(({ status, title, detail }) => {
         const chosen = status === value;
         return (
           <Touchable

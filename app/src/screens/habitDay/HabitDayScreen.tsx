@@ -1,4 +1,14 @@
-import { closureOf, MAX_NOTE, outcomeOn, ruleOn, standingOf, yearOf, type Day } from '@crews/core';
+import {
+  closureOf,
+  MAX_NOTE,
+  outcomeOn,
+  ruleOn,
+  standingOf,
+  withStatus,
+  yearOf,
+  type Day,
+  type Status,
+} from '@crews/core';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
@@ -6,6 +16,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { saveDay } from '../../commands/mark';
+import { Refusal } from '../../commands/refusal';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useMarking } from '../../hooks/useMarking';
 import { usePhone } from '../../hooks/usePhone';
@@ -15,7 +26,7 @@ import { useWords } from '../../hooks/useWords';
 import { describeChallengeDay, describeOutcome, joinPhrases } from '../../i18n/describe';
 import { describeInvalid } from '../../i18n/describeError';
 import type { ScreenProps } from '../../navigation/routes';
-import { entryOn, type Tracked } from '../../store/tracked';
+import { entryOn, streakOn, type Tracked } from '../../store/tracked';
 import { Button, IconButton } from '../../ui/Button';
 import { FieldError, Input } from '../../ui/Field';
 import { StackHeader } from '../../ui/Header';
@@ -61,6 +72,8 @@ function HabitDay({ navigation, route, tracked }: ScreenProps<'HabitDay'> & { tr
   const closure = closureOf(habit, day, today);
   const outcome = outcomeOn(habit, tracked.history, day, today);
   const takesNotes = standingOf(habit, today) === 'active' && outcome !== 'outside';
+  const streakIf = (status: Status) =>
+    streakOn({ ...tracked, history: withStatus(tracked.history, day, status) }, today).current;
 
   async function goTo(other: Day) {
     if (other !== day && (await mayDiscard())) navigation.setParams({ day: other });
@@ -68,6 +81,12 @@ function HabitDay({ navigation, route, tracked }: ScreenProps<'HabitDay'> & { tr
 
   const save = () =>
     attempt(async () => {
+      if (closure && form.changes.action) {
+        // The day closed while it was open here. Its note can still be saved.
+        await saveDay(store, { habitId, day, note: form.changes.note });
+        form.dropMark();
+        throw new Refusal(closure);
+      }
       const marked = await saveDay(store, { habitId, day, ...form.changes });
       if (marked) offerUndo(habit, marked);
       leave();
@@ -108,7 +127,8 @@ function HabitDay({ navigation, route, tracked }: ScreenProps<'HabitDay'> & { tr
         color={colors.habit[habit.color]}
         value={form.mark.status}
         disabled={closure !== null}
-        onChange={(status) => form.act({ type: 'choose', status })}
+        missEndsStreak={streakIf('missed') === 0 && streakIf('rest') > 0}
+        onChange={form.choose}
       />
       {goal.type !== 'check' && <CountCard goal={goal} form={form} disabled={closure !== null} />}
       {day === today && !closure && (

@@ -5,8 +5,7 @@ import {
   sameMark,
   type Entry,
   type Goal,
-  type Mark,
-  type MarkAction,
+  type Status,
 } from '@crews/core';
 import { useState } from 'react';
 import { useWords } from '../../hooks/useWords';
@@ -14,7 +13,9 @@ import { useWords } from '../../hooks/useWords';
 /** What the user has changed. The rest follows the store, so a mark made elsewhere shows up here. */
 interface Edits {
   date: number;
-  mark?: Mark;
+  /** First this is applied to the stored mark, and then the choice, so no choice costs the count. */
+  count?: number | null;
+  choice?: Status;
   typedCount?: string;
   note?: string;
 }
@@ -27,7 +28,13 @@ export function useDayForm(goal: Goal, entry: Entry) {
   const [edits, setEdits] = useState<Edits>({ date });
   if (edits.date !== date) setEdits({ date });
 
-  const mark = edits.mark ?? entry;
+  const counted =
+    edits.count === undefined
+      ? entry
+      : decideMark(goal, entry, { type: 'count', count: edits.count });
+  const mark = edits.choice
+    ? decideMark(goal, counted, { type: 'choose', status: edits.choice })
+    : counted;
   const note = edits.note ?? entry.note;
   const readCount = (typed: string) => countSchema.nullable().safeParse(format.readCount(typed));
   const countError = readCount(edits.typedCount ?? '').error?.issues[0]?.message;
@@ -45,16 +52,24 @@ export function useDayForm(goal: Goal, entry: Entry) {
     changes,
     unsaved: changes.action !== undefined || changes.note !== undefined || countError !== undefined,
 
-    act(action: MarkAction) {
-      setEdits({ ...edits, mark: decideMark(goal, mark, action), typedCount: undefined });
+    choose(choice: Status) {
+      setEdits({ ...edits, choice, typedCount: undefined });
+    },
+    add(amount: number) {
+      const { status, count } = decideMark(goal, mark, { type: 'add', amount });
+      setEdits({
+        date,
+        note: edits.note,
+        count,
+        choice: status === 'minimum' ? status : undefined,
+      });
     },
     typeCount(typedCount: string) {
       const { success, data: count } = readCount(typedCount);
-      setEdits({
-        ...edits,
-        typedCount,
-        mark: success ? decideMark(goal, mark, { type: 'count', count }) : mark,
-      });
+      setEdits({ ...edits, typedCount, ...(success && { count, choice: undefined }) });
+    },
+    dropMark() {
+      setEdits({ date, note: edits.note });
     },
     typeNote(typed: string) {
       setEdits({ ...edits, note: typed });

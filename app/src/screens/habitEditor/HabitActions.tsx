@@ -20,7 +20,15 @@ import { useGate } from '../paywall/useGate';
 import { PauseSheet } from './PauseSheet';
 
 /** Pause, Archive and Delete. `onMoved` follows a change that takes the habit somewhere else. */
-export function HabitActions({ tracked, onMoved }: { tracked: Tracked; onMoved: () => void }) {
+export function HabitActions({
+  tracked,
+  mayLeave,
+  onMoved,
+}: {
+  tracked: Tracked;
+  mayLeave?: () => Promise<boolean>;
+  onMoved: () => void;
+}) {
   const { store } = usePhone();
   const words = useWords();
   const { t } = words;
@@ -93,7 +101,7 @@ export function HabitActions({ tracked, onMoved }: { tracked: Tracked; onMoved: 
             icon={Archive}
             title={t('archive.action')}
             detail={t('archive.detail')}
-            onPress={archive}
+            onPress={async () => (await mayLeave?.()) !== false && archive()}
           />
         )}
         {standing === 'archived' && !hasEnded(habit, today) && (

@@ -1,11 +1,4 @@
-import {
-  canBecome,
-  draftOf,
-  freshColor,
-  hasMarksBefore,
-  MAX_HABIT_NAME,
-  PLAIN_DRAFT,
-} from '@crews/core';
+import { draftOf, freshColor, hasMarksBefore, MAX_HABIT_NAME, PLAIN_DRAFT } from '@crews/core';
 import { useState } from 'react';
 import { Controller, FormProvider } from 'react-hook-form';
 import { addHabit, updateHabit } from '../../commands/habits';
@@ -25,7 +18,7 @@ import { suggestionOf } from '../today/suggestions';
 import { FormField } from './FormField';
 import { GoalFields } from './GoalFields';
 import { HabitActions } from './HabitActions';
-import { KindFields } from './KindFields';
+import { KindFields, LengthSection } from './KindFields';
 import { ScheduleFields } from './ScheduleFields';
 import { useHabitForm } from './useHabitForm';
 import { CrewFields } from './CrewFields';
@@ -38,8 +31,9 @@ export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEdito
   const { t } = words;
   const today = useToday();
   const attempt = useAttempt();
-  const { habitId, suggestion } = route.params;
+  const { habitId, suggestion, sequelTo } = route.params;
   const tracked = useTracked(habitId ?? '');
+  const challenge = useTracked(sequelTo ?? '')?.habit;
 
   const { form, footing } = useHabitForm(
     tracked
@@ -48,11 +42,12 @@ export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEdito
           ...PLAIN_DRAFT,
           color: freshColor(store.habits.get()),
           ...(suggestion && suggestionOf(words, suggestion)),
+          ...(challenge && { ...draftOf(challenge), kind: 'build', end: null }),
         },
     tracked?.habit,
   );
   const { isDirty, isSubmitting, isSubmitted, isValid } = form.formState;
-  const { leave, leaving } = useUnsavedGuard(isDirty);
+  const { leave, leaving, mayDiscard } = useUnsavedGuard(isDirty);
   const [sharing, setSharing] = useState(false);
   const hasPast = tracked !== undefined && hasMarksBefore(tracked.history, today);
 
@@ -112,10 +107,11 @@ export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEdito
         </Card>
         {!tracked?.habit.crewId && (
           <>
-            <KindFields
-              footing={footing}
-              allows={(kind) => !tracked || canBecome(tracked.habit, kind, tracked.history, today)}
-            />
+            {hasPast ? (
+              tracked.habit.end !== null && <LengthSection footing={footing} />
+            ) : (
+              <KindFields footing={footing} />
+            )}
             <GoalFields />
             <ScheduleFields
               footing={footing}
@@ -128,7 +124,11 @@ export function HabitEditorScreen({ navigation, route }: ScreenProps<'HabitEdito
         <CrewFields habit={tracked?.habit} sharing={sharing} onSharing={setSharing} />
         {tracked && (
           <Section title={t('editor.manage')}>
-            <HabitActions tracked={tracked} onMoved={() => leave(navigation.popToTop)} />
+            <HabitActions
+              tracked={tracked}
+              mayLeave={mayDiscard}
+              onMoved={() => leave(navigation.popToTop)}
+            />
           </Section>
         )}
       </Screen>

@@ -1,4 +1,4 @@
-import { CHALLENGE_LENGTHS, HABIT_KINDS, type HabitKind } from '@crews/core';
+import { CHALLENGE_LENGTHS, HABIT_KINDS } from '@crews/core';
 import { useController } from 'react-hook-form';
 import { useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
@@ -10,20 +10,11 @@ import { FieldError } from '../../ui/Field';
 import { Text } from '../../ui/Text';
 import { lastDayOf, type Footing, type HabitForm } from './habitForm';
 
-export function KindFields({
-  footing,
-  allows,
-}: {
-  footing: Footing;
-  allows: (kind: HabitKind) => boolean;
-}) {
+export function KindFields({ footing }: { footing: Footing }) {
   const { t } = useWords();
   const { field: kind } = useController<HabitForm, 'kind'>({ name: 'kind' });
   return (
-    <Section
-      title={t('editor.kind')}
-      note={HABIT_KINDS.every(allows) ? null : t('refusal.kindSettled')}
-    >
+    <Section title={t('editor.kind')}>
       <Card>
         <Segmented
           label={t('editor.kind')}
@@ -32,7 +23,6 @@ export function KindFields({
           options={HABIT_KINDS.map((value) => ({
             value,
             label: t(`editor.kinds.${value}`),
-            disabled: !allows(value),
           }))}
         />
         <Text variant="detail" color="muted">

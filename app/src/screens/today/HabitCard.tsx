@@ -3,6 +3,7 @@ import {
   decideMark,
   isBreakGoal,
   ruleOn,
+  stepOf,
   type Day,
   type MarkAction,
   type Streak,
@@ -11,7 +12,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useMarking } from '../../hooks/useMarking';
 import { useWords } from '../../hooks/useWords';
-import { describeStreak } from '../../i18n/describe';
+import { describeAmount, describeStreak } from '../../i18n/describe';
 import { entryOn, needsRepair, type Tracked } from '../../store/tracked';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -87,24 +88,29 @@ export function HabitCard({ streak, title, state, warning, quiet, ...onDay }: Pr
   );
 }
 
-const ONE_MORE: MarkAction = { type: 'add', amount: 1 };
-
 /** A break habit's second control. It says beforehand whether one more is a slip. */
 function LogOne({ tracked, day, today }: HabitOnDay) {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { mark } = useMarking();
   const { habit } = tracked;
   const goal = ruleOn(habit.goals, day);
   if (!isBreakGoal(goal) || closureOf(habit, day, today)) return null;
-  const slips = decideMark(goal, entryOn(tracked, day), ONE_MORE).status === 'missed';
+  const amount = stepOf(goal);
+  const oneMore: MarkAction = { type: 'add', amount };
+  const more =
+    goal.type === 'limit' && amount > 1
+      ? `+${describeAmount(words, goal, amount)}`
+      : t('mark.logOne');
+  const slips = decideMark(goal, entryOn(tracked, day), oneMore).status === 'missed';
   return (
     <View style={styles.log}>
       <Button
         small
         tone="quiet"
-        label={slips ? t('mark.logSlip') : t('mark.logOne')}
+        label={slips ? t('mark.logSlip') : more}
         spokenLabel={t(slips ? 'mark.logSlipFor' : 'mark.logOneFor', { name: habit.name })}
-        onPress={() => mark(habit, day, ONE_MORE)}
+        onPress={() => mark(habit, day, oneMore)}
       />
     </View>
   );

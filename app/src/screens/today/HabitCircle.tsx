@@ -7,9 +7,11 @@ import {
   sameMark,
   TAP,
   type Day,
+  type Entry,
   type MarkAction,
 } from '@crews/core';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useMarking } from '../../hooks/useMarking';
 import { usePhone } from '../../hooks/usePhone';
 import { useWords } from '../../hooks/useWords';
@@ -18,11 +20,14 @@ import { entryOn, type Tracked } from '../../store/tracked';
 import { MarkCircle } from '../../ui/MarkCircle';
 import { useTheme } from '../../ui/theme';
 
+const DOUBLE_TAP_MS = 500;
+
 /** A habit's circle with its gestures: tap for done, hold for the minimum. */
 export function HabitCircle({ tracked, day, today }: { tracked: Tracked; day: Day; today: Day }) {
   const navigation = useNavigation();
   const { ports } = usePhone();
   const { colors } = useTheme();
+  const lastTap = useRef<{ at: number; entry: Entry }>(null);
   const { mark } = useMarking();
   const words = useWords();
   const { t } = words;
@@ -51,6 +56,20 @@ export function HabitCircle({ tracked, day, today }: { tracked: Tracked; day: Da
     void mark(habit, day, action);
   }
 
+  function tap() {
+    const now = ports.clock.now();
+    const first = lastTap.current;
+    lastTap.current = { at: now, entry };
+    // A double tap would complete the day and then clear it, with the count that was there.
+    const bounced =
+      first &&
+      now - first.at < DOUBLE_TAP_MS &&
+      first.entry.date === day &&
+      afterTap.status === 'unmarked' &&
+      !step;
+    act(bounced ? { type: 'set', mark: first.entry } : TAP);
+  }
+
   const showsProgress =
     goal.type === 'count' && goal.target > 0 && (entry.status === 'unmarked' || step);
   return (
@@ -62,7 +81,7 @@ export function HabitCircle({ tracked, day, today }: { tracked: Tracked; day: Da
       adds={step !== null}
       fillsOnHold={!breaks}
       dimmed={closureOf(habit, day, today) !== null}
-      onPress={tapOpens ? open : () => act(TAP)}
+      onPress={tapOpens ? open : tap}
       onLongPress={breaks ? open : () => act(HOLD)}
       accessibilityHint={breaks ? undefined : t('mark.holdHint')}
       accessibilityActions={breaks ? [] : [{ name: 'minimum', label: t('status.minimum') }]}

@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { GAP } from '../../ui/theme';
 import { ChallengeFinale } from '../challenge/ChallengeFinale';
 import { useAddHabit } from '../habitEditor/useAddHabit';
+import { AllPaused } from './AllPaused';
 import { DayToggle } from './DayToggle';
 import { FirstHabit } from './FirstHabit';
 import { HabitRow } from './HabitRow';
@@ -81,12 +82,15 @@ function HabitList({ habits, day, today, onYesterday }: ListProps) {
   const { t } = useWords();
   const yesterday = day < today;
   const shown = yesterday ? habits.filter(({ start }) => start <= day) : habits;
-  const due = shown.filter((habit) => standingOf(habit, today) === 'active' && isDueOn(habit, day));
-  const hint = yesterday ? t('today.yesterdayHint') : t('today.hint');
+  const locked = shown.filter((habit) => standingOf(habit, today) === 'locked');
+  const due = shown.filter((habit) => !locked.includes(habit) && isDueOn(habit, day));
+  const notDue = shown.filter((habit) => !locked.includes(habit) && !isDueOn(habit, day));
+  const gestures = due.some(({ kind }) => kind !== 'break') && t('today.hint');
+  const hint = yesterday ? t('today.yesterdayHint') : gestures;
 
   return (
     <List
-      data={[...due, ...shown.filter((habit) => !due.includes(habit))]}
+      data={[...due, ...notDue, ...locked]}
       ListHeaderComponent={
         <View style={styles.top}>
           {isClockWrong(today) && <Notice icon={Clock} text={t('refusal.clockWrong')} />}
@@ -94,11 +98,13 @@ function HabitList({ habits, day, today, onYesterday }: ListProps) {
           <RunningTimers />
           <DayToggle yesterday={yesterday} onChange={onYesterday} />
           <NudgeNotices />
+          <AllPaused habits={habits} today={today} />
         </View>
       }
       renderItem={({ item, index }) => (
         <View style={styles.item}>
-          {index === due.length && (
+          {item === locked[0] && <SectionTitle>{t('today.locked')}</SectionTitle>}
+          {item === notDue[0] && (
             <SectionTitle>
               {yesterday ? t('today.notDueYesterday') : t('today.notDue')}
             </SectionTitle>

@@ -2,6 +2,7 @@ import {
   isBreakGoal,
   isMeasured,
   outcomeOn,
+  periodOn,
   ruleOn,
   standingOf,
   type Day,
@@ -42,6 +43,8 @@ function describeState(words: Words, tracked: Tracked, day: Day, today: Day): st
     case 'paused':
       return describePause(words, habit, day) ?? named;
     case 'open':
+      // A week that has its number asks for nothing more.
+      if (!count && periodOn(habit, tracked.history, day, today)?.verdict === 'hit') return '';
       return progress ?? (isBreakGoal(goal) ? t('today.tapIfKept') : named);
     case 'lapsed':
       return (count && progress) || named;

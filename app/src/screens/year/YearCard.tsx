@@ -3,6 +3,7 @@ import {
   dayOf,
   nearestDay,
   outcomesIn,
+  streakOf,
   yearGridOf,
   yearSpan,
   type Day,
@@ -13,7 +14,6 @@ import { StyleSheet, View } from 'react-native';
 import { useTracked } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { describeOutcomes, joinPhrases } from '../../i18n/describe';
-import { streakOn } from '../../store/tracked';
 import { Card } from '../../ui/Card';
 import { Drawing } from '../../ui/drawing/DrawingSurface';
 import { TapArea } from '../../ui/drawing/TapArea';
@@ -52,7 +52,12 @@ export const YearCard = memo(function YearCard({ titled, habitId, year, today, w
   const { habit } = tracked;
   const span = yearSpan(year);
   const period = format.date(span.from, 'year');
-  const { best, unit } = streakOn(tracked, today);
+  const lived = { from: nearestDay(span, habit.start), to: nearestDay(span, habit.end ?? span.to) };
+  const { best, unit } = streakOf(
+    { ...habit, start: lived.from, end: lived.to },
+    tracked.history,
+    today,
+  );
 
   return (
     <Card style={styles.card}>
@@ -63,7 +68,7 @@ export const YearCard = memo(function YearCard({ titled, habitId, year, today, w
         <Text variant="detail" color="muted">
           {joinPhrases(
             t('year.daysDone', { count: attendanceOf(outcomes).done }),
-            titled === 'habit' && t(`year.best.${unit}`, { count: best }),
+            t(`year.best.${unit}`, { count: best }),
           )}
         </Text>
       </View>
@@ -89,7 +94,7 @@ export const YearCard = memo(function YearCard({ titled, habitId, year, today, w
           onTap={(point) =>
             navigation.navigate('HabitDay', {
               habitId,
-              day: point ? grid.dayAt(point) : nearestDay(span, today),
+              day: nearestDay(lived, point ? grid.dayAt(point) : today),
             })
           }
         >

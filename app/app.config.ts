@@ -1,16 +1,43 @@
+/// <reference types="node" />
+// Expo compiles this file alone. tsx compiles what it imports.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { androidConfig } from './config/android';
+import { withBackupRules } from './config/backupRules';
+import { withHealthPrivacyPolicy } from './config/healthPrivacyPolicy';
+import { iosConfig } from './config/ios';
+import { iosLocales } from './config/languages';
+import { withNarrowedPermissions } from './config/permissions';
+import { libraryPlugins } from './config/plugins';
+import { readSettings } from './config/settings';
+import { version } from './package.json';
+import { LINK_PREFIX } from './src/navigation/links';
+import { widgetPlugins } from './widgetPlugins';
 
-export default {
+const settings = readSettings(process.env);
+
+const config: ExpoConfig = {
   name: 'Habit Tracker Crews',
   slug: 'habit-tracker-crews',
-  version: '1.0.0',
-  scheme: 'habitcrews',
+  version,
+  scheme: LINK_PREFIX.replace('://', ''),
   platforms: ['ios', 'android'],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  plugins: ['expo-sqlite', 'expo-font', '@react-native-community/datetimepicker'],
+  icon: './assets/icon.png',
+  locales: iosLocales,
+  ios: iosConfig(settings),
+  android: androidConfig(settings),
+  plugins: [...libraryPlugins(settings), ...widgetPlugins(settings.APPLE_BUNDLE_ID)],
   extra: {
-    serverUrl: process.env.SERVER_URL ?? 'http://localhost:8090',
-    googleWebClientId: process.env.GOOGLE_WEB_CLIENT_ID ?? '',
-    googleIosClientId: process.env.GOOGLE_IOS_CLIENT_ID ?? '',
+    serverUrl: settings.SERVER_URL,
+    googleWebClientId: settings.GOOGLE_WEB_CLIENT_ID,
+    googleIosClientId: settings.GOOGLE_IOS_CLIENT_ID,
+    eas: { projectId: settings.EAS_PROJECT_ID },
   },
-} satisfies ExpoConfig;
+};
+
+export default withHealthPrivacyPolicy(
+  withBackupRules(withNarrowedPermissions(config)),
+  `${settings.SERVER_URL}/privacy`,
+);

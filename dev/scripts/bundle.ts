@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { EXAMPLE_SETTINGS } from './exampleSettings';
 import { expo, finished, folderOf } from './expo';
 
 /** Exports the production app, and checks in its source maps that no stand-in got into it. */
@@ -8,13 +9,10 @@ const PLATFORMS = ['ios', 'android'];
 
 // Hermes has no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+const platforms = PLATFORMS.flatMap((name) => ['-p', name]);
+// A bundle holds no setting: they reach the app through its native build.
 await finished(
-  expo('app', [
-    'export',
-    ...PLATFORMS.flatMap((name) => ['-p', name]),
-    '--source-maps',
-    ...bytecode,
-  ]),
+  expo('app', ['export', ...platforms, '--source-maps', ...bytecode], { env: EXAMPLE_SETTINGS }),
 );
 
 for (const platform of PLATFORMS) {

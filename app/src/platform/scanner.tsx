@@ -8,7 +8,8 @@ import { active } from './active';
 export const scanner: Scanner = function CameraScanner({ onScan }) {
   const [permission, , readAgain] = useCameraPermissions({ request: true });
   useEffect(() => active.subscribe(() => void readAgain()), [readAgain]);
-  if (!permission) return null;
+  // iOS's own question makes the app inactive, so this is read before the user has answered.
+  if (!permission || permission.status === 'undetermined') return null;
   if (!permission.granted) return <CameraDenied />;
   return (
     <CameraView

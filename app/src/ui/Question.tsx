@@ -1,4 +1,5 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { useWords } from '../hooks/useWords';
 import { Button, type Tone } from './Button';
 import { Sheet } from './Sheet';
@@ -35,12 +36,16 @@ export function QuestionProvider({ children }: { children: ReactNode }) {
   const ask = useCallback<Ask>(
     (question) =>
       new Promise((resolve) => {
+        // A form's keyboard would cover the answers.
+        Keyboard.dismiss();
         setSheet(
           <QuestionSheet
             {...question}
             onAnswer={(value) => {
               setSheet(null);
-              resolve(value);
+              // What iOS opens next, it would open on this sheet, and close along with it.
+              if (Platform.OS === 'ios') requestAnimationFrame(() => resolve(value));
+              else resolve(value);
             }}
           />,
         );

@@ -30,7 +30,7 @@ export function Screen({ header, footer, scroll = true, inTabs, children }: Prop
   };
   return (
     <View style={[styles.fill, edges, { backgroundColor: colors.background }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
         {header}
         <View style={styles.fill}>
           {scroll ? (
@@ -54,5 +54,7 @@ function ToastWhileFocused() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // On a tablet, rows stay short enough to read across.
+  column: { flex: 1, width: '100%', maxWidth: 720, alignSelf: 'center' },
   footer: { padding: GUTTER, paddingTop: 8, gap: 8 },
 });

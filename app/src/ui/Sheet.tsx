@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { GAP, GUTTER, useTheme } from './theme';
@@ -11,16 +18,22 @@ interface Props {
   children: ReactNode;
 }
 
-/** A panel at the bottom of the screen. It is open for as long as it is rendered. */
+/**
+ * A panel at the bottom of the screen. It is open for as long as it is rendered. iOS shows a second
+ * one only from inside the first: to ask from a sheet, put a `QuestionProvider` in it.
+ */
 export function Sheet({ title, body, onClose, children }: Props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const [shown, setShown] = useState(false);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // While one sheet fades out, iOS refuses to show the next, be it ours or the system's.
+      animationType={shown && Platform.OS === 'ios' ? 'none' : 'fade'}
+      onShow={() => setShown(true)}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -53,7 +66,15 @@ export function Sheet({ title, body, onClose, children }: Props) {
 
 const styles = StyleSheet.create({
   shade: { flex: 1, justifyContent: 'flex-end', backgroundColor: '#00000073' },
-  panel: { zIndex: 1, flexGrow: 0, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  panel: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    flexGrow: 0,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+  },
   content: { padding: 20, paddingTop: 24, gap: GAP },
   body: { marginBottom: 8 },
 });

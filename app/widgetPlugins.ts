@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import type iosWidgets from 'expo-widgets/plugin';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
-import { widgets as en } from './src/i18n/locales/en/widgets';
+import { texts as en } from './src/i18n/locales/en';
 import { ALL_WIDGETS, HOME_SCREEN_WIDGETS, WIDGETS } from './src/widgets/catalogue';
 
 /** The shortest period that Android allows. It is what turns a widget past midnight. */

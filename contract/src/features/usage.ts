@@ -44,6 +44,10 @@ export const USAGE_EVENTS = [
   'dayMarked',
   'crewStarted',
   'crewJoined',
+  'nudgeSent',
+  'reactionSent',
+  'photoPosted',
+  'commentPosted',
 ] as const;
 
 const screenSchema = z.enum(SCREEN_NAMES);

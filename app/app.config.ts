@@ -9,10 +9,12 @@ import { iosConfig } from './config/ios';
 import { iosLocales } from './config/languages';
 import { withNarrowedPermissions } from './config/permissions';
 import { libraryPlugins } from './config/plugins';
+import { withPrivateWidgetPictures } from './config/privateWidgetPictures';
 import { readSettings } from './config/settings';
+import { withWidgetNames } from './config/widgetNames';
+import { widgetPlugins } from './config/widgets';
 import { version } from './package.json';
 import { LINK_PREFIX } from './src/navigation/links';
-import { widgetPlugins } from './widgetPlugins';
 
 const settings = readSettings(process.env);
 
@@ -37,7 +39,12 @@ const config: ExpoConfig = {
   },
 };
 
-export default withHealthPrivacyPolicy(
-  withBackupRules(withNarrowedPermissions(config)),
-  `${settings.SERVER_URL}/privacy`,
+export default [
+  withNarrowedPermissions,
+  withBackupRules,
+  withPrivateWidgetPictures,
+  withWidgetNames,
+].reduce(
+  (changed, plugin) => plugin(changed),
+  withHealthPrivacyPolicy(config, `${settings.SERVER_URL}/privacy`),
 );

@@ -1,17 +1,17 @@
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-
-type PermissionTexts = Record<'camera' | 'photos' | 'health', string>;
+import type { texts } from '../src/i18n/locales/en';
 
 const FOLDER = join(__dirname, '../src/i18n/locales');
-const load: (file: string) => { texts: { permissions: PermissionTexts } } =
-  createRequire(__filename);
+const load: (file: string) => { texts: typeof texts } = createRequire(__filename);
 
-const languages = readdirSync(FOLDER).flatMap((file) => /^([a-z]{2})\.ts$/.exec(file)?.[1] ?? []);
+export const languages = readdirSync(FOLDER).flatMap(
+  (file) => /^([a-z]{2})\.ts$/.exec(file)?.[1] ?? [],
+);
 
 // Each system files Simplified Chinese under a name of its own.
-const iosName = (language: string) => (language === 'zh' ? 'zh-Hans' : language);
+export const iosName = (language: string) => (language === 'zh' ? 'zh-Hans' : language);
 const androidName = (language: string) => (language === 'zh' ? 'zh-CN' : language);
 
 /** What the stores list, and what the system offers as this app's language. */
@@ -20,8 +20,8 @@ export const supportedLocales = {
   android: languages.map(androidName),
 };
 
-export function permissionTexts(language: string): PermissionTexts {
-  return load(join(FOLDER, `${language}.ts`)).texts.permissions;
+export function textsOf(language: string): typeof texts {
+  return load(join(FOLDER, `${language}.ts`)).texts;
 }
 
 /** Expo puts each text between quotes as it is. */
@@ -30,7 +30,7 @@ const escaped = (text: string) => JSON.stringify(text).slice(1, -1);
 /** Android words its permission requests itself. */
 export const iosLocales = Object.fromEntries(
   languages.map((language) => {
-    const { camera, photos, health } = permissionTexts(language);
+    const { camera, photos, health } = textsOf(language).permissions;
     const ios = {
       NSCameraUsageDescription: escaped(camera),
       NSPhotoLibraryUsageDescription: escaped(photos),

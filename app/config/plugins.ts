@@ -1,12 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 import { PAPER } from '../src/ui/palette';
-import { permissionTexts, supportedLocales } from './languages';
+import { supportedLocales, textsOf } from './languages';
 import type { Settings } from './settings';
 
 const HEALTH_CONNECT_MIN_SDK = 26;
 
 export function libraryPlugins(settings: Settings): NonNullable<ExpoConfig['plugins']> {
-  const { camera, photos, health } = permissionTexts('en');
+  const { camera, photos, health } = textsOf('en').permissions;
   const silentCamera = { cameraPermission: camera, microphonePermission: false };
   return [
     '@react-native-community/datetimepicker',

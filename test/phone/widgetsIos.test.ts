@@ -45,7 +45,11 @@ async function iPhone(options) {
       this.timeline = structuredClone(entries);
     });
   }
-  const native = { Widget, widgetsDirectory: folder.href, addListener: () => ({ remove() {} }) };
+  const native = {
+    Widget,
+    widgetsDirectory: `${folder.href}ExpoWidgets/`,
+    addListener: () => ({ remove() {} }),
+  };
   const expo = { requireNativeModule: () => native };
   vi.resetModules();
   vi.doMock('expo-widgets', () => library('expo-widgets', 'ios', { expo }));
@@ -161,8 +165,8 @@ test('a photo is copied as a small square, which goes on expiry, a block and sig
   async function copiesAfter(change) {
     change();
     await widgets.refresh();
-    return readdirSync(new URL('crew', folder))
-      .map((name) => picture(new URL(`crew/${name}`, folder)))
+    return readdirSync(new URL('Library/Caches/crew', folder))
+      .map((name) => picture(new URL(`Library/Caches/crew/${name}`, folder)))
       .filter(({ width, height }) => width === 150 && height === 150);
   }
   const linked = () => all('destination', 'crew').map((link) => link.split('/photo/')[1]);
@@ -173,6 +177,6 @@ test('a photo is copied as a small square, which goes on expiry, a block and sig
   expect(await copiesAfter(() => glance.set(aCrew(photos.slice(0, 2))))).toHaveLength(1);
   expect(linked()).toEqual(['broken', 'kept']);
   await copiesAfter(() => glance.set(null));
-  expect(readdirSync(new URL('crew', folder))).toEqual([]);
+  expect(readdirSync(new URL('Library/Caches/crew', folder))).toEqual([]);
   expect(all('text', 'crew')).toContain('Join a crew');
 });

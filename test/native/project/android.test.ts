@@ -89,6 +89,29 @@ test('each widget has its receiver', () => {
   );
 });
 
+test('widgets are named in each language, and only home screens may read their pictures', async () => {
+  const label = application.receiver[0].$['android:label'].replace('@string/', '');
+  for (const [folder, name] of [
+    ['values', 'Today'],
+    ['values-de', 'Heute'],
+  ]) {
+    expect((await xml(`res/${folder}/widgets`)).resources.string).toContainEqual({
+      $: { name: label },
+      _: name,
+    });
+  }
+  const library = `${linkedLibraries('android').get('react-native-android-widget')}/android/src/main/AndroidManifest.xml`;
+  const [exported] = (await XML.readXMLAsync({ path: library })).manifest.application[0].provider;
+  expect(application.provider[0].$).toMatchObject({
+    'android:name': `com.reactnativeandroidwidget${nameOf(exported)}`,
+    'android:authorities': exported.$['android:authorities'],
+    'android:exported': 'false',
+  });
+  expect(text('app/src/main/java/example/crews/android/MainApplication.kt')).toContain(
+    'showWidgetPicturesToLaunchers(this)',
+  );
+});
+
 test('Health Connect has its oldest Android, and a link to the privacy policy', () => {
   expect(text('gradle.properties')).toContain('android.minSdkVersion=26');
   const answering = (action) =>

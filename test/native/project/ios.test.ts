@@ -38,6 +38,18 @@ test('the extension holds every widget, and shares the group, team and version o
   }
 });
 
+test('the extension carries the names of its widgets in each language', () => {
+  const { strings } = JSON.parse(text('ExpoWidgetsTarget/Localizable.xcstrings'));
+  expect(strings.Today.localizations.de.stringUnit.value).toBe('Heute');
+  const [, phase] = /(\w+) \/\* Resources \*\/ = \{[^}]*Localizable\.xcstrings in Resources/.exec(
+    project,
+  );
+  expect(project).toMatch(
+    new RegExp(`ExpoWidgetsTarget \\*/ = \\{\\s*isa = PBXNativeTarget;[^}]*${phase}`),
+  );
+  expect(project).not.toMatch(/xcstrings.*undefined/);
+});
+
 test('it asks for the camera, photos and reading health data, in each language', async () => {
   const purposes = {
     NSCameraUsageDescription: 'camera',

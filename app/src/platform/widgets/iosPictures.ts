@@ -14,8 +14,12 @@ import { drawingPng, photoPng } from './bitmaps';
  * the app group's folder. A file is named after its content, so only what has changed is drawn.
  */
 export function pictureFolder(widget: WidgetName, inks: Record<Scheme, Inks>) {
-  const folder = new Directory(widgetsDirectory, widget);
-  folder.create({ idempotent: true });
+  // Of the app group, only its caches stay out of the phone's backup, as a crew's photos must.
+  const folder = new Directory(
+    widgetsDirectory,
+    widget === 'crew' ? '../Library/Caches/crew' : widget,
+  );
+  folder.create({ idempotent: true, intermediates: true });
   const used = new Set<string>();
   const known = new Map<string, Record<Scheme, string>>();
 

@@ -1,17 +1,16 @@
 import type { ExpoConfig } from 'expo/config';
 import type iosWidgets from 'expo-widgets/plugin';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
-import { texts as en } from './src/i18n/locales/en';
-import { ALL_WIDGETS, HOME_SCREEN_WIDGETS, WIDGETS } from './src/widgets/catalogue';
+import { ALL_WIDGETS, HOME_SCREEN_WIDGETS, WIDGETS } from '../src/widgets/catalogue';
+import { textsOf } from './languages';
+import { androidString } from './widgetNames';
 
 /** The shortest period that Android allows. It is what turns a widget past midnight. */
 const HALF_AN_HOUR_MS = 30 * 60 * 1000;
 
-/**
- * The config plugins that add the widgets, and their background task, to both native projects.
- * Expo compiles only the app config itself, which must import `tsx/cjs` before this file.
- */
+/** The config plugins that add the widgets, and their background task, to both native projects. */
 export function widgetPlugins(bundleId: string): NonNullable<ExpoConfig['plugins']> {
+  const en = textsOf('en');
   const ios: Parameters<typeof iosWidgets>[0] = {
     bundleIdentifier: `${bundleId}.widgets`,
     groupIdentifier: `group.${bundleId}`,
@@ -28,7 +27,7 @@ export function widgetPlugins(bundleId: string): NonNullable<ExpoConfig['plugins
   const android: WithAndroidWidgetsParams = {
     widgets: HOME_SCREEN_WIDGETS.map((name) => ({
       name: WIDGETS[name].nativeName,
-      label: en.widgets[name].name,
+      label: `@string/${androidString(name, 'label')}`,
       description: en.widgets[name].about,
       minWidth: name === 'year' ? '250dp' : '110dp',
       minHeight: '110dp',

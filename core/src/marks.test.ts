@@ -77,7 +77,7 @@ describe('after a goal edit, the mark of today', () => {
   test('keeps its status when the unit changed', () => {
     expect(regrade(done, pages(10), { ...pages(30), unit: 'minutes' })).toEqual({
       status: 'full',
-      count: 30,
+      count: null,
     });
   });
   test('keeps what was logged when a break habit gains or loses its limit', () => {

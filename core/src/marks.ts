@@ -39,7 +39,7 @@ export function regrade(mark: Mark, before: Goal, after: Goal): Mark {
   const comparable =
     isBreakGoal(before) === isBreakGoal(after) &&
     (sameUnit || before.type === 'stop' || after.type === 'stop');
-  if (!comparable) return choose(after, NO_MARK, mark.status);
+  if (!comparable) return { status: choose(after, NO_MARK, mark.status).status, count: null };
   if (mark.count !== null && statusOfCount(before, mark.count) === mark.status) {
     return counted(after, mark.count);
   }

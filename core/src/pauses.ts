@@ -42,7 +42,10 @@ export function startPause(pauses: readonly Pause[], pause: Pause): Pause[] {
 }
 
 /** The paused time before a day. */
-export function pausesBefore(pauses: readonly Pause[], day: Day): Pause[] {
+export function pausesBefore<Paused extends PausedSpan>(
+  pauses: readonly Paused[],
+  day: Day,
+): Paused[] {
   return pauses
     .filter(({ from }) => from < day)
     .map((pause) => ({ ...pause, to: Math.min(pause.to ?? Infinity, day - 1) }));

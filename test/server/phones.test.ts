@@ -1,15 +1,15 @@
 import { signOut } from '@crews/app/src/commands/account';
 import { exportBackup, restoreBackup } from '@crews/app/src/commands/backup';
 import { actInCrew, joinCrew, leaveCrew } from '@crews/app/src/commands/crews';
-import { pauseHabits, resumeHabits } from '@crews/app/src/commands/habits';
+import { archiveHabit, pauseHabits, resumeHabits } from '@crews/app/src/commands/habits';
 import { markDay } from '@crews/app/src/commands/mark';
-import { ACCOUNT, BOARDS } from '@crews/app/src/sync/records';
-import { DAY_MS, SOCKET } from '@crews/contract';
+import { ACCOUNT, BOARDS, FAREWELLS } from '@crews/app/src/sync/records';
+import { DAY_MS } from '@crews/contract';
 import { HOLD, readBackup } from '@crews/core';
 import { coffees, lived } from '@crews/core/habit.fixture';
 import { afterEach, expect, test, vi } from 'vitest';
 import { OFFLINE, ONLINE, syncingPhone } from './syncingPhone';
-import { outcome, useWorld } from './world';
+import { act, outcome, useWorld } from './world';
 
 const world = useWorld();
 const phoneOf = async (person, options) => (await syncingPhone(world, options)).signInAs(person);
@@ -59,7 +59,7 @@ test('one account’s outbox is never sent as another’s, and an offline sign-o
   const phone = await phoneOf(ana);
   const anasToken = tokenOf(phone);
   phone.wire = OFFLINE;
-  await phone.mark(crewId);
+  const { habitId } = await phone.mark(crewId);
   await signOut(phone);
   expect(phone.store.records(BOARDS).get().size).toBe(0);
 
@@ -72,8 +72,15 @@ test('one account’s outbox is never sent as another’s, and an offline sign-o
     await phone.days(crewId),
   ]).toEqual([[], [], []]);
 
-  await phone.signInAs(ana);
+  await markDay(phone.store, {
+    habitId,
+    day: world.today(),
+    action: { type: 'choose', status: 'missed' },
+  });
+  await archiveHabit(phone.store, habitId);
+  for (const person of [ana, ben, ana]) await phone.signInAs(person);
   expect(await onServer(ana, crewId)).toMatchObject([{ status: 'full' }]);
+  expect([phone.habit(crewId).id, phone.store.habits.get().length]).toEqual([habitId, 2]);
 });
 
 test('neither a refused action nor a failing one holds up the rest', async () => {
@@ -143,6 +150,54 @@ test('leaving offline and joining again ends in the crew, with one habit', async
   expect(phone.store.habits.get()).toMatchObject([{ id: habitId, crewId }]);
 });
 
+test('what an admin did offline is carried out before they leave', async () => {
+  const {
+    crewId,
+    people: [ana, ben, cat],
+  } = await world.crew({ zones: ['UTC', 'UTC', 'UTC'] });
+  const phone = await phoneOf(ana);
+  phone.wire = OFFLINE;
+  await actInCrew(phone.store, { name: 'removeMember', input: { crewId, userId: ben.id } });
+  await leaveCrew(phone.store, crewId);
+  phone.wire = ONLINE;
+  await phone.sync();
+  expect((await cat.board({ crewId })).crew).toMatchObject({ adminId: cat.id, memberCount: 1 });
+});
+
+test('someone removed while signed out is told when they are back', async () => {
+  const {
+    crewId,
+    people: [ana, ben],
+  } = await world.crew();
+  const phone = await phoneOf(ben);
+  await signOut(phone);
+  await ana.removeMember(act({ crewId, userId: ben.id }));
+  await phone.signInAs(ben);
+  expect(phone.store.record(FAREWELLS, crewId).get()).toEqual({
+    name: 'Bookworms',
+    reason: 'removed',
+  });
+});
+
+test('a phone that missed a pause does not erase it with one of its own', async () => {
+  const {
+    crewId,
+    people: [ana],
+  } = await world.crew();
+  const phones = [await phoneOf(ana), await phoneOf(ana)];
+  phones[1].wire = OFFLINE;
+  const spans = [];
+  for (const phone of phones) {
+    spans.push({ from: world.today(), to: world.today() + 1 });
+    await pauseHabits(phone.store, [phone.habit(crewId).id], world.today() + 1);
+    await phone.sync();
+    pass(4, ...phones);
+  }
+  phones[1].wire = ONLINE;
+  for (const index of [1, 0, 1]) await phones[index].sync();
+  for (const phone of phones) expect(phone.habit(crewId).pauses).toMatchObject(spans);
+});
+
 test('an active member stays signed in for years, and a session that the server ended ends here', async () => {
   const phone = await phoneOf(await world.person());
   for (let quarter = 0; quarter < 8; quarter++) {
@@ -154,13 +209,12 @@ test('an active member stays signed in for years, and a session that the server 
   expect(phone.store.slot(ACCOUNT).get()).toBeNull();
 });
 
-test('a socket that has gone silent is given up, and the board catches up', async () => {
+test('a socket that is cut comes back, and the board catches up on what it missed', async () => {
   const {
     crewId,
     people: [ana, ben],
     mark,
   } = await world.crew();
-  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
   const phone = await phoneOf(ben, { live: true });
   const anasDay = () => phone.store.record(BOARDS, crewId).get().members[0].days[0]?.status;
   await mark(ana, { status: 'minimum' });
@@ -169,7 +223,7 @@ test('a socket that has gone silent is given up, and the board catches up', asyn
 
   phone.sockets[0].onmessage = null;
   await mark(ana, { status: 'full' });
-  vi.advanceTimersByTime(SOCKET.heartbeatMs * 1.5);
+  phone.sockets[0].terminate();
   await expect.poll(anasDay, { timeout: 20_000 }).toBe('full');
   expect(phone.sockets).toHaveLength(2);
 });

@@ -8,16 +8,6 @@ import type {
   ShownNotification,
 } from '../reminders/notifications';
 
-// Without a handler, whatever arrives in the foreground is dropped.
-Expo.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
-
 /** A force stop ends Android's alarms but leaves them listed, so only this process's are trusted. */
 const armed = new Set<string>();
 

@@ -26,8 +26,7 @@ export async function catchUpCrews(visit: Visit, newId: () => string): Promise<v
   await write(async (tx) => {
     for (const { crewId } of tx.habits()) {
       if (crewId === null || memberships.some(({ crew }) => crew.id === crewId)) continue;
-      if ((tx.record(LINKS, crewId)?.userId ?? userId) !== userId) continue;
-      const name = tx.record(MEMBERSHIPS, crewId)?.crew.name;
+      const name = tx.record(LINKS, crewId)?.crewName;
       const reason = departures.find((it) => it.crewId === crewId)?.reason ?? 'left';
       if (name && reason !== 'left') tx.putRecord(FAREWELLS, crewId, { name, reason });
       forgetCrew(tx, userId, crewId);

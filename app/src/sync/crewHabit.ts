@@ -20,7 +20,7 @@ import type { Reader } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { enqueue, isCountPrivate, isPending, shareMark } from './outbox';
 import { habitOfCrew, LINKS, MEMBERSHIPS, type Link } from './records';
-import { unlink } from './unlink';
+import { formerHabit } from './unlink';
 import { requireHabit } from '../commands/refusal';
 
 function same(a: unknown, b: unknown): boolean {
@@ -38,18 +38,17 @@ export async function linkHabit(
   choice: HabitChoice,
 ): Promise<void> {
   const link = tx.record(LINKS, crew.id);
-  // The marks of someone else who used this phone must not pass for this account's.
-  if (link && link.userId !== userId) unlink(tx, crew.id);
   const tied = habitOfCrew(tx.habits(), crew.id);
-  if (tied && link?.joinedOn === joinedOn) return;
-  tx.putRecord(LINKS, crew.id, { userId, joinedOn, cursor: 0, pauses: [] });
+  const progress = tied && link?.joinedOn === joinedOn ? link : { cursor: 0, pauses: [] };
+  tx.putRecord(LINKS, crew.id, { ...progress, userId, joinedOn, crewName: crew.name });
   if (tied) return;
 
   const { name, kind, end, weekStart, goals, schedules } = crew.habit;
   const own =
     'existing' in choice
       ? requireHabit(tx, choice.existing)
-      : newHabit(
+      : (formerHabit(tx, userId, crew.id) ??
+        newHabit(
           {
             ...PLAIN_DRAFT,
             name,
@@ -66,11 +65,11 @@ export async function linkHabit(
             weekStart,
             now: tx.now,
           },
-        );
+        ));
   const habit = { ...resumeHabit(own, 'archive', tx.today), crewId: crew.id };
   tx.putHabit(habit);
   const entry = await tx.entry(habit.id, joinedOn);
-  if (entry.updatedAt > 0)
+  if ('existing' in choice && entry.updatedAt > 0)
     shareMark(tx, habit, { ...entry, updatedAt: nextStamp(tx.now, entry.updatedAt) });
 }
 
@@ -121,12 +120,18 @@ function linked(reader: Reader, crewId: string) {
   return habit && link && { habit, link };
 }
 
-/** Takes the pauses that another phone made, unless this one has its own to send. */
+/**
+ * Takes the pauses that another phone made, unless this one has its own to send. Past days that the
+ * other did not know as paused stay paused, and go back to the server.
+ */
 function takePauses(tx: Transaction, crewId: string, spans: PausedSpan[]): void {
   const { habit, link } = linked(tx, crewId) ?? {};
   if (!habit || !link || same(spans, link.pauses)) return;
   if (hasUnsharedPauses(habit, link) || isPending(tx, link.userId, 'setPauses', { crewId })) return;
-  const since = spans.map((span) => ({ ...span, reason: 'user' as const }));
+  const unknown = pausesBefore(link.pauses, tx.today).filter(
+    (own) => !spans.some(({ from }) => from === own.from),
+  );
+  const since = [...unknown, ...spans].map((span) => ({ ...span, reason: 'user' as const }));
   tx.putHabit({ ...habit, pauses: [...pausesBefore(habit.pauses, link.joinedOn), ...since] });
   tx.putRecord(LINKS, crewId, { ...link, pauses: spans });
 }

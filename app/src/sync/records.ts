@@ -51,6 +51,7 @@ export const UNSENT_PHOTOS = defineCollection('unsentPhotos', unsentPhotoSchema)
 
 const linkSchema = z.object({
   userId: z.string(),
+  crewName: z.string(),
   joinedOn: isoDay,
   /** How far this phone has read its owner's days. */
   cursor: z.int(),
@@ -62,6 +63,9 @@ export type Link = z.output<typeof linkSchema>;
 
 /** By crew id, whose habit is shared and since when. It outlives a sign-out, as the habit does. */
 export const LINKS = defineCollection('crewLinks', linkSchema);
+
+/** By account and crew id, the habit that was last shared there, for when they come back. */
+export const FORMER_HABITS = defineCollection('formerCrewHabits', z.string());
 
 /** By crew id, a crew that ended for the user through someone else, until they have read it. */
 export const FAREWELLS = defineCollection(

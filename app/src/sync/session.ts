@@ -14,6 +14,7 @@ import type { Collection } from '../store/records';
 import type { Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
 import { ACCOUNT, BLOCKED, CREW_CACHES, FAREWELLS } from './records';
+import { unlinkOthers } from './unlink';
 
 const SECRET = 'session';
 
@@ -68,6 +69,7 @@ export function createSessions({ secrets, network, serverUrl, clock, newId }: Po
   function setAccount(tx: Transaction, account: Account | null) {
     for (const cache of CACHES)
       for (const id of tx.records(cache).keys()) tx.deleteRecord(cache, id);
+    if (account) unlinkOthers(tx, account.id);
     tx.putSlot(ACCOUNT, account);
   }
 

@@ -17,7 +17,7 @@ import { expect, test } from 'vitest';
 import { testStore } from './support/testStore';
 
 const TODAY = day('2027-01-21');
-const NOTHING = { addedHabits: 0, updatedHabits: 0, days: 0, settings: false };
+const NOTHING = { addedHabits: 0, updatedHabits: 0, days: 0, changedDays: 0, settings: false };
 
 const anyText = fc
   .string({

@@ -1,16 +1,23 @@
-import { restoreBackup } from '@crews/app/src/commands/backup';
+import { previewRestore, restoreBackup } from '@crews/app/src/commands/backup';
 import { deleteHabit } from '@crews/app/src/commands/habits';
-import { markDay } from '@crews/app/src/commands/mark';
+import { markDay, saveDay } from '@crews/app/src/commands/mark';
 import { PLAN } from '@crews/app/src/commands/plan';
 import { changeSettings } from '@crews/app/src/commands/settings';
 import { snapshotBeforeMigration } from '@crews/app/src/snapshots/beforeMigration';
-import { goBack, latestReadable, unusedSince } from '@crews/app/src/snapshots/goBack';
+import {
+  changedSince,
+  goBack,
+  latestReadable,
+  rewind,
+  unusedSince,
+} from '@crews/app/src/snapshots/goBack';
 import { listSnapshots, readSnapshot } from '@crews/app/src/snapshots/shelf';
 import { startSnapshots } from '@crews/app/src/snapshots/startSnapshots';
 import { migrate, MIGRATIONS } from '@crews/app/src/store/migrations';
-import { enqueue } from '@crews/app/src/sync/outbox';
-import { DEFAULT_SETTINGS, TAP, toIsoDate } from '@crews/core';
-import { day, idOf, lived } from '@crews/core/habit.fixture';
+import { enqueue, OUTBOX } from '@crews/app/src/sync/outbox';
+import { LINKS } from '@crews/app/src/sync/records';
+import { DEFAULT_SETTINGS, NO_MARK, TAP, toIsoDate } from '@crews/core';
+import { day, idOf, lived, pages } from '@crews/core/habit.fixture';
 import { lettersByName } from '@crews/core/import/files.fixture';
 import { demoHabits, manyHabits } from '@crews/dev/demo/habits';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -169,6 +176,70 @@ test('going back keeps the marks made since, grants no Pro, and removes only unu
     Used: 'FF',
   });
   expect(store.slot(PLAN).get()).toBe('free');
+});
+
+/** Ahead of the phone's clock, as from a phone whose own was wrong. */
+const LATER = Date.parse('2027-02-01T00:00Z');
+const cleared = (entry) => ({ ...entry, ...NO_MARK, updatedAt: LATER });
+const fileOf = (habit, entries) => ({
+  settings: DEFAULT_SETTINGS,
+  habits: [{ habit: { ...habit, name: 'Wrong', updatedAt: LATER }, entries }],
+});
+
+test('a restore says what it clears, and its snapshot puts that back for good', async () => {
+  const { store, ports, snapshots, tap, everything } = await snapshotPhone({
+    habits: [lived({ days: 'F..m.' })],
+  });
+  const letters = async () => lettersByName({ habits: await everything() });
+  await tap();
+  await saveDay(store, { habitId: READ, day: TODAY - 1, note: 'Mine' });
+  const [{ habit, entries }] = await everything();
+  const [first, noted, today] = entries;
+  const file = fileOf(habit, [
+    { ...first, updatedAt: LATER },
+    { ...first, date: TODAY - 3 },
+    cleared({ ...first, date: TODAY - 2 }),
+    { ...noted, note: 'Theirs', notedAt: LATER },
+    cleared(today),
+  ]);
+  expect(await previewRestore(store, file)).toMatchObject({ days: 1, changedDays: 2 });
+  await snapshots.before('restore', () => restoreBackup(store, file));
+
+  const { backup } = await latestReadable(ports);
+  const changed = () => store.read((reader) => changedSince(reader, backup));
+  await goBack(store, backup, []);
+  expect(await letters()).toEqual({ Wrong: 'FF.m.' });
+  expect(await changed()).toEqual({ habits: 1, days: 2, heldByCrew: false });
+
+  await snapshots.before('restore', () => rewind(store, backup));
+  await restoreBackup(store, file);
+  expect(await letters()).toEqual({ Read: 'FF.mF' });
+  expect((await everything())[0].entries[3].note).toBe('Mine');
+  expect(await changed()).toEqual({ habits: 0, days: 0, heldByCrew: false });
+
+  await rewind(store, (await latestReadable(ports)).backup);
+  expect(await letters()).toEqual({ Wrong: 'FF.m.' });
+});
+
+test('replacing later changes leaves the days and rules that a crew shares', async () => {
+  const { habit: solo, entries } = lived({ days: 'FFFF.' });
+  const habit = { ...solo, crewId: idOf(9) };
+  const { store, ports, snapshots, everything } = await snapshotPhone({
+    habits: [{ habit, entries }],
+  });
+  const link = { userId: 'ana', joinedOn: TODAY - 2, cursor: 0, pauses: [] };
+  await store.write((tx) => tx.putRecord(LINKS, habit.crewId, link));
+  const goals = [{ from: habit.start, rule: pages(30) }];
+  const file = fileOf({ ...habit, goals }, entries.slice(1, 3).map(cleared));
+  await snapshots.before('restore', () => restoreBackup(store, file));
+
+  const { backup } = await latestReadable(ports);
+  const changed = await store.read((reader) => changedSince(reader, backup));
+  expect(changed).toEqual({ habits: 1, days: 1, heldByCrew: true });
+  await rewind(store, backup);
+  expect(lettersByName({ habits: await everything() })).toEqual({ Read: 'FF.F' });
+  expect(store.habits.get()).toMatchObject([{ goals, crewId: habit.crewId }]);
+  expect(store.records(OUTBOX).get().size).toBe(0);
 });
 
 test('a migration that loses data is preceded by a snapshot, and a cut-off one is passed over', async () => {

@@ -1,4 +1,5 @@
 import {
+  countDays,
   mergeHabits,
   mergeSettings,
   sameRule,
@@ -6,8 +7,10 @@ import {
   type Backup,
   type HabitWithEntries,
 } from '@crews/core';
+import type { HabitHere } from '@crews/core/backup/here';
 import type { Reader, Store } from '../store/store';
 import type { Transaction } from '../store/transaction';
+import { LINKS } from '../sync/records';
 import { DEVICE_RECORDS } from './deviceRecords';
 import { changeHabits } from './habits';
 import { SETTINGS } from './settings';
@@ -16,6 +19,16 @@ export async function readEverything(reader: Reader): Promise<HabitWithEntries[]
   const all = [];
   for (const habit of reader.habits()) all.push({ habit, entries: await reader.entries(habit.id) });
   return all;
+}
+
+/** Every habit, but the entries of only those with these ids. */
+export async function readHere(reader: Reader, ids: readonly string[]): Promise<HabitHere[]> {
+  const here = [];
+  for (const habit of reader.habits()) {
+    const entries = ids.includes(habit.id) ? await reader.entries(habit.id) : [];
+    here.push({ habit, entries, joinedOn: reader.record(LINKS, habit.crewId ?? '')?.joinedOn });
+  }
+  return here;
 }
 
 export function exportBackup(store: Store): Promise<string> {
@@ -33,17 +46,21 @@ export function exportBackup(store: Store): Promise<string> {
 export interface RestoreSummary {
   addedHabits: number;
   updatedHabits: number;
+  /** Days that gain a mark or a note, and lose none. */
   days: number;
+  /** Days whose mark or note is replaced or cleared. */
+  changedDays: number;
   settings: boolean;
 }
 
 async function planRestore(reader: Reader, backup: Backup) {
-  const habits = mergeHabits(await readEverything(reader), backup.habits);
+  const here = await readEverything(reader);
+  const habits = mergeHabits(here, backup.habits);
   const settings = mergeSettings(reader.slot(SETTINGS), backup.settings);
   const summary: RestoreSummary = {
     addedHabits: habits.filter(({ change }) => change === 'added').length,
     updatedHabits: habits.filter(({ change }) => change === 'updated').length,
-    days: habits.reduce((days, { entries }) => days + entries.length, 0),
+    ...countDays(here, habits),
     settings: !sameRule(settings, reader.slot(SETTINGS)),
   };
   return { habits, settings, summary };

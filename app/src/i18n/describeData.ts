@@ -6,7 +6,7 @@ import type { Words } from './words';
 /** A sentence for each kind of change, and so none when there is nothing to restore. */
 export function describeRestore({ t }: Words, summary: RestoreSummary): string[] {
   return [
-    ...(['addedHabits', 'updatedHabits', 'days'] as const)
+    ...(['addedHabits', 'updatedHabits', 'days', 'changedDays'] as const)
       .filter((kind) => summary[kind] > 0)
       .map((kind) => t(`backup.${kind}`, { count: summary[kind] })),
     ...(summary.settings ? [t('backup.settings')] : []),

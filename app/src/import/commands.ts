@@ -9,21 +9,10 @@ import {
   type ImportChoice,
   type ImportPreview,
 } from '@crews/core/import/index';
-import { readEverything } from '../commands/backup';
+import { readEverything, readHere } from '../commands/backup';
 import { changeHabits } from '../commands/habits';
 import type { Reader, Store } from '../store/store';
-import { LINKS } from '../sync/records';
 import { LAST_IMPORT } from './lastImport';
-
-/** Every habit, but the entries of only those with these ids. */
-async function readHere(reader: Reader, ids: readonly string[]): Promise<HabitHere[]> {
-  const here = [];
-  for (const habit of reader.habits()) {
-    const entries = ids.includes(habit.id) ? await reader.entries(habit.id) : [];
-    here.push({ habit, entries, joinedOn: reader.record(LINKS, habit.crewId ?? '')?.joinedOn });
-  }
-  return here;
-}
 
 /** What planning this import needs to know of the store. */
 export function readFor(reader: Reader, preview: ImportPreview): Promise<HabitHere[]> {

@@ -2,6 +2,7 @@ import { hasEnded, historyOf, streakOf, type Streak } from '@crews/core';
 import {
   matchHabits,
   planImport,
+  withGoalOf,
   withSchedule,
   type HabitHere,
   type HabitImport,
@@ -16,7 +17,7 @@ import { changesAnything } from './commands';
 /** What would become of one habit of the file, under one choice. */
 export interface Prospect {
   choice: ImportChoice;
-  /** Under the picked schedule, if there is one. */
+  /** Under the picked schedule, if there is one, and the goal of the habit that it joins. */
   incoming: HabitPreview;
   match: Match | undefined;
   step: HabitImport;
@@ -39,9 +40,10 @@ export function foreseer(preview: ImportPreview, here: readonly HabitHere[], mom
     const [step] = planImport(preview, [choice], here, moment, matches);
     if (!found || !step) throw new RangeError('The preview has no such habit');
     const own = here.find(({ habit }) => habit.id === step.habit.id)?.entries ?? [];
+    const incoming = choice.schedule ? withSchedule(found, choice.schedule, today) : found;
     return {
       choice,
-      incoming: choice.schedule ? withSchedule(found, choice.schedule, today) : found,
+      incoming: step.change === 'added' ? incoming : withGoalOf(step.habit, incoming),
       match: matches.get(choice.id),
       step,
       streak: streakOf(step.habit, historyOf([...own, ...step.entries]), today),

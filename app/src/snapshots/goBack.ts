@@ -1,6 +1,7 @@
 import { localTime } from '@crews/contract/zones';
 import { isClockWrong, type Backup, type Entry, type Habit } from '@crews/core';
-import { applyRestore, restoreBackup } from '../commands/backup';
+import { rewindHabits, type HabitRewind } from '@crews/core/backup/rewind';
+import { applyRestore, readHere, restoreBackup } from '../commands/backup';
 import { changeHabits } from '../commands/habits';
 import { Refusal } from '../commands/refusal';
 import type { Ports } from '../ports';
@@ -30,6 +31,33 @@ export function goBack(store: Store, backup: Backup, unwanted: readonly Habit[])
       if (unwanted.some((habit) => habit.id === id)) tx.deleteHabit(id);
     }
     await applyRestore(tx, backup);
+  });
+}
+
+async function planRewind(reader: Reader, backup: Backup): Promise<HabitRewind[]> {
+  const ids = reader.habits().map(({ id }) => id);
+  return rewindHabits(await readHere(reader, ids), backup.habits, reader.now);
+}
+
+/** The habits and days that `rewind` would replace, and whether a crew keeps any others changed. */
+export async function changedSince(reader: Reader, backup: Backup) {
+  const plan = await planRewind(reader, backup);
+  return {
+    habits: plan.filter(({ change }) => change === 'updated').length,
+    days: plan.reduce((days, { entries }) => days + entries.length, 0),
+    heldByCrew: plan.some(({ heldByCrew }) => heldByCrew),
+  };
+}
+
+/** Merges the snapshot, and also puts its habits and days in place of those changed since. */
+export function rewind(store: Store, backup: Backup): Promise<void> {
+  return changeHabits(store, async (tx) => {
+    const plan = await planRewind(tx, backup);
+    await applyRestore(tx, backup);
+    for (const { habit, change, entries } of plan) {
+      if (change === 'updated') tx.putHabit(habit);
+      await tx.putEntries(habit.id, entries);
+    }
   });
 }
 

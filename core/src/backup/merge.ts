@@ -1,5 +1,5 @@
 import { continueWith } from '../dated';
-import type { Entry } from '../entry';
+import { blankEntry, NO_MARK, sameMark, type Entry } from '../entry';
 import { nextOrder, type Habit } from '../habit';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import type { HabitWithEntries } from './format';
@@ -46,6 +46,22 @@ export function mergeHabits(
   });
 }
 
+/** The days that a merge only adds to, and those on which it changes or clears a mark or a note. */
+export function countDays(here: readonly HabitWithEntries[], merges: readonly HabitMerge[]) {
+  const byId = new Map(here.map(({ habit, entries }) => [habit.id, entries]));
+  let [addedDays, changedDays] = [0, 0];
+  for (const { habit, entries } of merges) {
+    const known = new Map(byId.get(habit.id)?.map((entry) => [entry.date, entry]));
+    for (const entry of entries) {
+      const before = known.get(entry.date) ?? blankEntry(entry.date);
+      const [newMark, newNote] = [!sameMark(before, entry), before.note !== entry.note];
+      if ((newMark && !sameMark(before, NO_MARK)) || (newNote && before.note !== '')) changedDays++;
+      else if (newMark || newNote) addedDays++;
+    }
+  }
+  return { days: addedDays, changedDays };
+}
+
 /** Null when the incoming entry has nothing later to offer. */
 function mergeEntry(local: Entry | undefined, incoming: Entry): Entry | null {
   if (!local) return incoming;
@@ -65,7 +81,7 @@ function mergeHabit(local: Habit, incoming: Habit): Habit {
 }
 
 /** A crew habit that came from the server starts at the join; a backup knows the time before. */
-function withPastOf(older: Habit, habit: Habit): Habit {
+export function withPastOf(older: Habit, habit: Habit): Habit {
   if (older.start >= habit.start) return habit;
   return {
     ...habit,

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { toIsoDate } from '../days';
 import { standingOf } from '../habit';
-import { aHabit, idOf, STOP } from '../habit.fixture';
+import { aHabit, idOf, pages, STOP } from '../habit.fixture';
 import { historyOf } from '../history';
+import { totalsOf } from '../insights/totals';
 import { streakOf } from '../streak';
 import { anEntry, lettersByName, lettersOf, MOMENT, previewOf, TODAY } from './files.fixture';
 import { matchHabits, planImport, receiptOf, suggestChoices, undoImport } from './index';
@@ -122,6 +123,32 @@ test('a habit of the same name and kind takes on the past, unless the user keeps
   expect(apply(apart, planAll(preview, apart)).map(lettersOf)).toEqual(['m', 'FF']);
   expect(matchHabits(preview, [aHabit({ kind: 'break', goal: STOP })]).size).toBe(0);
 });
+
+test.each([
+  ['Read', ['5', '30', '1', '20', '20'], 'mFmFF', pages(20, 2), 76],
+  ['Read', ['5 pages', 'x', '0', '20'], 'mFxF', pages(20, 2), 25],
+  ['Read', ['x', '1'], 'FF', pages(20, 2), undefined],
+  ['Habit,Status,Amount', ['Read,done,5', 'Read,,5'], 'Fm', pages(20, 2), 10],
+  ['Habit,Amount,Target', ['Read,5,10', 'Read,10,10'], 'mF', pages(10, 5), 15],
+  ['Read', ['5 min', '30'], 'FF', { unit: 'minutes', target: 5 }, 35],
+])(
+  '%s with %j takes what it lacks from the habit that it joins',
+  async (header, cells, letters, rule, sum) => {
+    const rows = cells.map((cell, index) => `${toIsoDate(FIRST + index)},${cell}`);
+    const preview = await previewOf([`Date,${header}`, ...rows].join('\n'));
+    const here = [{ habit: aHabit({ start: FIRST + 4, goal: pages(20, 2) }), entries: [] }];
+    const plan = planAll(preview, here);
+    const after = apply(here, plan);
+    const [{ habit, entries }] = after;
+    expect(lettersOf(after[0])).toBe(letters);
+    expect(habit.goals[0]).toMatchObject({ from: FIRST, rule });
+    expect(totalsOf(habit, entries, { from: FIRST, to: TODAY }, TODAY)[0]?.sum).toBe(sum);
+    expect(planAll(preview, after)).toMatchObject([{ change: 'kept', entries: [], conflicts: [] }]);
+    expect(undone(plan, after)).toEqual([
+      { habit: { ...here[0].habit, updatedAt: expect.any(Number) }, entries: [] },
+    ]);
+  },
+);
 
 test('Undo keeps what was marked or noted since, and the habit that holds it', async () => {
   const plan = planAll(await fileOf({ Run: 'FFFFn', Swim: 'FF' }), []);

@@ -1,10 +1,12 @@
+import type { HabitHere } from '../backup/here';
 import { latestChange } from '../dated';
 import type { Day } from '../days';
 import { pauseHabit, resumeHabit } from '../editing';
 import { byOrder, nextOrder, takesSlot, type Habit } from '../habit';
 import type { Plan } from '../plan';
 import type { Schedule } from '../schedule';
-import { join, type HabitHere, type HabitImport } from './join';
+import { withGoalOf } from './borrowedGoal';
+import { join, type HabitImport } from './join';
 import { suggestSchedule, withSchedule } from './pickedSchedule';
 import type { ImportPreview, Moment } from './preview';
 import { roomFor } from './room';
@@ -103,7 +105,7 @@ export function planImport(
     const match = matches.get(choice.id);
     const local = here.find(({ habit }) => habit === match?.habit);
     const keptApart = choice.separate && match?.by === 'name';
-    if (local && !keptApart) return join(local, incoming, newest, moment);
+    if (local && !keptApart) return join(local, withGoalOf(local.habit, incoming), newest, moment);
     const habit = withStanding({ ...incoming.habit, order: order++ }, choice.active, moment.today);
     const { entries } = incoming;
     return [

@@ -1,7 +1,9 @@
+export type { HabitHere } from '../backup/here';
+export { withGoalOf } from './borrowedGoal';
 export { writeCsv } from './csvExport';
 export { matchHabits, planImport, suggestChoices } from './importPlan';
 export type { ImportChoice, Match } from './importPlan';
-export type { HabitHere, HabitImport } from './join';
+export type { HabitImport } from './join';
 export type { ImportDatabase, OpenDatabase } from './loop/backup';
 export { withSchedule } from './pickedSchedule';
 export type { HabitPreview, ImportFormat, ImportPreview } from './preview';

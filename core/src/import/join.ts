@@ -1,4 +1,4 @@
-import type { HabitWithEntries } from '../backup/format';
+import { sharedFrom, wasMarked, type HabitHere } from '../backup/here';
 import { mergeHabits } from '../backup/merge';
 import type { Day } from '../days';
 import { nextStamp, NO_MARK, sameMark, type Entry } from '../entry';
@@ -6,11 +6,6 @@ import type { Habit } from '../habit';
 import { isImplied } from './importedEntry';
 import { restDaysFor, withRestDays } from './keepStreak';
 import type { HabitPreview, Moment } from './preview';
-
-export interface HabitHere extends HabitWithEntries {
-  /** The day on which its crew was joined, where the phone knows it. */
-  joinedOn?: Day;
-}
 
 /** What an import writes for one habit. */
 export interface HabitImport {
@@ -26,16 +21,6 @@ export interface HabitImport {
   conflicts: Day[];
   /** The file's days that are left out because a crew shares them. */
   shared: Day[];
-}
-
-/** The first day that belongs to a crew. No import and no Undo changes it, or any later one. */
-export function sharedFrom({ habit, joinedOn }: HabitHere, start: Day = habit.start): Day {
-  return habit.crewId === null ? Infinity : (joinedOn ?? start);
-}
-
-/** False for a day that has only ever had a note. A cleared mark counts. */
-function wasMarked(entry: Entry | undefined): entry is Entry {
-  return entry !== undefined && (entry.updatedAt > 0 || !sameMark(entry, NO_MARK));
 }
 
 function differs(entry: Entry, kept: Entry | undefined): boolean {

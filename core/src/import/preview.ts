@@ -42,6 +42,10 @@ export interface HabitPreview extends HabitWithEntries, Remarked {
   streak: Streak;
   /** For `planImport`, since a habit that is here already may need its rest days elsewhere. */
   beforeRests: { entries: Entry[]; excused: ReadonlySet<Day> };
+  /** What the file does not state, and a habit that is here already can lend. */
+  lacks: { unit: boolean; target: boolean };
+  /** The days that are full under any target. */
+  ticked: ReadonlySet<Day>;
 }
 
 /** Its own remarks are those that concern no one habit. */
@@ -105,10 +109,17 @@ function setupOf(
   };
 }
 
+function lacksOf({ setup, description, demands }: SourceHabit, onlyTicks: boolean) {
+  if (setup) return { unit: false, target: false };
+  const hasTarget = description.atMost || demands.some(({ rule }) => rule.target > 0);
+  return { unit: !description.unit, target: onlyTicks || !hasTarget };
+}
+
 function previewHabit(source: SourceHabit, birth: Birth, reading: Reading): HabitPreview {
   const { today } = reading;
   const found = [...source.entries.values()].sort(byDate);
-  if (!source.setup && !isCounted(source, found)) for (const entry of found) entry.count = null;
+  const onlyTicks = !source.setup && !isCounted(source, found);
+  if (onlyTicks) for (const entry of found) entry.count = null;
   const recorded = found.filter((entry) => !isImplied(entry));
   const done = recorded.filter(({ status }) => showedUp(status)).map(({ date }) => date);
   const habit: Habit = {
@@ -133,6 +144,8 @@ function previewHabit(source: SourceHabit, birth: Birth, reading: Reading): Habi
     last: recorded[recorded.length - 1]?.date ?? null,
     streak: streakOf(habit, historyOf(entries), today),
     beforeRests: { entries: found, excused },
+    lacks: lacksOf(source, onlyTicks),
+    ticked: source.ticked,
     skipped: source.skipped.list,
     adjusted: source.adjusted.list,
   };

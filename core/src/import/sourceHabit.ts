@@ -68,6 +68,8 @@ export class SourceHabit {
   readonly entries = new Map<Day, Entry>();
   /** Days that the old app did not hold against the streak. */
   readonly excused = new Set<Day>();
+  /** Days that the file calls done, whatever their amount. */
+  readonly ticked = new Set<Day>();
   readonly skipped = new Remarks<SkipCode>();
   readonly adjusted = new Remarks<AdjustCode>();
   demands: Dated<Demand>;
@@ -99,6 +101,7 @@ export class SourceHabit {
     const mark = this.judge(day, source, line);
     const text = note ? storable(note) : '';
     if ((sameMark(mark, NO_MARK) && text === '') || !this.accepts(day, line)) return;
+    if (source.status === 'full') this.ticked.add(day);
     const earlier = this.entries.get(day);
     if (!earlier) this.reading.countMarks(1);
     else if (!sameMark(earlier, mark) && RANKS[earlier.status] > 0 && RANKS[mark.status] > 0) {

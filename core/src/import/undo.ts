@@ -1,10 +1,10 @@
+import { sharedFrom, type HabitHere } from '../backup/here';
 import type { Day } from '../days';
 import { blankEntry, nextStamp, NO_MARK, sameMark, type Entry } from '../entry';
 import type { Habit } from '../habit';
 import { statusOn } from '../history';
 import { rulesSince } from './demands';
 import { hasImportedMark } from './importedEntry';
-import { sharedFrom, type HabitHere } from './join';
 import type { Moment } from './preview';
 import type { Receipt } from './receipt';
 

@@ -60,14 +60,16 @@ export function useRestore(onRestored?: () => void) {
   }
 
   async function offer(backup: Backup) {
-    const changes = describeRestore(words, await previewRestore(store, backup));
+    const summary = await previewRestore(store, backup);
+    const changes = describeRestore(words, summary);
     if (changes.length === 0) {
       return ask({ title: t('backup.nothingNewTitle'), body: t('backup.nothingNew'), answers: [] });
     }
     const exported = localTime(backup.exportedAt, ports.clock.timeZone()).day;
+    const rule = summary.changedDays > 0 ? t('backup.laterWins') : t('backup.keeps');
     const answer = await ask({
       title: t('backup.previewTitle', { date: format.date(exported, 'dated') }),
-      body: [...changes, '', t('backup.keeps')].join('\n'),
+      body: [...changes, '', rule].join('\n'),
       answers: [{ value: 'restore', label: t('backup.restore') }],
     });
     const restore = () => snapshots.before('restore', () => restoreBackup(store, backup));

@@ -5,11 +5,18 @@ import { usePhone } from '../../hooks/usePhone';
 import { useWords } from '../../hooks/useWords';
 import { joinPhrases } from '../../i18n/describe';
 import { describeRestore, describeTaken } from '../../i18n/describeData';
-import { goBack, unusedSince } from '../../snapshots/goBack';
+import { changedSince, goBack, rewind, unusedSince } from '../../snapshots/goBack';
 import type { Snapshot } from '../../snapshots/rotation';
 import { readSnapshot } from '../../snapshots/shelf';
+import type { Tone } from '../../ui/Button';
 import { useAsk, useConfirm } from '../../ui/Question';
 import { useToast } from '../../ui/Toast';
+
+interface Answer {
+  value: 'merge' | 'remove' | 'replace' | 'discard';
+  label: string;
+  tone?: Tone;
+}
 
 /** Says what restoring a snapshot would do, then restores or deletes it as the user chooses. */
 export function useGoBack() {
@@ -23,35 +30,49 @@ export function useGoBack() {
   async function offer(snapshot: Snapshot, backup: Backup) {
     const changes = describeRestore(words, await previewRestore(store, backup));
     const unused = await store.read((reader) => unusedSince(reader, backup));
-    const count = unused.length;
-    if (changes.length + count === 0) {
+    const later = await store.read((reader) => changedSince(reader, backup));
+    const [count, replaced] = [unused.length, later.habits + later.days];
+    if (changes.length + count + replaced === 0) {
       return ask({
         title: t('backup.nothingNewTitle'),
-        body: t('snapshots.nothingNew'),
+        body: later.heldByCrew ? t('snapshots.crewStays') : t('snapshots.nothingNew'),
         answers: [discard],
       });
     }
 
     const names = joinPhrases(...unused.map(({ name }) => name));
+    const what = joinPhrases(
+      later.habits > 0 && t('importing.habits', { count: later.habits }),
+      later.days > 0 && t('importing.days', { count: later.days }),
+    );
     const paragraphs = [
-      changes.join('\n') || t('snapshots.nothingNew'),
+      changes.join('\n') || (replaced === 0 && !later.heldByCrew && t('snapshots.nothingNew')),
       count > 0 && t('snapshots.unused', { count, names }),
-      t('snapshots.keeps'),
+      changes.length + count > 0 && t('snapshots.keeps'),
+      replaced > 0 && `${t('snapshots.differs', { what })}\n${t('snapshots.replaces')}`,
+      later.heldByCrew && t('snapshots.crewStays'),
     ];
-    const merge = { value: 'merge', label: t('backup.restore') } as const;
-    const remove = {
-      value: 'remove',
-      label: t('snapshots.remove', { count }),
-      tone: 'danger',
-    } as const;
     const answer = await ask({
       title: t('snapshots.restoreTitle', { when: describeTaken(words, snapshot) }),
       body: paragraphs.filter(Boolean).join('\n\n'),
-      answers: [...(changes.length > 0 ? [merge] : []), ...(count > 0 ? [remove] : []), discard],
+      answers: (
+        [
+          changes.length > 0 && { value: 'merge', label: t('backup.restore') },
+          count > 0 && { value: 'remove', label: t('snapshots.remove', { count }), tone: 'danger' },
+          replaced > 0 && {
+            value: 'replace',
+            label: t('snapshots.replace', { count: replaced }),
+            tone: 'danger',
+          },
+          discard,
+        ] satisfies (Answer | false)[]
+      ).filter((offered) => offered !== false),
     });
-    if (answer === 'merge' || answer === 'remove') {
+    if (answer !== null && answer !== 'discard') {
       await snapshots.before('restore', () =>
-        goBack(store, backup, answer === 'remove' ? unused : []),
+        answer === 'replace'
+          ? rewind(store, backup)
+          : goBack(store, backup, answer === 'remove' ? unused : []),
       );
       toast({ text: t('backup.restored') });
     }

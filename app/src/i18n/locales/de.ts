@@ -406,6 +406,11 @@ export const texts = {
       oversized: 'Die Datei ist größer als die erlaubten {{megabytes, number}} MB.',
       invalid: 'Die Datei enthält an dieser Stelle einen ungültigen Wert: {{where}}.',
     },
+    changedDays_one:
+      'An {{count, number}} Tag wird der Eintrag oder die Notiz geändert oder gelöscht.',
+    changedDays_other:
+      'An {{count, number}} Tagen wird der Eintrag oder die Notiz geändert oder gelöscht.',
+    laterWins: 'Gibt es einen Tag doppelt, gilt der neuere Eintrag, auch ein gelöschter.',
   },
   unreadable: {
     title: 'Deine Gewohnheiten lassen sich nicht öffnen',
@@ -873,6 +878,12 @@ export const texts = {
     latestBody:
       'Die App startet mit dieser Sicherung neu, ohne die späteren Einträge. Die unlesbare Datei bleibt auf diesem Handy. Melde dich für Crews erneut an.',
     notRestored: 'Die Sicherung ließ sich nicht wiederherstellen. Sie ist aber noch da.',
+    differs: 'Seit dieser Sicherung geändert: {{what}}',
+    replaces:
+      'Wenn du diese Änderungen ersetzt, gilt wieder der frühere Stand. Tage, die in der Sicherung fehlen, bleiben.',
+    replace_one: '{{count, number}} spätere Änderung ersetzen',
+    replace_other: '{{count, number}} spätere Änderungen ersetzen',
+    crewStays: 'Tage und Regeln, die du mit einer Crew teilst, bleiben, wie sie jetzt sind.',
   },
   reminders: {
     title: 'Erinnerungen',

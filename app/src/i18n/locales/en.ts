@@ -398,6 +398,9 @@ export const texts = {
       oversized: 'It is larger than the limit of {{megabytes, number}} MB.',
       invalid: 'It has a value that cannot be right, at {{where}}.',
     },
+    changedDays_one: 'Changes or clears the mark or note on {{count, number}} day.',
+    changedDays_other: 'Changes or clears the mark or note on {{count, number}} days.',
+    laterWins: 'Where both have a day, the later mark wins, even one that was cleared.',
   },
   unreadable: {
     title: 'Your habits cannot be opened',
@@ -833,6 +836,12 @@ export const texts = {
     latestBody:
       'The app starts again from this snapshot, without the marks made after it. The unreadable file stays on this phone. For crews, sign in again.',
     notRestored: 'The snapshot could not be restored. It is still there.',
+    differs: 'Changed since this snapshot: {{what}}',
+    replaces:
+      'If you replace these changes, they go back to how they were. Days that the snapshot does not have stay.',
+    replace_one: 'Replace {{count, number}} later change',
+    replace_other: 'Replace {{count, number}} later changes',
+    crewStays: 'The days and rules that you share with a crew stay as they are now.',
   },
   reminders: {
     title: 'Reminders',

@@ -428,6 +428,10 @@ export const texts = {
       oversized: 'Supera el límite de {{megabytes, number}} MB.',
       invalid: 'Tiene un valor no válido en {{where}}.',
     },
+    changedDays_one: 'Cambia o borra el registro o la nota de {{count, number}} día.',
+    changedDays_many: 'Cambia o borra el registro o la nota de {{count, number}} de días.',
+    changedDays_other: 'Cambia o borra el registro o la nota de {{count, number}} días.',
+    laterWins: 'Si un día está en ambos, vale el registro más reciente, aunque se haya borrado.',
   },
   unreadable: {
     title: 'No se pueden abrir tus hábitos',
@@ -930,6 +934,13 @@ export const texts = {
     latestBody:
       'La app vuelve a empezar desde esta copia, sin los registros posteriores. El archivo ilegible se queda en este teléfono. Para los grupos, inicia sesión de nuevo.',
     notRestored: 'No se pudo restaurar la copia. Sigue guardada.',
+    differs: 'Con cambios desde esta copia: {{what}}',
+    replaces:
+      'Si reemplazas estos cambios, vuelven a como estaban. Los días que no están en la copia se conservan.',
+    replace_one: 'Reemplazar {{count, number}} cambio posterior',
+    replace_many: 'Reemplazar {{count, number}} de cambios posteriores',
+    replace_other: 'Reemplazar {{count, number}} cambios posteriores',
+    crewStays: 'Los días y las reglas que compartes con un grupo se quedan como están.',
   },
   reminders: {
     title: 'Recordatorios',

@@ -431,6 +431,11 @@ export const texts = {
       oversized: 'Il dépasse la limite de {{megabytes, number}} Mo.',
       invalid: 'Il contient une valeur incorrecte, ici\u00a0: {{where}}.',
     },
+    changedDays_one: 'Modifie ou efface la saisie ou la note de {{count, number}} jour.',
+    changedDays_many: 'Modifie ou efface la saisie ou la note de {{count, number}} de jours.',
+    changedDays_other: 'Modifie ou efface la saisie ou la note de {{count, number}} jours.',
+    laterWins:
+      'Si un jour figure des deux côtés, la saisie la plus récente l’emporte, même effacée.',
   },
   unreadable: {
     title: 'Impossible d’ouvrir vos habitudes',
@@ -948,6 +953,13 @@ export const texts = {
     latestBody:
       'L’app repart de cette copie, sans les saisies faites depuis. Le fichier illisible reste sur ce téléphone. Pour les équipes, reconnectez-vous.',
     notRestored: 'La copie n’a pas pu être restaurée. Elle est toujours là.',
+    differs: 'Modifications depuis cette copie\u00a0: {{what}}',
+    replaces:
+      'Si vous remplacez ces modifications, l’état précédent est rétabli. Les jours absents de la copie sont conservés.',
+    replace_one: 'Remplacer {{count, number}} modification ultérieure',
+    replace_many: 'Remplacer {{count, number}} de modifications ultérieures',
+    replace_other: 'Remplacer {{count, number}} modifications ultérieures',
+    crewStays: 'Les jours et les règles partagés avec une équipe restent tels quels.',
   },
   reminders: {
     title: 'Rappels',

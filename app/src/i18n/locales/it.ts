@@ -429,6 +429,10 @@ export const texts = {
       oversized: 'Supera il limite di {{megabytes, number}} MB.',
       invalid: 'Contiene un valore non valido in {{where}}.',
     },
+    changedDays_one: 'Modifica o cancella la spunta o la nota di {{count, number}} giorno.',
+    changedDays_many: 'Modifica o cancella la spunta o la nota di {{count, number}} di giorni.',
+    changedDays_other: 'Modifica o cancella la spunta o la nota di {{count, number}} giorni.',
+    laterWins: 'Se un giorno è in entrambi, vale la spunta più recente, anche se cancellata.',
   },
   unreadable: {
     title: 'Impossibile aprire le tue abitudini',
@@ -936,6 +940,13 @@ export const texts = {
     latestBody:
       'L’app riparte da questa copia, senza le spunte successive. Il file illeggibile resta su questo telefono. Per le squadre, accedi di nuovo.',
     notRestored: 'Impossibile ripristinare la copia. È ancora al suo posto.',
+    differs: 'Modifiche dopo questa copia: {{what}}',
+    replaces:
+      'Se sostituisci queste modifiche, torna la versione di prima. I giorni che non sono nella copia restano.',
+    replace_one: 'Sostituisci {{count, number}} modifica successiva',
+    replace_many: 'Sostituisci {{count, number}} di modifiche successive',
+    replace_other: 'Sostituisci {{count, number}} modifiche successive',
+    crewStays: 'I giorni e le regole che condividi con una squadra restano come sono.',
   },
   reminders: {
     title: 'Promemoria',

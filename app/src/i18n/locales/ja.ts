@@ -378,6 +378,8 @@ export const texts = {
       oversized: 'サイズが上限の{{megabytes, number}} MBを超えています。',
       invalid: '正しくない値が含まれています（場所：{{where}}）。',
     },
+    changedDays_other: '{{count, number}}日分の記録またはメモを変更・消去します。',
+    laterWins: '同じ日の記録が両方にある場合は、消去も含めて新しいほうが優先されます。',
   },
   unreadable: {
     title: '習慣のデータを開けません',
@@ -785,6 +787,11 @@ export const texts = {
     latestBody:
       'このスナップショットの状態から再開します。それ以降の記録は含まれません。読み込めないファイルはこの端末に残ります。クルーを使うには、もう一度ログインしてください。',
     notRestored: '復元できませんでした。スナップショットはそのまま残っています。',
+    differs: 'このスナップショット以降の変更：{{what}}',
+    replaces:
+      'これらの変更を置き換えると、当時の状態に戻ります。スナップショットにない日の記録は残ります。',
+    replace_other: '以降の変更{{count, number}}件を置き換える',
+    crewStays: 'クルーと共有している記録とルールは、現在のまま変わりません。',
   },
   reminders: {
     title: 'リマインダー',

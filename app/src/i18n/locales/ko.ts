@@ -375,6 +375,8 @@ export const texts = {
       oversized: '파일이 최대 크기({{megabytes, number}}MB)를 넘어요.',
       invalid: '올바르지 않은 값이 있어요. 위치: {{where}}',
     },
+    changedDays_other: '{{count, number}}일 치 기록이나 메모를 바꾸거나 지워요.',
+    laterWins: '같은 날의 기록이 양쪽에 있으면 지운 기록이라도 더 최근 것이 적용돼요.',
   },
   unreadable: {
     title: '습관 데이터를 열 수 없어요',
@@ -773,6 +775,10 @@ export const texts = {
     latestBody:
       '이 스냅샷의 상태로 다시 시작하며, 그 뒤의 기록은 포함되지 않아요. 읽을 수 없는 파일은 이 기기에 남아요. 크루를 이용하려면 다시 로그인해 주세요.',
     notRestored: '복원하지 못했어요. 스냅샷은 그대로 남아 있어요.',
+    differs: '이 스냅샷 이후 바뀐 내용: {{what}}',
+    replaces: '이 변경 사항을 되돌리면 그때 상태로 돌아가요. 스냅샷에 없는 날의 기록은 유지돼요.',
+    replace_other: '이후 변경 {{count, number}}개 되돌리기',
+    crewStays: '크루와 공유하는 기록과 규칙은 지금 그대로 유지돼요.',
   },
   reminders: {
     title: '리마인더',

@@ -402,6 +402,11 @@ export const texts = {
       oversized: 'Het is groter dan de limiet van {{megabytes, number}} MB.',
       invalid: 'Er staat een waarde in die niet kan kloppen, bij {{where}}.',
     },
+    changedDays_one:
+      'Op {{count, number}} dag wordt de registratie of notitie gewijzigd of gewist.',
+    changedDays_other:
+      'Op {{count, number}} dagen wordt de registratie of notitie gewijzigd of gewist.',
+    laterWins: 'Staat een dag in allebei, dan telt de nieuwste registratie, ook als die gewist is.',
   },
   unreadable: {
     title: 'Je gewoontes kunnen niet worden geopend',
@@ -862,6 +867,12 @@ export const texts = {
     latestBody:
       'De app begint opnieuw vanaf dit herstelpunt, zonder wat je daarna hebt ingevuld. Het onleesbare bestand blijft op deze telefoon. Log voor crews opnieuw in.',
     notRestored: 'Het herstelpunt kon niet worden teruggezet. Het is er nog wel.',
+    differs: 'Gewijzigd sinds dit herstelpunt: {{what}}',
+    replaces:
+      'Als je deze wijzigingen vervangt, komt de oude versie terug. Dagen die niet in het herstelpunt staan, blijven.',
+    replace_one: '{{count, number}} latere wijziging vervangen',
+    replace_other: '{{count, number}} latere wijzigingen vervangen',
+    crewStays: 'Dagen en regels die je met een crew deelt, blijven zoals ze nu zijn.',
   },
   reminders: {
     title: 'Herinneringen',

@@ -450,6 +450,11 @@ export const texts = {
       oversized: 'Plik przekracza limit {{megabytes, number}} MB.',
       invalid: 'Plik zawiera nieprawidłową wartość w miejscu: {{where}}.',
     },
+    changedDays_one: 'Zmienimy lub wyczyścimy wpis albo notatkę z {{count, number}} dnia.',
+    changedDays_few: 'Zmienimy lub wyczyścimy wpis albo notatkę z {{count, number}} dni.',
+    changedDays_many: 'Zmienimy lub wyczyścimy wpis albo notatkę z {{count, number}} dni.',
+    changedDays_other: 'Zmienimy lub wyczyścimy wpis albo notatkę z {{count, number}} dnia.',
+    laterWins: 'Jeśli dzień jest w obu miejscach, zostanie nowszy wpis, nawet wyczyszczony.',
   },
   unreadable: {
     title: 'Nie można otworzyć nawyków',
@@ -992,6 +997,14 @@ export const texts = {
     latestBody:
       'Aplikacja zacznie od tej kopii, bez późniejszych wpisów. Nieczytelny plik zostanie na telefonie. Aby wrócić do ekip, zaloguj się ponownie.',
     notRestored: 'Nie udało się przywrócić kopii. Nadal jest na telefonie.',
+    differs: 'Zmienione od czasu tej kopii: {{what}}',
+    replaces:
+      'Jeśli zastąpisz te zmiany, wróci poprzedni stan. Dni, których nie ma w kopii, zostaną.',
+    replace_one: 'Zastąp {{count, number}} późniejszą zmianę',
+    replace_few: 'Zastąp {{count, number}} późniejsze zmiany',
+    replace_many: 'Zastąp {{count, number}} późniejszych zmian',
+    replace_other: 'Zastąp {{count, number}} późniejszej zmiany',
+    crewStays: 'Dni i zasady wspólne z ekipą pozostaną bez zmian.',
   },
   reminders: {
     title: 'Przypomnienia',

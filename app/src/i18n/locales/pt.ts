@@ -428,6 +428,10 @@ export const texts = {
       oversized: 'Ele passa do limite de {{megabytes, number}} MB.',
       invalid: 'Há um valor inválido em {{where}}.',
     },
+    changedDays_one: 'Altera ou apaga a marcação ou a nota de {{count, number}} dia.',
+    changedDays_many: 'Altera ou apaga a marcação ou a nota de {{count, number}} de dias.',
+    changedDays_other: 'Altera ou apaga a marcação ou a nota de {{count, number}} dias.',
+    laterWins: 'Se um dia estiver nos dois, vale a marcação mais recente, mesmo que apagada.',
   },
   unreadable: {
     title: 'Não é possível abrir seus hábitos',
@@ -926,6 +930,13 @@ export const texts = {
     latestBody:
       'O app recomeça a partir desta cópia, sem as marcações feitas depois dela. O arquivo ilegível fica neste celular. Para as turmas, faça login de novo.',
     notRestored: 'Não foi possível restaurar a cópia. Ela continua guardada.',
+    differs: 'Com alterações desde esta cópia: {{what}}',
+    replaces:
+      'Se você substituir essas alterações, volta a versão anterior. Os dias que não estão na cópia são mantidos.',
+    replace_one: 'Substituir {{count, number}} alteração posterior',
+    replace_many: 'Substituir {{count, number}} de alterações posteriores',
+    replace_other: 'Substituir {{count, number}} alterações posteriores',
+    crewStays: 'Os dias e as regras que você compartilha com uma turma ficam como estão.',
   },
   reminders: {
     title: 'Lembretes',

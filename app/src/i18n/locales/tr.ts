@@ -402,6 +402,9 @@ export const texts = {
       oversized: 'Dosya {{megabytes, number}} MB sınırını aşıyor.',
       invalid: 'Dosyada geçersiz bir değer var. Yeri: {{where}}.',
     },
+    changedDays_one: '{{count, number}} günün işareti veya notu değişir ya da silinir.',
+    changedDays_other: '{{count, number}} günün işareti veya notu değişir ya da silinir.',
+    laterWins: 'Aynı gün ikisinde de varsa, silinmiş olsa bile daha yeni işaret geçerli olur.',
   },
   unreadable: {
     title: 'Alışkanlıkların açılamıyor',
@@ -849,6 +852,12 @@ export const texts = {
     latestBody:
       'Uygulama, sonradan eklenen işaretler olmadan bu yedekten yeniden başlar. Okunamayan dosya bu telefonda kalır. Ekipler için yeniden giriş yap.',
     notRestored: 'Yedek geri yüklenemedi ama hâlâ yerinde.',
+    differs: 'Bu yedekten sonra değişenler: {{what}}',
+    replaces:
+      'Bu değişiklikleri geri alırsan eski hâllerine dönerler. Yedekte olmayan günler kalır.',
+    replace_one: 'Sonraki {{count, number}} değişikliği geri al',
+    replace_other: 'Sonraki {{count, number}} değişikliği geri al',
+    crewStays: 'Bir ekiple paylaştığın günler ve kurallar olduğu gibi kalır.',
   },
   reminders: {
     title: 'Hatırlatıcılar',

@@ -371,6 +371,8 @@ export const texts = {
       oversized: '文件超过了 {{megabytes, number}} MB 的上限。',
       invalid: '文件中有一个无效的值，位置：{{where}}。',
     },
+    changedDays_other: '将更改或清除 {{count, number}} 天的打卡或笔记。',
+    laterWins: '同一天两边都有打卡时，以较新的为准，即使它已被清除。',
   },
   unreadable: {
     title: '无法打开习惯数据',
@@ -750,6 +752,10 @@ export const texts = {
     latestBody:
       '应用将从这份快照重新开始，不含此后的打卡。无法读取的文件会留在本机。如需使用小队，请重新登录。',
     notRestored: '恢复失败，快照仍然保留着。',
+    differs: '这份快照之后有改动：{{what}}',
+    replaces: '替换这些改动后，它们会回到当时的状态。快照中没有的日期会保留。',
+    replace_other: '替换之后的 {{count, number}} 处改动',
+    crewStays: '与小队共享的打卡和规则保持现状。',
   },
   reminders: {
     title: '提醒',

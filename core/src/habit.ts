@@ -35,7 +35,7 @@ export function minuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-export const reminderSchema = z.object({ time: timeOfDaySchema, weekdays: weekdaysSchema });
+const reminderSchema = z.object({ time: timeOfDaySchema, weekdays: weekdaysSchema });
 export type Reminder = z.output<typeof reminderSchema>;
 
 /** One shape for the phone's store and the export file. */

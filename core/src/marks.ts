@@ -50,7 +50,7 @@ function limitOf(goal: BreakGoal): number {
   return goal.type === 'limit' ? goal.limit : 0;
 }
 
-export function statusOfCount(goal: Goal, count: number): Status {
+function statusOfCount(goal: Goal, count: number): Status {
   if (isBreakGoal(goal)) return count > limitOf(goal) ? 'missed' : 'full';
   if (count === 0) return 'unmarked';
   if (goal.type === 'check' || count >= goal.target) return 'full';

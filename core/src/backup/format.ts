@@ -10,7 +10,7 @@ const VERSION = 1;
 
 /** Fifty habits marked daily for ten years come to about 22 MB. */
 export const MAX_BACKUP_BYTES = 100 * 1024 * 1024;
-export const MAX_BACKUP_HABITS = 2000;
+const MAX_BACKUP_HABITS = 2000;
 
 export interface HabitWithEntries {
   habit: Habit;

@@ -16,6 +16,7 @@ export { PostgresAway } from './postgres';
 const CONFIG = {
   // Fixed, so that sessions survive a restart and hold on a second dev server.
   SESSION_SECRET: 'the dev server signs in anyone, so this hides nothing',
+  OTHER_SESSION_SECRETS: [],
   TRUSTED_PROXIES: [],
   // Every phone here has the same address.
   CLIENT_RATE_FACTOR: 100,

@@ -1,5 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { z } from 'zod';
+import { USUAL_TIMEOUT_S } from './db/connection';
 
 const text = z.string('is missing');
 const list = text.transform((items) => items.split(',').map((item) => item.trim()));
@@ -9,6 +10,7 @@ const whole = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number<string>(error).int(error).min(min, error).max(max, error);
 };
+const secret = text.min(32, 'must have at least 32 characters');
 const p8 = text.includes('BEGIN PRIVATE KEY', 'must be the text of the .p8 file');
 
 function readAs<Value>(message: string, read: (setting: string) => Value) {
@@ -28,10 +30,15 @@ const serviceAccount = readAs("must be the text of a service account's JSON key"
 
 const general = z.object({
   DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
-  SESSION_SECRET: text.min(32, 'must have at least 32 characters'),
+  SESSION_SECRET: secret,
+  OTHER_SESSION_SECRETS: list.pipe(z.array(secret)).default([]),
   HOST: text.default('127.0.0.1'),
   PORT: whole(0, 65_535).default(8080),
+  METRICS_HOST: text.default('127.0.0.1'),
+  METRICS_PORT: whole(0, 65_535).optional(),
+  DRAIN_SECONDS: whole(0, 300).default(0),
   DATABASE_CONNECTIONS: whole(1, 1000).default(10),
+  DATABASE_TIMEOUT_SECONDS: whole(1, 600).default(USUAL_TIMEOUT_S),
   TRUSTED_PROXIES: list
     .pipe(
       z.array(
@@ -117,7 +124,7 @@ export type Settings = z.output<typeof general> & { site: z.output<typeof site> 
 /** The settings that the server itself reads. The others are for building its adapters. */
 export type Config = Pick<
   Settings,
-  'SESSION_SECRET' | 'TRUSTED_PROXIES' | 'CLIENT_RATE_FACTOR' | 'site'
+  'SESSION_SECRET' | 'OTHER_SESSION_SECRETS' | 'TRUSTED_PROXIES' | 'CLIENT_RATE_FACTOR' | 'site'
 >;
 
 /** Names every setting that is missing or wrong, and never repeats a value. */

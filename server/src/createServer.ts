@@ -1,11 +1,10 @@
 import { MINUTE_MS, SOCKET } from '@crews/contract';
-import { createDb } from './db/connection';
+import { createDb, LONG_TIMEOUT_MS } from './db/connection';
 import { migrate } from './db/migrate';
 import { accountRoutes } from './features/account/routes';
 import { boardRoutes } from './features/board/routes';
 import { cheerRoutes } from './features/cheers/routes';
 import { crewRoutes } from './features/crews/routes';
-import { createNoticeBatcher } from './features/live/notices';
 import { serveSockets } from './features/live/routes';
 import { markRoutes } from './features/marks/routes';
 import { memberRoutes } from './features/members/routes';
@@ -23,9 +22,11 @@ import { createSessionTokens } from './features/signIn/sessionTokens';
 import { serveSite } from './features/site/routes';
 import { usageRoutes } from './features/usage/routes';
 import { createHttp } from './http/createHttp';
+import { serveHealth } from './http/health';
 import { discreet } from './http/logging';
 import { createRouter } from './http/router';
 import { createJobs } from './jobs/jobs';
+import { createMetrics } from './metrics';
 import type { ServerDeps } from './ports';
 import type { Services } from './services';
 import { sweep } from './sweep';
@@ -57,29 +58,33 @@ export async function createServer(deps: ServerDeps) {
   const logger = discreet(deps.logger);
   pool.on('error', (err) => logger.warn({ err }, 'idle database connection lost'));
   const db = createDb(pool);
-  await migrate(db);
+  const patientDb = createDb(pool, LONG_TIMEOUT_MS);
+  await migrate(patientDb);
 
+  const metrics = createMetrics(pool);
   const services: Services = {
     ...deps,
     logger,
     db,
-    tokens: createSessionTokens(config.SESSION_SECRET, clock),
+    tokens: createSessionTokens(config, clock),
     throttle: createThrottle(db, clock, config),
-    batcher: createNoticeBatcher(db, logger),
-    jobs: createJobs(db, logger),
+    metrics,
+    jobs: createJobs(db, logger, metrics),
   };
   const http = await createHttp(services);
   const sockets = await serveSockets(http, services);
   const route = createRouter(http, services);
   for (const addRoutes of FEATURES) addRoutes(route, services);
   await serveSite(http, services);
+  const { beginDraining } = serveHealth(http, sockets.isListening);
 
   const { jobs } = services;
   const { heartbeat } = sockets;
+  const runSweep = () => sweep({ ...services, db: patientDb });
   await jobs.start({
     push: (job) => deliverPush(services, job),
     looseFiles: () => deleteLooseFiles(services),
-    sweep: () => sweep(services),
+    sweep: runSweep,
   });
   const repeat = (chore: () => Promise<void>, everyMs: number) =>
     setInterval(() => {
@@ -91,8 +96,8 @@ export async function createServer(deps: ServerDeps) {
   ];
   http.addHook('onClose', async () => {
     timers.forEach(clearInterval);
-    await Promise.all([services.batcher.flush(), jobs.stop()]);
+    await jobs.stop();
   });
 
-  return { http, db, route, services, heartbeat, sweep: () => sweep(services) };
+  return { http, db, route, services, heartbeat, beginDraining, sweep: runSweep };
 }

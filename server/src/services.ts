@@ -1,7 +1,7 @@
 import type { Db } from './db/connection';
-import type { NoticeBatcher } from './features/live/notices';
 import type { SessionTokens } from './features/signIn/sessionTokens';
 import type { Jobs } from './jobs/jobs';
+import type { Metrics } from './metrics';
 import type { ServerDeps } from './ports';
 import type { Throttle } from './throttle';
 
@@ -10,6 +10,6 @@ export interface Services extends ServerDeps {
   db: Db;
   tokens: SessionTokens;
   throttle: Throttle;
-  batcher: NoticeBatcher;
+  metrics: Metrics;
   jobs: Jobs;
 }

@@ -70,7 +70,10 @@ test('every route is in the contract, at the level that is meant', () => {
 
   const routes = [
     ...Object.values(api),
-    ...[SOCKET_PATH, ...PAGES.split(' ')].map((path) => ({ method: 'GET', path })),
+    ...[SOCKET_PATH, '/health/live', '/health/ready', ...PAGES.split(' ')].map((path) => ({
+      method: 'GET',
+      path,
+    })),
   ];
   const { http } = world.server;
   expect(routes.filter(({ method, path }) => !http.hasRoute({ method, url: path }))).toEqual([]);

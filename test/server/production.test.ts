@@ -1,78 +1,108 @@
+import { execFile } from 'node:child_process';
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { createClient } from '@crews/contract';
+import { Agent, request } from 'node:http';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { RATES } from '@crews/contract';
 import { adaptersOf } from '@crews/server/adapters/fromSettings';
 import { smtpMailer } from '@crews/server/adapters/smtp';
 import { readSettings } from '@crews/server/config';
-import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { createDevClient } from '../../dev/server/devApi';
+import { devApi } from '../../dev/server/devApi';
 import { createTestDatabase } from './database';
 import { pemOf } from './localServices';
 import { certificateChain } from './localStores';
-import { PRODUCTION_ENTRY, startProcess } from './processes';
 import { listen } from './sockets';
-import { LOCALE, outcome, SITE, times } from './world';
+import { addCrews } from './stage/population';
+import { startProcess } from './stage/processes';
+import { buildRelease } from './stage/release';
+import { startSmtp } from './stage/smtp';
+import { onStage } from './stage/stage';
+import { LOCALE, SITE, tally, times } from './world';
 
-async function startSmtp() {
-  const inbox = [];
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ['STARTTLS'],
-    async onData(stream, { envelope }, accept) {
-      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
-      accept();
-    },
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => smtp.close());
-  return { inbox, url: `smtp://127.0.0.1:${smtp.server.address().port}` };
-}
+const onEmptyStage = (name, work) => test(name, () => onStage(work, createTestDatabase), 90_000);
 
-test('two processes start together on an empty database, and sign someone in by SMTP', async () => {
-  const smtp = await startSmtp();
-  const database = await createTestDatabase();
-  onTestFinished(database.drop);
-  const servers = await times(2, async () => {
-    const server = await startProcess(PRODUCTION_ENTRY, {
-      DATABASE_URL: database.url,
-      SESSION_SECRET: 'p'.repeat(32),
-      SMTP_URL: smtp.url,
-      SMTP_REQUIRE_TLS: 'false',
-      MAIL_FROM: 'Crews <hello@example.com>',
+onEmptyStage(
+  'two compiled processes start together, and sign someone in by SMTP',
+  async (stage) => {
+    const smtp = await startSmtp();
+    onTestFinished(smtp.close);
+    const servers = await times(2, () => stage.serve({ ...smtp.settings, GOOGLE_CLIENT_IDS: '' }));
+    const [first, second] = servers;
+    const email = 'ana@example.com';
+
+    expect(await first.phone().signInMethods()).toEqual({ methods: ['email'] });
+    await first.phone().sendEmailCode({ email, language: 'sv-SE' });
+    const source = expect.stringMatching(/From: Crews <hello@example.com>[^]*within 10 minutes/);
+    expect(smtp.inbox).toEqual([{ to: [email], source }]);
+    const { session } = await second
+      .phone()
+      .signInWithEmail({ ...LOCALE, email, code: smtp.lastCode() });
+    const socket = await listen(first, session);
+    await second.phone(session.token).editProfile({ name: 'Ana' });
+    await socket.next('accountChanged');
+
+    for (const { method, path } of [...Object.values(devApi), { path: '/metrics' }]) {
+      const reply = await fetch(first.url + path, { method });
+      expect(await reply.json(), path).toEqual({ code: 'routeNotFound' });
+    }
+    expect((await first.metrics()).split('\n')).toEqual(
+      expect.arrayContaining([
+        'crews_sockets 1',
+        'crews_request_seconds_count{method="POST",route="/v1/sign-in/email/code",status="200"} 1',
+        expect.stringMatching(/^process_resident_memory_bytes \d+/),
+      ]),
+    );
+
+    const { max } = RATES.wrongInvitesPerClient;
+    const guess = async (index) =>
+      (await fetch(`${servers[index % 2].url}/join/AAAAAAAAAA`, { method: 'HEAD' })).status;
+    expect(tally(await times(max + 2, guess))).toEqual({ 404: max, 429: 2 });
+
+    const command = [join(stage.release.folder, 'operator.js'), 'erase', email];
+    const { stdout } = await promisify(execFile)(process.execPath, command, {
+      env: stage.settings,
     });
-    onTestFinished(server.stop);
-    return server;
-  });
-  let token = null;
-  const [first, second] = servers.map(({ url }) =>
-    createClient({ baseUrl: url, fetch, token: () => token }),
-  );
+    expect([stdout, await socket.closed]).toEqual(['The account is deleted.\n', 4401]);
+  },
+);
 
-  expect(await first.signInMethods()).toEqual({ methods: ['email'] });
-  await first.sendEmailCode({ email: 'ana@example.com', language: 'sv-SE' });
-  const [{ to, source }] = smtp.inbox;
-  const code = /^Subject: (\d{6}) is your Habit Tracker Crews code/m.exec(source)[1];
-  expect(to).toEqual(['ana@example.com']);
-  expect(source).toMatch(/From: Crews <hello@example.com>[^]*within 10 minutes/);
-  ({ token } = (
-    await second.signInWithEmail({ ...LOCALE, email: 'ana@example.com', code })
-  ).session);
+onEmptyStage(
+  'a process that is told to stop turns unready, and finishes its requests',
+  async (stage) => {
+    const server = await stage.serve({ DRAIN_SECONDS: '2' });
+    const [member] = await addCrews(stage.pool, { crews: 1, days: 1, seed: 1 });
+    const socket = await listen(server, member);
+    const slow = request(`${server.url}/v1/account`, {
+      method: 'PATCH',
+      headers: { ...member.headers, expect: '100-continue' },
+      agent: new Agent({ keepAlive: true }),
+    });
+    await once(slow, 'continue');
+    expect(await server.state()).toBe('ready');
 
-  const socket = await listen(servers[0], { token });
-  await second.editProfile({ name: 'Ana' });
-  await socket.next('accountChanged');
-  expect(await outcome(createDevClient({ baseUrl: servers[0].url, fetch }).clock())).toBe(
-    'routeNotFound',
-  );
-  expect(await Promise.all(servers.map((server) => server.stop()))).toEqual([0, 0]);
-}, 60_000);
+    const exit = server.stop();
+    await expect.poll(server.state).toBe('draining');
+    server.stop();
+    await socket.closed;
+    const [reply] = await once(slow.end('{"name":"Late"}'), 'response');
+    expect([reply.resume().statusCode, await exit]).toEqual([200, 0]);
+    const lines = server
+      .log()
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line));
+    expect(lines.filter(({ msg }) => msg === 'request')).toMatchObject([
+      { reqId: reply.headers['x-request-id'], route: '/v1/account', status: 200 },
+    ]);
+  },
+);
 
 test('a code is not mailed in the clear unless the setting says so', async () => {
-  const { url, inbox } = await startSmtp();
-  const mailer = smtpMailer({ SMTP_URL: url, MAIL_FROM: 'hello@example.com' });
+  const { settings, inbox, close } = await startSmtp();
+  onTestFinished(close);
+  const mailer = smtpMailer({ ...settings, SMTP_REQUIRE_TLS: undefined });
   await expect(mailer.send({ to: 'a@example.com', subject: '1', text: '1' })).rejects.toMatchObject(
     { code: 'ETLS' },
   );
@@ -109,12 +139,15 @@ test('both push senders and both stores are built from their settings', async ()
 });
 
 test('the production entry names each missing setting', async () => {
-  await expect(startProcess(PRODUCTION_ENTRY, {})).rejects.toThrow(
+  const release = await buildRelease();
+  onTestFinished(release.remove);
+  await expect(startProcess(release.main, {})).rejects.toThrow(
     /Exit 1[^]*DATABASE_URL is missing[^]*SESSION_SECRET is missing[^]*Nobody could sign in/,
   );
   const halfSet = {
     DATABASE_URL: 'crews',
     SESSION_SECRET: 'short',
+    OTHER_SESSION_SECRETS: `${'p'.repeat(32)},`,
     PORT: 'x',
     APPLE_KEY_ID: 'K',
     APPLE_TEAM_ID: '',
@@ -126,6 +159,7 @@ test('the production entry names each missing setting', async () => {
   expect(readSettings(halfSet).problems).toEqual([
     'DATABASE_URL must look like postgres://user:password@host/database.',
     'SESSION_SECRET must have at least 32 characters.',
+    'OTHER_SESSION_SECRETS must have at least 32 characters.',
     'PORT must be a whole number from 0 to 65535.',
     'CONTACT_EMAIL is missing.',
     'APPLE_BUNDLE_ID is missing.',

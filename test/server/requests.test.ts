@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { api, MAX_BODY_BYTES, RATES } from '@crews/contract';
-import { expect, test } from 'vitest';
+import { createDb, createPool } from '@crews/server/db/connection';
+import { through } from '@crews/server/jobs/queues';
+import { expect, onTestFinished, test } from 'vitest';
 import WebSocket from 'ws';
 import { listen } from './sockets';
 import { soundInputs } from './soundInputs';
@@ -78,7 +80,7 @@ test.each([
   ['an unknown path', { method: 'GET', url: '/v1/nothing' }, 404, { code: 'routeNotFound' }],
   ['a broken path', { method: 'GET', url: '/v1/crews/%zz/board' }, 400, { code: 'invalidRequest' }],
   ['a broken id', { method: 'GET', url: '/v1/crews/7/board' }, 400, { code: 'invalidRequest' }],
-])('%s gets a stable code', async (_, request, status, refusal) => {
+])('%s gets a stable code, with the usual headers', async (_, request, status, refusal) => {
   const { token } = await world.signIn();
   const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
   const reply = await world.server.http.inject({
@@ -88,6 +90,13 @@ test.each([
     ...request,
   });
   expect([reply.statusCode, reply.json()]).toMatchObject([status, refusal]);
+  expect(reply.headers).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
+    'strict-transport-security': expect.any(String),
+    'x-content-type-options': 'nosniff',
+    'x-request-id': expect.stringMatching(/^[\da-f-]{36}$/),
+  });
 });
 
 test("requests are limited per account, and one person's flood leaves their neighbour alone", async () => {
@@ -117,6 +126,14 @@ test.each([
     }),
   );
   expect(tally(replies.map(({ statusCode }) => statusCode))[429]).toBe(limited);
+});
+
+test('a connection left in a failed transaction is not handed out again', async () => {
+  const db = createDb(createPool(world.database.url, 1));
+  onTestFinished(() => db.destroy());
+  // The job queue's upkeep sends whole transactions in this way.
+  await expect(through(db).executeSql('begin; select 1 / 0; commit')).rejects.toThrow('by zero');
+  expect((await through(db).executeSql('select 1 as one')).rows).toEqual([{ one: 1 }]);
 });
 
 test('the log holds no token, code, email or typed text, even from errors that quote them', async () => {

@@ -99,6 +99,7 @@ class World {
       ...deps,
       config: {
         SESSION_SECRET: 's'.repeat(32),
+        OTHER_SESSION_SECRETS: [],
         TRUSTED_PROXIES: [],
         CLIENT_RATE_FACTOR: 1,
         site: SITE,

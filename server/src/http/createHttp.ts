@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ERROR_STATUS, MAX_BODY_BYTES, PHOTO, RATES, Refusal } from '@crews/contract';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import fastify, {
@@ -15,6 +16,20 @@ declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | null;
   }
+}
+
+const SECURITY_HEADERS = {
+  // A phone's HTTP cache would keep boards on disk after sign-out.
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  // An invite's address must not follow its reader to the stores.
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
+function withHeaders(reply: FastifyReply): FastifyReply {
+  return reply.headers(SECURITY_HEADERS).header('x-request-id', reply.request.id);
 }
 
 export function clientAddress(request: FastifyRequest): string {
@@ -35,14 +50,16 @@ function refuse(err: FastifyError | Refusal, request: FastifyRequest, reply: Fas
 }
 
 /** Fastify with what every request goes through: its caller's name, the limits, errors and a log. */
-export async function createHttp({ config, logger, tokens }: Services): Promise<FastifyInstance> {
+export async function createHttp(services: Services): Promise<FastifyInstance> {
+  const { config, logger, metrics, tokens } = services;
   const http = fastify({
     loggerInstance: logger as FastifyBaseLogger,
     logController: new RequestLog(),
+    genReqId: () => randomUUID(),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: PHOTO.transferMs,
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
-    frameworkErrors: refuse,
+    frameworkErrors: (error, request, reply) => refuse(error, request, withHeaders(reply)),
   });
   // Left unread for the route that takes one.
   http.addContentTypeParser('image/jpeg', async () => undefined);
@@ -51,12 +68,16 @@ export async function createHttp({ config, logger, tokens }: Services): Promise<
 
   http.decorateRequest('caller', null);
   http.addHook('onRequest', async (request, reply) => {
-    // A phone's HTTP cache would keep boards on disk after sign-out.
-    reply.header('cache-control', 'no-store');
+    withHeaders(reply);
     const { authorization } = request.headers;
     if (authorization?.startsWith('Bearer ')) {
       request.caller = await tokens.verify(authorization.slice('Bearer '.length));
     }
+  });
+  http.addHook('onResponse', ({ method, routeOptions }, reply, next) => {
+    const labels = { method, route: routeOptions.url ?? 'none', status: reply.statusCode };
+    metrics.requests.observe(labels, reply.elapsedTime / 1000);
+    next();
   });
 
   const { max, windowMs } = RATES.requests;

@@ -5,13 +5,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PHOTO, Refusal } from '@crews/contract';
 import pLimit from 'p-limit';
+import { asStorageOutage } from '../features/photos/files';
 
 const AT_ONCE = { arriving: 128, perAccount: 4, inMemory: 4 };
 
 /** A file with no name, so that an upload's location tags outlast neither its request nor a crash. */
 async function withScratchFile<Result>(work: (file: FileHandle) => Promise<Result>) {
   const path = join(tmpdir(), `crews-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
+  const file = await open(path, 'wx+', 0o600).catch(asStorageOutage);
   try {
     await unlink(path);
     return await work(file);
@@ -28,7 +29,7 @@ async function receive(request: IncomingMessage, file: FileHandle): Promise<numb
     for await (const chunk of chunks) {
       length += chunk.length;
       if (length > PHOTO.maxBytes) throw new Refusal('tooLarge');
-      await file.appendFile(chunk);
+      await file.appendFile(chunk).catch(asStorageOutage);
     }
   } catch (error) {
     // The rest is discarded, so that the sender gets as far as reading the refusal.

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Db } from '../db/connection';
+import type { Metrics } from '../metrics';
 import { QUEUES, through, type JobData, type Queue } from './queues';
 
 const HOUR_S = 3600;
@@ -10,7 +11,7 @@ type Handlers = { [Name in Queue]: (data: JobData[Name]) => Promise<void> };
 
 export type Jobs = ReturnType<typeof createJobs>;
 
-export function createJobs(db: Db, logger: Logger) {
+export function createJobs(db: Db, logger: Logger, metrics: Metrics) {
   const boss = new PgBoss({
     db: through(db),
     migrate: false,
@@ -37,8 +38,10 @@ export function createJobs(db: Db, logger: Logger) {
         await handlers[queue](data);
       } catch (err) {
         logger.error({ err, queue }, 'job failed');
+        metrics.jobs.inc({ queue, outcome: 'failed' });
         return boss.fail(queue, id);
       }
+      metrics.jobs.inc({ queue, outcome: 'done' });
       return boss.complete(queue, id);
     }
 

@@ -4,7 +4,7 @@ import type { Services } from '../../services';
 import { CHANNEL, type Notice } from './notices';
 
 const RETRY_MS = { first: 100, longest: 5000 };
-const QUERY_TIMEOUT_MS = 10_000;
+const PROBE_MS = 2000;
 
 interface Audience {
   deliver(notice: Notice): void;
@@ -28,7 +28,7 @@ export async function listenForNotices({ pool, logger }: Services, audience: Aud
   }
 
   async function connect(): Promise<void> {
-    const client = new pg.Client({ ...pool.options, query_timeout: QUERY_TIMEOUT_MS });
+    const client = new pg.Client(pool.options);
     client.on('error', (err) => lose(client, err));
     client.on('notification', ({ payload }) => client === listening && hear(payload));
     try {
@@ -63,13 +63,19 @@ export async function listenForNotices({ pool, logger }: Services, audience: Aud
     recovery = reconnect();
   }
 
-  await connect();
-  return {
-    /** A connection that only listens would never notice that its path has gone silent. */
-    async probe(): Promise<void> {
+  /** A connection that only listens would never notice that its path has gone silent. */
+  async function keepProbing(): Promise<void> {
+    const { signal } = stopping;
+    while (await sleep(PROBE_MS, true, { signal }).catch(() => false)) {
       const client = listening;
       await client?.query(`listen ${CHANNEL}`).catch((err: unknown) => lose(client, err));
-    },
+    }
+  }
+
+  await connect();
+  void keepProbing();
+  return {
+    isListening: () => listening !== null,
     async stop(): Promise<void> {
       stopping.abort();
       await recovery;

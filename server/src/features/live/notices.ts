@@ -1,6 +1,5 @@
 import type { ServerMessage } from '@crews/contract';
 import { sql } from 'kysely';
-import type { Logger } from 'pino';
 import type { Db } from '../../db/connection';
 
 export const CHANNEL = 'notices';
@@ -9,8 +8,7 @@ export const CHANNEL = 'notices';
  * NOTIFY takes under 8,000 bytes. A notice holds no typed text and stays under 350, but for one with
  * exceptions, which is announced alone.
  */
-const NOTICES_PER_PAYLOAD = 20;
-const BATCH_MS = 20;
+export const NOTICES_PER_PAYLOAD = 20;
 
 export type CrewMessage = Extract<ServerMessage, { crewId: string }>;
 
@@ -47,26 +45,4 @@ export async function announce(db: Db, notices: Notice[]): Promise<void> {
   await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) payload`.execute(
     db,
   );
-}
-
-export type NoticeBatcher = ReturnType<typeof createNoticeBatcher>;
-
-/** For marks, after their commit: commits that notify all queue for one lock in PostgreSQL. */
-export function createNoticeBatcher(db: Db, logger: Logger) {
-  const waiting: Notice[] = [];
-  let sending = Promise.resolve();
-
-  function flush(): Promise<void> {
-    sending = sending
-      .then(() => (waiting.length > 0 ? announce(db, waiting.splice(0)) : undefined))
-      .catch((err: unknown) => logger.warn({ err }, 'marks not announced'));
-    return sending;
-  }
-
-  return {
-    flush,
-    add(notice: Notice): void {
-      if (waiting.push(notice) === 1) setTimeout(flush, BATCH_MS);
-    },
-  };
 }

@@ -7,7 +7,7 @@ import { listenForNotices } from './listener';
 import { Switchboard } from './switchboard';
 
 export async function serveSockets(http: FastifyInstance, services: Services) {
-  const { db, tokens, logger } = services;
+  const { db, tokens, logger, metrics } = services;
   const switchboard = new Switchboard(db);
 
   async function answer(line: Line, message: PhoneMessage | null): Promise<void> {
@@ -64,11 +64,15 @@ export async function serveSockets(http: FastifyInstance, services: Services) {
 
   const listener = await listenForNotices(services, switchboard);
   http.addHook('onClose', listener.stop);
+  const { isListening } = listener;
+  metrics.gauge('sockets', 'Open sockets', () => switchboard.lines.size);
+  metrics.gauge('database_up', 'Whether live events are heard', () => Number(isListening()));
 
   return {
+    isListening,
     async heartbeat(): Promise<void> {
-      for (const line of switchboard.lines) line.beat();
-      await Promise.all([listener.probe(), switchboard.recheck()]);
+      await switchboard.beat();
+      await switchboard.recheck();
     },
   };
 }

@@ -1,8 +1,13 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { serverFrames, SOCKET, type ServerMessage } from '@crews/contract';
 import { crewsBySession, type Caller } from '../../access';
 import type { Db } from '../../db/connection';
+import { inGroups } from '../../db/inGroups';
 import type { Line } from './line';
 import type { Notice } from './notices';
+
+/** Work on every line is done in slices of this many, so that no mark waits behind all of it. */
+const SLICE = 200;
 
 class LinesByKey {
   private readonly groups = new Map<string, readonly Line[]>();
@@ -37,8 +42,15 @@ export class Switchboard {
   readonly lines = new Set<Line>();
   private readonly byUser = new LinesByKey();
   private readonly byCrew = new LinesByKey();
+  private readonly crewsOf: (caller: Caller) => Promise<string[] | undefined>;
 
-  constructor(private readonly db: Db) {}
+  constructor(db: Db) {
+    this.crewsOf = inGroups(SLICE, async (callers: Caller[]) => {
+      const sessionIds = callers.map(({ sessionId }) => sessionId);
+      const standing = await crewsBySession(db, sessionIds);
+      return sessionIds.map((id) => standing.get(id));
+    });
+  }
 
   async identify(line: Line, caller: Caller): Promise<void> {
     if (!line.isOpen) return;
@@ -92,23 +104,16 @@ export class Switchboard {
     }
   }
 
-  /** Checks every session and subscription against the database, in one statement. */
-  async recheck(): Promise<void> {
-    // Noted first: the answer may be too old for what is subscribed while it is on its way.
-    const held = [...this.lines].flatMap((line) => {
-      const crewIds = [...line.crews.keys()].filter((crewId) => line.crews.get(crewId));
-      return line.caller ? { line, sessionId: line.caller.sessionId, crewIds } : [];
-    });
-    if (held.length === 0) return;
-    const standing = await crewsBySession(
-      this.db,
-      held.map(({ sessionId }) => sessionId),
-    );
-    for (const { line, sessionId, crewIds } of held) {
-      const allowed = standing.get(sessionId);
-      if (!allowed) line.close('unauthenticated');
-      for (const crewId of crewIds) if (!allowed?.includes(crewId)) this.refuse(line, crewId);
+  async beat(): Promise<void> {
+    for (const slice of this.slices()) {
+      for (const line of slice) line.beat();
+      await nextTurn();
     }
+  }
+
+  /** Checks every session and subscription against the database. */
+  async recheck(): Promise<void> {
+    for (const slice of this.slices()) await Promise.all(slice.map((line) => this.check(line)));
   }
 
   reload(): void {
@@ -120,7 +125,17 @@ export class Switchboard {
     line.send({ type: 'refused', crewId });
   }
 
-  private async crewsOf({ sessionId }: Caller): Promise<string[] | undefined> {
-    return (await crewsBySession(this.db, [sessionId])).get(sessionId);
+  private async check(line: Line): Promise<void> {
+    if (!line.caller) return;
+    // Noted first: the answer may be too old for what is subscribed while it is on its way.
+    const crewIds = [...line.crews.keys()].filter((crewId) => line.crews.get(crewId));
+    const allowed = await this.crewsOf(line.caller);
+    if (!allowed) line.close('unauthenticated');
+    for (const crewId of crewIds) if (!allowed?.includes(crewId)) this.refuse(line, crewId);
+  }
+
+  private *slices(): Generator<Line[]> {
+    const lines = [...this.lines];
+    while (lines.length > 0) yield lines.splice(-SLICE);
   }
 }

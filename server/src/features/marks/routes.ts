@@ -1,20 +1,14 @@
-import { api, Refusal, type CrewDay } from '@crews/contract';
+import { api, Refusal } from '@crews/contract';
 import { isNewAction } from '../../actions';
 import type { Route } from '../../http/router';
 import type { Services } from '../../services';
 import { readMembership } from '../crews/queries';
-import { toCrew } from '../live/notices';
 import { wasOpenAtTap } from './editWindow';
 import { daysAfter, readDay, writePauses } from './queries';
-import { groupCommitter, writeMark, type SentMark } from './writeMarks';
+import { groupCommitter, writeMark } from './writeMarks';
 
-export function markRoutes(route: Route, { db, pool, batcher }: Services): void {
+export function markRoutes(route: Route, { db, pool }: Services): void {
   const commitInGroup = groupCommitter(pool);
-
-  function tellCrew({ input: { crewId }, caller: { userId } }: SentMark, day?: CrewDay) {
-    if (day) batcher.add(toCrew({ type: 'mark', crewId, userId, day }));
-    return day;
-  }
 
   route(
     api.mark,
@@ -27,7 +21,7 @@ export function markRoutes(route: Route, { db, pool, batcher }: Services): void 
       if (!wasOpenAtTap(input, now) || input.date > (crew.habit.end ?? Infinity)) {
         throw new Refusal('dayClosed');
       }
-      const written = tellCrew(call, await change((tx) => writeMark(tx, call)));
+      const written = await change((tx) => writeMark(tx, call));
       const winner = written ?? (await readDay(db, seat, input.date));
       // A repeat that finds no row was a mark of an earlier membership.
       if (!winner) throw new Refusal('beforeJoin');
@@ -35,7 +29,7 @@ export function markRoutes(route: Route, { db, pool, batcher }: Services): void 
     },
     {
       shortcut: async (call) =>
-        wasOpenAtTap(call.input, call.now) ? tellCrew(call, await commitInGroup(call)) : undefined,
+        wasOpenAtTap(call.input, call.now) ? commitInGroup(call) : undefined,
     },
   );
 

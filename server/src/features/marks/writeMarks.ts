@@ -3,6 +3,8 @@ import { CompiledQuery } from 'kysely';
 import type { Pool } from 'pg';
 import type { Caller } from '../../access';
 import type { Db } from '../../db/connection';
+import { inGroups } from '../../db/inGroups';
+import { CHANNEL, NOTICES_PER_PAYLOAD } from '../live/notices';
 
 /**
  * Writes a list of marks, checking each one's session and membership, and returns those that won.
@@ -11,6 +13,9 @@ import type { Db } from '../../db/connection';
  * It is left out when that row is busy, or taken by another mark of the list, so nobody waits for a
  * stranger. A stamp that is cut back becomes the latest. A repeat would then not lose by its stamp,
  * so the ids of those marks are noted.
+ *
+ * The crews are told in the same commit, so a process that dies leaves no board behind. Commits that
+ * notify queue for one lock in PostgreSQL, which a whole list takes only once.
  */
 const WRITE_MARKS = `
   with allowed as materialized (
@@ -53,23 +58,24 @@ const WRITE_MARKS = `
         > (d.updated_at, d.status, coalesce(d.count, -1))
        or excluded.revision in (table cut)
     returning date, status, count, updated_at as "updatedAt", revision
+  ), told as (
+    select pg_notify('${CHANNEL}', json_agg(json_build_object(
+      'kind', 'crew',
+      'message', json_build_object('type', 'mark', 'crewId', crew_id, 'userId', user_id, 'day', won)
+    ))::text)
+    from won join revised using (revision) group by place / ${NOTICES_PER_PAYLOAD}
   )
+  -- PostgreSQL runs only as much of a select as is read.
   select revised.place, won.* from won join revised using (revision)
+  where (select count(*) from told) > 0
 `;
 
-const MAX_BATCH = 200;
-const BATCH_TIMEOUT_MS = 10_000;
+const MAX_GROUP = 200;
 
 export interface SentMark {
   input: Input<typeof api.mark>;
   caller: Caller;
   now: number;
-}
-
-interface Waiter {
-  mark: SentMark;
-  resolve(day?: CrewDay): void;
-  reject(error: unknown): void;
 }
 
 function asRecords(marks: SentMark[]): string {
@@ -108,36 +114,11 @@ export async function writeMark(tx: Db, mark: SentMark): Promise<CrewDay | undef
  * commit. Gives nothing for a mark that was not written, whatever the reason.
  */
 export function groupCommitter(pool: Pool): (mark: SentMark) => Promise<CrewDay | undefined> {
-  const waiting: Waiter[] = [];
-  let writing = false;
-
-  async function drain(): Promise<void> {
-    writing = true;
-    while (waiting.length > 0) {
-      const batch = waiting.splice(0, MAX_BATCH);
-      const values = [asRecords(batch.map(({ mark }) => mark))];
-      // Straight through pg, since Kysely cannot prepare a statement.
-      const query = {
-        name: 'write-marks',
-        text: WRITE_MARKS,
-        values,
-        query_timeout: BATCH_TIMEOUT_MS,
-      };
-      try {
-        const { rows } = await pool.query<CrewDay & { place: number }>(query);
-        const written = new Map(rows.map((row) => [row.place, row]));
-        batch.forEach(({ resolve }, place) => resolve(written.get(place)));
-      } catch (error) {
-        // Those behind it fail too, or the line would only grow while the database is away.
-        for (const { reject } of [...batch, ...waiting.splice(0)]) reject(error);
-      }
-    }
-    writing = false;
-  }
-
-  return (mark) =>
-    new Promise((resolve, reject) => {
-      waiting.push({ mark, resolve, reject });
-      if (!writing) void drain();
-    });
+  return inGroups(MAX_GROUP, async (marks: SentMark[]) => {
+    // Straight through pg, since Kysely cannot prepare a statement.
+    const query = { name: 'write-marks', text: WRITE_MARKS, values: [asRecords(marks)] };
+    const { rows } = await pool.query<CrewDay & { place: number }>(query);
+    const written = new Map(rows.map((row) => [row.place, row]));
+    return marks.map((_, place) => written.get(place));
+  });
 }

@@ -19,12 +19,12 @@ function keyOf({ crewId, photoId }: Filed, size: PhotoSize): string {
   return `crews/${crewId}/${photoId}${size === 'full' ? '' : '.thumbnail'}.jpg`;
 }
 
-function asOutage(cause: unknown): never {
+export function asStorageOutage(cause: unknown): never {
   throw new Refusal('storageUnavailable', {}, { cause });
 }
 
 export async function readPhotoFile({ photoStorage }: Keeping, photo: Filed, size: PhotoSize) {
-  const bytes = await photoStorage.get(keyOf(photo, size)).catch(asOutage);
+  const bytes = await photoStorage.get(keyOf(photo, size)).catch(asStorageOutage);
   if (!bytes) throw new Refusal('photoNotFound');
   return bytes;
 }
@@ -69,7 +69,7 @@ export async function storeFiles<Result>(
       .returning('id');
   try {
     for (const size of PHOTO_SIZES) {
-      await photoStorage.put(keyOf(photo, size), files[size]).catch(asOutage);
+      await photoStorage.put(keyOf(photo, size), files[size]).catch(asStorageOutage);
     }
     return await post((tx) => release(tx, photo.photoId).executeTakeFirstOrThrow());
   } catch (error) {

@@ -53,7 +53,7 @@ function readDelivery(db: Db, { sessionId, senderId, data }: PushJob, now: numbe
 }
 
 export async function deliverPush(services: Services, job: PushJob): Promise<void> {
-  const { db, clock, jobs, logger, pushSenders } = services;
+  const { db, clock, jobs, logger, metrics, pushSenders } = services;
   const { data, expiresAt, attempts } = job;
   const now = clock.now();
   const delivery = now < expiresAt && (await readDelivery(db, job, now));
@@ -70,6 +70,7 @@ export async function deliverPush(services: Services, job: PushJob): Promise<voi
       kind: 'retry',
       reason: err.code ?? err.name,
     }));
+  metrics.pushes.inc({ platform: device.platform, outcome: outcome.kind });
   if (outcome.kind === 'sent') return;
 
   if (outcome.kind === 'deadToken') {

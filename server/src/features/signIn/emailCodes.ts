@@ -1,14 +1,16 @@
 import { randomInt } from 'node:crypto';
 import { EMAIL_CODE, Refusal } from '@crews/contract';
-import { keyedHash } from '../../keyedHash';
+import { acceptedSecrets, keyedHash } from '../../keyedHash';
 import type { Services } from '../../services';
 
-function hashesOf({ config }: Services, email: string, code: string) {
+function hashesOf(secret: string, email: string, code: string) {
   return {
-    emailHash: keyedHash(config.SESSION_SECRET, 'email', email),
-    codeHash: keyedHash(config.SESSION_SECRET, 'emailCode', email, code),
+    emailHash: keyedHash(secret, 'email', email),
+    codeHash: keyedHash(secret, 'emailCode', email, code),
   };
 }
+
+const emailHashesOf = (rows: { emailHash: Buffer }[]) => rows.map(({ emailHash }) => emailHash);
 
 export async function issueEmailCode(
   services: Services,
@@ -16,7 +18,8 @@ export async function issueEmailCode(
   now: number,
 ): Promise<string> {
   const code = String(randomInt(10 ** EMAIL_CODE.digits)).padStart(EMAIL_CODE.digits, '0');
-  const row = { ...hashesOf(services, email, code), tries: 0, expiresAt: now + EMAIL_CODE.lifeMs };
+  const hashes = hashesOf(services.config.SESSION_SECRET, email, code);
+  const row = { ...hashes, tries: 0, expiresAt: now + EMAIL_CODE.lifeMs };
   await services.db
     .insertInto('emailCodes')
     .values(row)
@@ -31,19 +34,22 @@ export async function redeemEmailCode(
   code: string,
   now: number,
 ): Promise<void> {
-  const hashes = hashesOf(services, email, code);
+  const hashes = acceptedSecrets(services.config).map((secret) => hashesOf(secret, email, code));
+  const codeHashes = hashes.map(({ codeHash }) => codeHash);
   // The try is counted before the code is looked at, so parallel guesses get no extra ones.
   const counted = await services.db
     .updateTable('emailCodes')
     .set((eb) => ({ tries: eb('tries', '+', 1) }))
-    .where('emailHash', '=', hashes.emailHash)
+    .where('emailHash', 'in', emailHashesOf(hashes))
     .where('tries', '<', EMAIL_CODE.tries)
     .where('expiresAt', '>', now)
-    .executeTakeFirst();
-  if (!counted.numUpdatedRows) throw new Refusal('codeExpired');
+    .returning('emailHash')
+    .execute();
+  if (counted.length === 0) throw new Refusal('codeExpired');
   const used = await services.db
     .deleteFrom('emailCodes')
-    .where((eb) => eb.and(hashes))
+    .where('emailHash', 'in', emailHashesOf(counted))
+    .where('codeHash', 'in', codeHashes)
     .executeTakeFirst();
   if (!used.numDeletedRows) throw new Refusal('codeWrong');
 }

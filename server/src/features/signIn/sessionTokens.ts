@@ -2,28 +2,36 @@ import { SESSION, type Session } from '@crews/contract';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import type { Caller } from '../../access';
-import { keyedHash } from '../../keyedHash';
+import { acceptedSecrets, keyedHash, type Secrets } from '../../keyedHash';
 import type { Clock } from '../../ports';
+
+interface Payload {
+  sub: string;
+  sid: string;
+  exp: number;
+}
 
 export type SessionTokens = ReturnType<typeof createSessionTokens>;
 
-export function createSessionTokens(secret: string, clock: Clock) {
-  const key = keyedHash(secret, 'sessionTokens');
+const keyOf = (secret: string) => keyedHash(secret, 'sessionTokens');
+
+export function createSessionTokens(secrets: Secrets, clock: Clock) {
+  const signingKey = keyOf(secrets.SESSION_SECRET);
+  const acceptedKeys = acceptedSecrets(secrets).map(keyOf);
   // Only the signature check is remembered. The session itself is looked up on every request.
   const checked = new LRUCache<string, Caller & { expiresAt: number }>({ max: 20_000 });
 
   async function check(token: string) {
-    try {
-      const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(token, key, {
-        algorithms: ['HS256'],
-        currentDate: new Date(clock.now()),
-      });
-      const claims = { userId: payload.sub, sessionId: payload.sid, expiresAt: payload.exp * 1000 };
+    const options = { algorithms: ['HS256'], currentDate: new Date(clock.now()) };
+    for (const key of acceptedKeys) {
+      const verified = await jwtVerify<Payload>(token, key, options).catch(() => null);
+      if (!verified) continue;
+      const { sub, sid, exp } = verified.payload;
+      const claims = { userId: sub, sessionId: sid, expiresAt: exp * 1000 };
       checked.set(token, claims);
       return claims;
-    } catch {
-      return null;
     }
+    return null;
   }
 
   return {
@@ -34,7 +42,7 @@ export function createSessionTokens(secret: string, clock: Clock) {
         .setSubject(userId)
         .setIssuedAt(new Date(now))
         .setExpirationTime(new Date(now + SESSION.lifeMs))
-        .sign(key);
+        .sign(signingKey);
       return { token, renewAfter: now + SESSION.renewAfterMs };
     },
 

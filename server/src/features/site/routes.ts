@@ -15,9 +15,6 @@ const STYLE_HASH = createHash('sha256').update(STYLE).digest('base64');
 const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
   'content-security-policy': `default-src 'none'; style-src 'sha256-${STYLE_HASH}'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'`,
-  // An invite's address must not follow its reader to the stores.
-  'referrer-policy': 'no-referrer',
-  'x-content-type-options': 'nosniff',
   vary: 'accept-language',
 };
 

@@ -2,9 +2,9 @@ import { localTime, MAX_MEMBERS, SESSION } from '@crews/contract';
 import { newCrewHabit } from '@crews/server/features/crews/habit';
 import { createSessionTokens } from '@crews/server/features/signIn/sessionTokens';
 
-export const SESSION_SECRET = 'only the benchmark knows this secret';
+export const SESSION_SECRET = 'only tests and benchmarks know this secret';
 
-const DRAFT = {
+export const HABIT = {
   name: 'Read',
   kind: 'build',
   end: null,
@@ -12,8 +12,11 @@ const DRAFT = {
   schedule: { type: 'daily' },
 } as const;
 
-/** Adds full crews whose members have marked each of the last `days` days, and signs them in. */
-export async function addCrews(pool, { crews, days, seed }) {
+/**
+ * Adds full crews whose members have marked each of the last `days` days, and signs them in. Gives
+ * one member in every `oneIn`, crew by crew, the admin first.
+ */
+export async function addCrews(pool, { crews, days, seed, oneIn = 1 }) {
   const now = Date.now();
   const start = localTime(now, 'UTC').day - days + 1;
   const { rows } = await pool.query(
@@ -31,7 +34,8 @@ export async function addCrews(pool, { crews, days, seed }) {
        insert into crews select crew_id, 'Crew', 'teal', user_id, $2 from seat where m = 1
      ), memberships as (
        insert into memberships (crew_id, user_id, joined_on, founder, invite_code)
-       select crew_id, user_id, ${start}, m = 1, user_id from seat
+       select crew_id, user_id, ${start}, m = 1, lpad(nextval('revisions')::text, 10, '0')
+       from seat order by c, m
      ), days as (
        insert into crew_days
        select crew_id, user_id, day,
@@ -40,15 +44,17 @@ export async function addCrews(pool, { crews, days, seed }) {
          20, day * 86400000::bigint, 0
        from seat, generate_series(${start}, ${start + days - 1}) day order by day
      )
-     select crew_id as "crewId", user_id as "userId", session_id as "sessionId" from seat`,
-    [crews, newCrewHabit(DRAFT, 1, start), seed],
+     select crew_id as "crewId", user_id as "userId", session_id as "sessionId" from seat
+     where (c * ${MAX_MEMBERS} + m) % ${oneIn} = 0 order by c, m`,
+    [crews, newCrewHabit(HABIT, 1, start), seed],
   );
-  const tokens = createSessionTokens(SESSION_SECRET, Date);
+  const tokens = createSessionTokens({ SESSION_SECRET, OTHER_SESSION_SECRETS: [] }, Date);
   return Promise.all(
     rows.map(async (member) => {
       const { token } = await tokens.issue(member, 'member@example.com');
       return {
         ...member,
+        token,
         headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
       };
     }),

@@ -31,6 +31,17 @@ export function createPool(connectionString: string, max: number, timeoutS = USU
   return pool.on('connect', (client) => client.on('error', () => {}));
 }
 
+/** Several times as many as the server has. */
+const MAX_PREPARED = 1000;
+const statementNames = new Map<string, string>();
+
+/** A connection prepares a named statement once. Most of ours take longer to plan than to run. */
+function nameOf(text: string): string | undefined {
+  const { size } = statementNames;
+  if (!statementNames.has(text) && size < MAX_PREPARED) statementNames.set(text, `s${size}`);
+  return statementNames.get(text);
+}
+
 /**
  * Kysely would put a connection back whatever happened on it. One that has gone silent, or is left
  * in a failed transaction, would then fail everyone who drew it, for good.
@@ -39,7 +50,9 @@ async function borrow(pool: pg.Pool, timeoutMs?: number): Promise<PostgresPoolCl
   const client = await pool.connect();
   let failed = false;
   async function query(text: string, values: unknown[]) {
-    const statement = { text, values, query_timeout: timeoutMs };
+    // Text with no values may hold several statements, which cannot be prepared.
+    const name = values.length > 0 ? nameOf(text) : undefined;
+    const statement = { name, text, values, query_timeout: timeoutMs };
     try {
       return await client.query(statement);
     } catch (error) {

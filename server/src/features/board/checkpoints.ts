@@ -1,7 +1,6 @@
 import { BOARD_DAYS, memberTimetable, type BoardMember, type CrewHabit } from '@crews/contract';
 import { checkpointOf, historyOf, type Checkpoint, type Day } from '@crews/core';
 import { sql } from 'kysely';
-import type { Seat } from '../../access';
 import type { Db } from '../../db/connection';
 
 /** To be set on a membership whose timetable or past has changed. */
@@ -20,15 +19,21 @@ export function laterCheckpoint(habit: CrewHabit, member: BoardMember): Checkpoi
   return later.through > countedThrough(member) ? later : null;
 }
 
-/** Does nothing if the member has moved on from the revision at which it was worked out. */
-export async function saveCheckpoint(
+/** Leaves out a member who is busy, or has moved on from the revision that theirs was worked out at. */
+export async function saveCheckpoints(
   db: Db,
-  asRead: Seat & { revision: number },
-  checkpoint: Checkpoint,
+  crewId: string,
+  checkpoints: { revision: number; checkpoint: Checkpoint }[],
 ): Promise<void> {
-  await db
-    .updateTable('memberships')
-    .set({ checkpoint: JSON.stringify(checkpoint) })
-    .where((eb) => eb.and(asRead))
-    .execute();
+  if (checkpoints.length === 0) return;
+  await sql`
+    with unchanged as (
+      select m.user_id, later.checkpoint
+      from json_to_recordset(${JSON.stringify(checkpoints)}) later (revision bigint, checkpoint jsonb)
+      join memberships m using (revision)
+      where m.crew_id = ${crewId}
+      for no key update of m skip locked
+    )
+    update memberships m set checkpoint = unchanged.checkpoint
+    from unchanged where (m.crew_id, m.user_id) = (${crewId}, unchanged.user_id)`.execute(db);
 }

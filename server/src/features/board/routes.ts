@@ -6,7 +6,7 @@ import type { Services } from '../../services';
 import { todaysOnEarth } from '../../todays';
 import { nudgesSince, reactionsSince } from '../cheers/queries';
 import { readMembership } from '../crews/queries';
-import { countedThrough, laterCheckpoint, saveCheckpoint } from './checkpoints';
+import { countedThrough, laterCheckpoint, saveCheckpoints } from './checkpoints';
 import { readMembers } from './queries';
 
 function withoutCountedPast(member: BoardMember): BoardMember {
@@ -20,12 +20,14 @@ function withoutCountedPast(member: BoardMember): BoardMember {
 
 async function boardMembers(db: Db, crew: Crew, viewer: Seat, now: number): Promise<BoardMember[]> {
   const members = [];
+  const checkpoints = [];
   for (const { revision, ...row } of await readMembers(db, viewer, todaysOnEarth(now).from)) {
     const member = { ...row, today: localTime(now, row.timeZone).day };
     const later = laterCheckpoint(crew.habit, member);
-    if (later) await saveCheckpoint(db, { crewId: crew.id, userId: row.userId, revision }, later);
+    if (later) checkpoints.push({ revision, checkpoint: later });
     members.push(withoutCountedPast({ ...member, checkpoint: later ?? member.checkpoint }));
   }
+  await saveCheckpoints(db, crew.id, checkpoints);
   return members;
 }
 

@@ -1,10 +1,15 @@
 import { phoneFrames, Refusal, SOCKET, SOCKET_PATH, type PhoneMessage } from '@crews/contract';
 import websocket, { type WebSocket } from '@fastify/websocket';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../../services';
 import { Line } from './line';
 import { listenForNotices } from './listener';
 import { Switchboard } from './switchboard';
+
+/** No reply follows an upgrade, and the socket would hold on to it for as long as it is open. */
+async function releaseReply(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+  if (request.ws) reply.raw.detachSocket(request.socket);
+}
 
 export async function serveSockets(http: FastifyInstance, services: Services) {
   const { db, tokens, logger, metrics } = services;
@@ -29,10 +34,15 @@ export async function serveSockets(http: FastifyInstance, services: Services) {
     }
   }
 
+  // These are a phone's broken or oversized frames, and ws has begun to close with their code.
+  const noteBreak = (err: Error) => logger.info({ err }, 'socket broke');
+
   function accept(socket: WebSocket): void {
     const line = new Line(socket);
     const noteFrame = () => line.noteFrame();
     switchboard.lines.add(line);
+    // The plugin's own listener would keep the whole upgrade request in memory.
+    socket.removeAllListeners('error').on('error', noteBreak);
     socket.on('close', () => switchboard.forget(line));
     socket.on('ping', noteFrame).on('pong', noteFrame);
     socket.on('message', (data) => {
@@ -50,8 +60,6 @@ export async function serveSockets(http: FastifyInstance, services: Services) {
 
   await http.register(websocket, {
     options: { maxPayload: SOCKET.messageBytes },
-    // These are a phone's broken or oversized frames, and ws has begun to close with their code.
-    errorHandler: (err) => logger.info({ err }, 'socket broke'),
     // A closing handshake would make the shutdown wait for phones that have gone silent.
     preClose: async () => http.websocketServer.clients.forEach((socket) => socket.terminate()),
   });
@@ -60,7 +68,7 @@ export async function serveSockets(http: FastifyInstance, services: Services) {
     const astray = request.ws && request.routeOptions.url !== SOCKET_PATH;
     next(astray ? new Refusal('routeNotFound') : undefined);
   });
-  http.get(SOCKET_PATH, { websocket: true }, accept);
+  http.get(SOCKET_PATH, { websocket: true, preHandler: releaseReply }, accept);
 
   const listener = await listenForNotices(services, switchboard);
   http.addHook('onClose', listener.stop);

@@ -7,8 +7,8 @@ import { wasOpenAtTap } from './editWindow';
 import { daysAfter, readDay, writePauses } from './queries';
 import { groupCommitter, writeMark } from './writeMarks';
 
-export function markRoutes(route: Route, { db, pool }: Services): void {
-  const commitInGroup = groupCommitter(pool);
+export function markRoutes(route: Route, { db }: Services): void {
+  const commitInGroup = groupCommitter(db);
 
   route(
     api.mark,

@@ -1,6 +1,5 @@
 import type { api, CrewDay, Input } from '@crews/contract';
 import { CompiledQuery } from 'kysely';
-import type { Pool } from 'pg';
 import type { Caller } from '../../access';
 import type { Db } from '../../db/connection';
 import { inGroups } from '../../db/inGroups';
@@ -95,6 +94,14 @@ function asRecords(marks: SentMark[]): string {
   );
 }
 
+async function writeMarks(db: Db, marks: SentMark[]): Promise<(CrewDay | undefined)[]> {
+  const { rows } = await db.executeQuery<CrewDay & { place: number }>(
+    CompiledQuery.raw(WRITE_MARKS, [asRecords(marks)]),
+  );
+  const written = new Map(rows.map((row) => [row.place, row]));
+  return marks.map((_, place) => written.get(place));
+}
+
 /** Waits for the member's row, and writes the mark unless it loses. */
 export async function writeMark(tx: Db, mark: SentMark): Promise<CrewDay | undefined> {
   await tx
@@ -103,22 +110,13 @@ export async function writeMark(tx: Db, mark: SentMark): Promise<CrewDay | undef
     .where((eb) => eb.and({ crewId: mark.input.crewId, userId: mark.caller.userId }))
     .forNoKeyUpdate()
     .execute();
-  const { rows } = await tx.executeQuery<CrewDay>(
-    CompiledQuery.raw(WRITE_MARKS, [asRecords([mark])]),
-  );
-  return rows[0];
+  return (await writeMarks(tx, [mark]))[0];
 }
 
 /**
  * A lone mark is written at once. Those that arrive during a write share the next statement and its
  * commit. Gives nothing for a mark that was not written, whatever the reason.
  */
-export function groupCommitter(pool: Pool): (mark: SentMark) => Promise<CrewDay | undefined> {
-  return inGroups(MAX_GROUP, async (marks: SentMark[]) => {
-    // Straight through pg, since Kysely cannot prepare a statement.
-    const query = { name: 'write-marks', text: WRITE_MARKS, values: [asRecords(marks)] };
-    const { rows } = await pool.query<CrewDay & { place: number }>(query);
-    const written = new Map(rows.map((row) => [row.place, row]));
-    return marks.map((_, place) => written.get(place));
-  });
+export function groupCommitter(db: Db): (mark: SentMark) => Promise<CrewDay | undefined> {
+  return inGroups(MAX_GROUP, (marks: SentMark[]) => writeMarks(db, marks));
 }

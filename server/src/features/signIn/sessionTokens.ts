@@ -1,3 +1,4 @@
+import { subtle } from 'node:crypto';
 import { SESSION, type Session } from '@crews/contract';
 import { jwtVerify, SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
@@ -13,7 +14,14 @@ interface Payload {
 
 export type SessionTokens = ReturnType<typeof createSessionTokens>;
 
-const keyOf = (secret: string) => keyedHash(secret, 'sessionTokens');
+/** Given bytes, jose would import them anew for each token. */
+function keyOf(secret: string) {
+  const hmac = { name: 'HMAC', hash: 'SHA-256' };
+  return subtle.importKey('raw', keyedHash(secret, 'sessionTokens'), hmac, false, [
+    'sign',
+    'verify',
+  ]);
+}
 
 export function createSessionTokens(secrets: Secrets, clock: Clock) {
   const signingKey = keyOf(secrets.SESSION_SECRET);
@@ -24,7 +32,7 @@ export function createSessionTokens(secrets: Secrets, clock: Clock) {
   async function check(token: string) {
     const options = { algorithms: ['HS256'], currentDate: new Date(clock.now()) };
     for (const key of acceptedKeys) {
-      const verified = await jwtVerify<Payload>(token, key, options).catch(() => null);
+      const verified = await jwtVerify<Payload>(token, await key, options).catch(() => null);
       if (!verified) continue;
       const { sub, sid, exp } = verified.payload;
       const claims = { userId: sub, sessionId: sid, expiresAt: exp * 1000 };
@@ -42,7 +50,7 @@ export function createSessionTokens(secrets: Secrets, clock: Clock) {
         .setSubject(userId)
         .setIssuedAt(new Date(now))
         .setExpirationTime(new Date(now + SESSION.lifeMs))
-        .sign(signingKey);
+        .sign(await signingKey);
       return { token, renewAfter: now + SESSION.renewAfterMs };
     },
 

@@ -72,8 +72,11 @@ class World {
 
   async open() {
     this.database = await createTestDatabase(inject('template'));
-    // Each of the file's servers listens to it.
-    this.pool = createPool(this.database.url, 6).setMaxListeners(0);
+    const url = new URL(this.database.url);
+    // No test here stops PostgreSQL, so no commit needs to wait for the disk.
+    url.searchParams.set('options', '-c synchronous_commit=off');
+    // Each of the file's servers listens to it. Its deadlines lie beyond any jump of a faked timer.
+    this.pool = createPool(url.href, 6, 600).setMaxListeners(0);
     this.auth = await createFakeAuth(this.clock);
     this.photoStorage = folderStorage(this.database.photoFolder);
     this.server = await this.start();

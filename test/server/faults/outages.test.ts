@@ -36,7 +36,7 @@ fault('a killed process takes no acknowledged write or event with it', async ({ 
 
 fault('a process cut off from PostgreSQL says so, and recovers', async (stage) => {
   const proxy = await proxyTo(stage.database.url);
-  const impatient = LONG ? {} : { DATABASE_TIMEOUT_SECONDS: '1' };
+  const impatient = LONG ? {} : { DATABASE_TIMEOUT_SECONDS: '2' };
   const server = await stage.serve({ DATABASE_URL: proxy.url, ...impatient });
   // The other one goes on taking marks, which this one's sockets do not hear of.
   const load = await underLoad(stage.pool, [server, await stage.serve(impatient)]);

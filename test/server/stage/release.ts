@@ -17,11 +17,10 @@ export async function buildRelease() {
   await promisify(execFile)(process.execPath, [join(server, 'build.js'), folder]);
   await writeFile(join(folder, 'package.json'), '{ "type": "module" }');
 
-  const require = createRequire(join(server, 'package.json'));
-  const { dependencies } = require('./package.json');
-  for (const name of Object.keys(dependencies).filter((it) => !it.startsWith('@crews/'))) {
+  const { resolve } = createRequire(join(server, 'package.json'));
+  for (const name of options.external) {
     const link = join(folder, 'node_modules', name);
-    const places = require.resolve.paths(name).map((modules) => join(modules, name));
+    const places = resolve.paths(name).map((modules) => join(modules, name));
     await mkdir(dirname(link), { recursive: true });
     await symlink(places.find(existsSync), link, 'junction');
   }

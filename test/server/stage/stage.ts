@@ -50,7 +50,8 @@ function phoneOn(origin, token) {
 /** Gives `work` a fresh database and a way to start compiled servers on it, and ends them afterwards. */
 export async function onStage(work, createDatabase = createMigratedDatabase) {
   const database = await createDatabase();
-  const pool = createPool(database.url, 2, 600);
+  // Its last connections may still be closing when the database is dropped.
+  const pool = createPool(database.url, 2, 600).on('error', () => {});
   const endings = [() => pool.end(), database.drop];
   const settings = { ...SETTINGS, DATABASE_URL: database.url, PHOTO_FOLDER: database.photoFolder };
 

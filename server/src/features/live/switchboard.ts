@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { serverFrames, SOCKET, type ServerMessage } from '@crews/contract';
 import { crewsBySession, type Caller } from '../../access';
 import type { Db } from '../../db/connection';
@@ -8,6 +8,9 @@ import type { Notice } from './notices';
 
 /** Work on every line is done in slices of this many, so that no mark waits behind all of it. */
 const SLICE = 200;
+
+/** Time for one slice's pongs to come in before the next is pinged. */
+const BETWEEN_PINGS_MS = 100;
 
 class LinesByKey {
   private readonly groups = new Map<string, readonly Line[]>();
@@ -107,7 +110,7 @@ export class Switchboard {
   async beat(): Promise<void> {
     for (const slice of this.slices()) {
       for (const line of slice) line.beat();
-      await nextTurn();
+      if (slice.length === SLICE) await sleep(BETWEEN_PINGS_MS);
     }
   }
 

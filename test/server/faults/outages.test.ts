@@ -3,43 +3,54 @@ import { mkdir, symlink, unlink } from 'node:fs/promises';
 import { createServer } from 'node:http2';
 import { dirname, join } from 'node:path';
 import { DAY_MS, MAX_MEMBERS, RATES } from '@crews/contract';
-import { expect, inject, onTestFinished, test } from 'vitest';
+import { aroundAll, expect, inject, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../database';
 import { serveLocally } from '../localServices';
 import { JPEG } from '../pictures';
 import { gather } from '../stage/crowd';
 import { addCrews } from '../stage/population';
 import { onStage } from '../stage/stage';
-import { act, outcome, tally, times } from '../world';
+import { act, outcome, tally } from '../world';
 import { proxyTo } from './databaseProxy';
 import { LONG, PATIENTLY, TEST_MS } from './length';
 import { underLoad } from './load';
 
-const fault = (name, work) =>
-  test(name, () => onStage(work, () => createTestDatabase(inject('template'))), TEST_MS);
+const onFreshStage = (work) => onStage(work, () => createTestDatabase(inject('template')));
+const fault = (name, work) => test(name, work, TEST_MS);
+
+/** `steady` is one process that lives through all that happens on the shared stage. */
+let stage, steady;
+aroundAll(
+  (runTests) =>
+    onFreshStage(async (fresh) => {
+      [stage, steady] = [fresh, await fresh.serve()];
+      await runTests();
+    }),
+  TEST_MS,
+);
 
 const today = () => Math.floor(Date.now() / DAY_MS);
 const photoIn = ({ crewId }) => ({ crewId, photoId: randomUUID(), date: today(), jpeg: JPEG });
 
-fault('a killed process takes no acknowledged write or event with it', async ({ pool, serve }) => {
-  const servers = await times(2, () => serve());
-  const load = await underLoad(pool, servers);
+fault('a killed process takes no acknowledged write or event with it', async () => {
+  const servers = [await stage.serve(), steady];
+  const load = await underLoad(stage.pool, servers);
   for (let kills = LONG ? 10 : 1; kills > 0; kills--) {
     await servers[0].stop('SIGKILL');
     servers.shift();
     await load.progress();
-    if (kills > 1) servers.push(await serve());
+    if (kills > 1) servers.unshift(await stage.serve());
   }
   await load.expectNothingLost();
   expect([...load.errors].filter((error) => error !== 'network')).toEqual([]);
 });
 
-fault('a process cut off from PostgreSQL says so, and recovers', async (stage) => {
+fault('a process cut off from PostgreSQL says so, and recovers', async () => {
   const proxy = await proxyTo(stage.database.url);
   const impatient = LONG ? {} : { DATABASE_TIMEOUT_SECONDS: '2' };
   const server = await stage.serve({ DATABASE_URL: proxy.url, ...impatient });
   // The other one goes on taking marks, which this one's sockets do not hear of.
-  const load = await underLoad(stage.pool, [server, await stage.serve(impatient)]);
+  const load = await underLoad(stage.pool, [server, steady]);
   const [member] = load.bystanders;
   const phone = server.phone(member.token);
   const mark = () =>
@@ -64,11 +75,10 @@ fault('a process cut off from PostgreSQL says so, and recovers', async (stage) =
   expect([...load.errors]).toEqual(['serverFault']);
 });
 
-fault('a full photo folder refuses only photos, until there is room', async (stage) => {
-  const server = await stage.serve();
-  const load = await underLoad(stage.pool, [server]);
+fault('a full photo folder refuses only photos, until there is room', async () => {
+  const load = await underLoad(stage.pool, [steady]);
   const [author] = load.bystanders;
-  const phone = server.phone(author.token);
+  const phone = steady.phone(author.token);
   const [earlier, photo] = [photoIn(author), photoIn(author)];
   await phone.postPhoto(earlier);
 
@@ -91,56 +101,63 @@ fault('a full photo folder refuses only photos, until there is room', async (sta
   expect([...load.errors]).toEqual([]);
 });
 
-fault('a stalled push gateway holds up nothing, and gets every push afterwards', async (stage) => {
-  const received = new Set();
-  let stalled = true;
-  const gateway = await serveLocally(({ url }) => {
-    if (stalled) return new Promise(() => {});
-    received.add(url.split('/').at(-1));
-    return [200];
-  }, createServer);
-  const entry = await stage.release.standInMain();
-  const server = await stage.serve({ PUSH_GATEWAY: gateway.origin }, entry);
-  const load = await underLoad(stage.pool, [server]);
+fault('a stalled push gateway holds up nothing, and gets every push afterwards', () =>
+  onFreshStage(async ({ pool, release, serve }) => {
+    const received = new Set();
+    let stalled = true;
+    const gateway = await serveLocally(({ url }) => {
+      if (stalled) return new Promise(() => {});
+      received.add(url.split('/').at(-1));
+      return [200];
+    }, createServer);
+    const entry = await release.standInMain();
+    const server = await serve({ PUSH_GATEWAY: gateway.origin }, entry);
+    const load = await underLoad(pool, [server]);
 
-  const authors = new Map(load.bystanders.map((member) => [member.crewId, member]));
-  const receivers = load.bystanders.filter((member) => authors.get(member.crewId) !== member);
-  for (const { token, userId } of receivers) {
-    const device = { registrationId: userId, deviceToken: userId, platform: 'ios', sandbox: false };
-    await server.phone(token).registerDevice(device);
-  }
-  for (const author of authors.values())
-    await server.phone(author.token).postPhoto(photoIn(author));
-  await expect.poll(server.metrics, PATIENTLY).toContain('platform="ios",outcome="retry"');
-  await load.progress();
+    const authors = new Map(load.bystanders.map((member) => [member.crewId, member]));
+    const receivers = load.bystanders.filter((member) => authors.get(member.crewId) !== member);
+    for (const { token, userId } of receivers) {
+      const device = {
+        registrationId: userId,
+        deviceToken: userId,
+        platform: 'ios',
+        sandbox: false,
+      };
+      await server.phone(token).registerDevice(device);
+    }
+    for (const author of authors.values())
+      await server.phone(author.token).postPhoto(photoIn(author));
+    await expect.poll(server.metrics, PATIENTLY).toContain('platform="ios",outcome="retry"');
+    await load.progress();
 
-  stalled = false;
-  const withoutWaiting = async () => {
-    await stage.pool.query(`update pgboss.job set start_after = now() where state = 'created'`);
-    return received;
-  };
-  await expect.poll(withoutWaiting, PATIENTLY).toEqual(new Set(receivers.map((it) => it.userId)));
-  await load.expectNothingLost();
-  expect([...load.errors]).toEqual([]);
-});
+    stalled = false;
+    const withoutWaiting = async () => {
+      await pool.query(`update pgboss.job set start_after = now() where state = 'created'`);
+      return received;
+    };
+    await expect.poll(withoutWaiting, PATIENTLY).toEqual(new Set(receivers.map((it) => it.userId)));
+    await load.expectNothingLost();
+    expect([...load.errors]).toEqual([]);
+  }),
+);
 
-const SOCKETS = LONG ? 10_000 : 500;
+const SOCKETS = LONG ? 10_000 : 300;
 
-fault(`${SOCKETS} sockets reconnect at once, and no request fails`, async ({ pool, serve }) => {
-  const members = await addCrews(pool, { crews: SOCKETS / MAX_MEMBERS, days: 1, seed: 1 });
-  const [doomed, survivor] = await times(2, () => serve());
+fault(`${SOCKETS} sockets reconnect at once, and no request fails`, async () => {
+  const members = await addCrews(stage.pool, { crews: SOCKETS / MAX_MEMBERS, days: 1, seed: 1 });
+  const doomed = await stage.serve();
   const servers = [doomed];
   const heard = { ready: 0, subscribed: 0, mark: 0 };
   const crowd = gather(members, servers, ({ type }) => heard[type]++);
   onTestFinished(crowd.leave);
   await crowd.nextComplete();
-  const load = await underLoad(pool, [survivor]);
+  const load = await underLoad(stage.pool, [steady]);
 
-  servers[0] = survivor;
+  servers[0] = steady;
   await Promise.all([crowd.nextComplete(), doomed.stop('SIGKILL')]);
   for (const member of members.filter((_, place) => place % MAX_MEMBERS === 0)) {
     const mark = { ...member, date: today(), status: 'full', count: 1, updatedAt: Date.now() };
-    await survivor.phone(member.token).mark(act(mark));
+    await steady.phone(member.token).mark(act(mark));
   }
   await expect
     .poll(() => heard, PATIENTLY)

@@ -21,13 +21,13 @@ const keyOf = ({ userId, date }) => `${userId} ${date}`;
  */
 export async function underLoad(pool, servers) {
   const members = await addCrews(pool, { crews: LONG ? 8 : 1, days: 1, seed: 1 });
-  const ids = [members.map(({ userId }) => userId)];
+  const [writers, watchers] = [0, 1].map((part) => members.filter((_, at) => at % 5 === part));
+  const ids = [writers.map(({ userId }) => userId)];
   await pool.query(
     `update memberships set joined_on = joined_on - ${DAYS_AS_MEMBER} where user_id = any($1)`,
     ids,
   );
   const today = Math.floor(Date.now() / DAY_MS);
-  const [writers, watchers] = [0, 1].map((part) => members.filter((_, at) => at % 5 === part));
   const [acknowledged, errors] = [[], new Set()];
   const views = new Map();
   let [writing, over, turn] = [true, false, 0];
@@ -50,8 +50,9 @@ export async function underLoad(pool, servers) {
       const day = { crewId, date, updatedAt: date * DAY_MS + 1 };
       const sentAt = performance.now();
       await deliver(member, 'mark', act({ ...day, status: 'full', count: date }));
-      await deliver(member, 'react', act({ ...day, to: userId, emoji: '🔥' }));
-      acknowledged.push({ crewId, userId, date, sentAt });
+      const reaction = act({ ...day, to: userId, emoji: '🔥' });
+      await deliver(member, 'react', reaction);
+      acknowledged.push({ ...reaction, userId, sentAt });
       await sleep(PACE_MS);
     }
   }
@@ -103,11 +104,15 @@ export async function underLoad(pool, servers) {
       writing = false;
       await written;
       const { rows } = await pool.query(
-        `select user_id as "userId", date from crew_days d join reactions r using (crew_id, date)
-        where r.sender_id = d.user_id and d.count = date and d.user_id = any($1)`,
+        `select user_id as "userId", date from crew_days where count = date and user_id = any($1)`,
         ids,
       );
       expect(rows.map(keyOf).sort()).toEqual(acknowledged.map(keyOf).sort());
+      // The sweep may have taken the reactions to old days, but not the ids committed with them.
+      const done = await pool.query('select id from actions where user_id = any($1)', ids);
+      expect(done.rows.map(({ id }) => id).sort()).toEqual(
+        acknowledged.map((it) => it.actionId).sort(),
+      );
       await expect.poll(() => watchers.flatMap(missedBy), PATIENTLY).toEqual([]);
     },
   };

@@ -2,6 +2,7 @@ import {
   daysOf,
   historyOf,
   outcomeOn,
+  periodOn,
   showedUp,
   streakOf,
   type Day,
@@ -63,7 +64,9 @@ export function boardRows(board: Board, viewerId: string, now: number): BoardRow
     const nudged = board.nudges.some(
       ({ from, to, date }) => from === viewerId && to === member.userId && date === theirDate,
     );
-    const needsNudge = today.outcome === 'open' && member.userId !== viewerId && !member.blocked;
+    const weekIsMade = periodOn(timetable, history, theirDate, theirDate)?.verdict === 'hit';
+    const needsNudge =
+      today.outcome === 'open' && !weekIsMade && member.userId !== viewerId && !member.blocked;
     return {
       member,
       today,

@@ -227,7 +227,7 @@ test('replacing later changes leaves the days and rules that a crew shares', asy
   const { store, ports, snapshots, everything } = await snapshotPhone({
     habits: [{ habit, entries }],
   });
-  const link = { userId: 'ana', joinedOn: TODAY - 2, cursor: 0, pauses: [] };
+  const link = { userId: 'ana', crewName: 'Bookworms', joinedOn: TODAY - 2, cursor: 0, pauses: [] };
   await store.write((tx) => tx.putRecord(LINKS, habit.crewId, link));
   const goals = [{ from: habit.start, rule: pages(30) }];
   const file = fileOf({ ...habit, goals }, entries.slice(1, 3).map(cleared));

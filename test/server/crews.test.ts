@@ -73,6 +73,34 @@ test('an edit is dated for all members, and a late repeat of it changes nothing'
   expect(await outcome(admin.editCrew(act({ crewId, habit: inverted })))).toBe('kindFixed');
 });
 
+test('a new schedule makes no day due that has already ended for a member', async () => {
+  world.at('2027-02-10T20:00Z');
+  const habit = { schedule: { type: 'weekdays', weekdays: [1] } };
+  const {
+    crewId,
+    people: [admin],
+    rows,
+  } = await world.crew({ zones: ['America/Los_Angeles', 'Asia/Tokyo'], habit });
+  world.now += DAY_MS;
+  await admin.editCrew(act({ crewId, habit: READING }));
+  expect((await rows())[1].lastSeven.slice(-2).map((day) => day.outcome)).toEqual([
+    'unscheduled',
+    'open',
+  ]);
+});
+
+test('someone whose week has its number is not offered a nudge', async () => {
+  const habit = { schedule: { type: 'timesPerWeek', timesPerWeek: 1, weekStart: 1 } };
+  const {
+    people: [, member],
+    mark,
+    rows,
+  } = await world.crew({ habit });
+  await mark(member);
+  world.now += DAY_MS;
+  expect((await rows())[1]).toMatchObject({ today: { outcome: 'open' }, nudge: null });
+});
+
 test('a finished challenge takes no marks, members or edits, and frees its place in the plan', async () => {
   const end = world.today() + 20;
   const habit = { ...READING, kind: 'challenge', end };

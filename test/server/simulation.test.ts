@@ -5,12 +5,15 @@ import { HOUR_MS } from '@crews/contract';
 import { HOLD, TAP } from '@crews/core';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-import { expect, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { OFFLINE, ONLINE, syncingPhone } from './syncingPhone';
 import { useWorld } from './world';
 
 // Rounds run only when the simulation says so, which keeps a seed repeatable.
 vi.mock('@crews/app/src/sync/backoff', () => ({ backoffMs: () => 2 ** 30 }));
+// Test files share their modules here, and no other may get this mock.
+vi.hoisted(() => vi.resetModules());
+afterAll(() => vi.resetModules());
 
 const world = useWorld();
 const FIRST_SEED = Number(process.env.SEED ?? 1);

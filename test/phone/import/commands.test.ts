@@ -48,7 +48,7 @@ test('an import is stored as planned, and can be undone after a repeat and a res
 test('a crew habit takes only the days before joining, and nothing is queued for the crew', async () => {
   const { habit, entries } = lived({ name: 'Habit 0', days: '...m..', today: '2027-03-15' });
   const crewId = idOf(9);
-  const link = { userId: 'ana', joinedOn: TODAY - 3, cursor: 0, pauses: [] };
+  const link = { userId: 'ana', crewName: 'Bookworms', joinedOn: TODAY - 3, cursor: 0, pauses: [] };
   const { store, everything } = await testStore({
     at,
     habits: [{ habit: { ...habit, crewId }, entries }],

@@ -1,4 +1,5 @@
 import {
+  localTime,
   Refusal,
   validOrRefused,
   type Crew,
@@ -44,11 +45,23 @@ export function newCrewHabit(draft: CrewHabitDraft, weekStart: Weekday, today: D
   };
 }
 
+/** The date of the member furthest east. A day that has ended for anyone must not become due. */
+async function latestToday(tx: Db, crewId: string, now: number): Promise<Day> {
+  const members = await tx
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'userId')
+    .select('timeZone')
+    .where('crewId', '=', crewId)
+    .execute();
+  return Math.max(...members.map(({ timeZone }) => localTime(now, timeZone).day));
+}
+
 export async function editCrewHabit(
   tx: Db,
   { id, habit }: Crew,
   draft: CrewHabitDraft,
   today: Day,
+  now: number,
 ): Promise<void> {
   if (hasEnded(habit, today)) throw new Refusal('challengeOver');
   // Members may have linked years of marks, which the other kind would read the opposite way.
@@ -69,7 +82,12 @@ export async function editCrewHabit(
     ...habit,
     ...plain,
     goals: sameRule(latestChange(goals).rule, goal) ? goals : withRule(goals, today, goal),
-    schedules: reschedule(schedules, inWeekFrom(weekStart, schedule), today, Boolean(earlierMark)),
+    schedules: reschedule(
+      schedules,
+      inWeekFrom(weekStart, schedule),
+      await latestToday(tx, id, now),
+      Boolean(earlierMark),
+    ),
   };
   await tx
     .updateTable('crews')

@@ -61,7 +61,7 @@ export function crewRoutes(route: Route, services: Services): void {
       await tx.updateTable('crews').set({ name, color }).where('id', '=', crewId).execute();
       if (habit) {
         const { timeZone } = await readUser(tx, userId);
-        await editCrewHabit(tx, before.crew, habit, localTime(now, timeZone).day);
+        await editCrewHabit(tx, before.crew, habit, localTime(now, timeZone).day, now);
       }
       await announce(tx, [crewChanged(crewId)]);
       return readMembership(tx, { crewId, userId });

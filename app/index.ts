@@ -22,6 +22,7 @@ import { health } from './src/platform/health';
 import { printer } from './src/platform/printer';
 import { capture } from './src/platform/capture';
 import { screenReader } from './src/platform/screenReader';
+import { textSize } from './src/platform/textSize';
 import { serveWidgets, widgets } from './src/platform/widgets';
 import { diagnostics } from './src/platform/diagnostics';
 import { snapshotFiles } from './src/platform/snapshotFiles';
@@ -51,6 +52,7 @@ const { App, opened } = createApp({
   printer,
   capture,
   screenReader,
+  textSize,
   widgets,
   diagnostics,
   snapshotFiles,

@@ -23,7 +23,9 @@ import type { Ports } from './ports';
 import { CrashScreen } from './screens/crash/CrashScreen';
 import { UnreadableScreen } from './screens/unreadable/UnreadableScreen';
 import { variable } from './store/watched';
+import { Directed } from './ui/Directed';
 import { QuestionProvider } from './ui/Question';
+import { TextSizeContext } from './ui/textSize';
 import { ThemeContext } from './ui/theme';
 import { FREE_THEME, themeInForce, THEMES, type ThemeName } from './ui/themes';
 import { ToastProvider } from './ui/Toast';
@@ -59,7 +61,7 @@ export function createApp(ports: Ports) {
     if (!ready) return null;
     if ('phone' in opened) return <OpenApp phone={opened.phone} />;
     return (
-      <Surroundings words={opened.words} appearance="system" themeName={FREE_THEME}>
+      <Surroundings ports={ports} words={opened.words} appearance="system" themeName={FREE_THEME}>
         <QuestionProvider>
           <UnreadableScreen error={opened.error} ports={ports} onRetry={open} />
         </QuestionProvider>
@@ -77,7 +79,7 @@ function OpenApp({ phone }: { phone: Phone }) {
   const themeName = useWatched(phone.pro.triedTheme) ?? themeInForce(theme, plan);
   return (
     <PhoneContext value={phone}>
-      <Surroundings words={words} appearance={appearance} themeName={themeName}>
+      <Surroundings ports={phone.ports} words={words} appearance={appearance} themeName={themeName}>
         <ErrorBoundary FallbackComponent={CrashScreen} onError={phone.usage.crash}>
           <Navigation />
         </ErrorBoundary>
@@ -88,16 +90,20 @@ function OpenApp({ phone }: { phone: Phone }) {
 
 /** What any screen needs around it, with or without a store. */
 function Surroundings({
+  ports,
   words,
   appearance,
   themeName,
   children,
 }: {
+  ports: Ports;
   words: Words;
   appearance: Settings['appearance'];
   themeName: ThemeName;
   children: ReactNode;
 }) {
+  const textSize = useWatched(ports.textSize);
+  const spoken = useWatched(ports.screenReader);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? system : appearance;
   const colors = THEMES[themeName][scheme];
@@ -116,7 +122,11 @@ function Surroundings({
         <WordsContext value={words}>
           <ThemeContext value={theme}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            <ToastProvider>{children}</ToastProvider>
+            <TextSizeContext value={textSize}>
+              <Directed style={{ flex: 1 }}>
+                <ToastProvider spoken={spoken}>{children}</ToastProvider>
+              </Directed>
+            </TextSizeContext>
           </ThemeContext>
         </WordsContext>
       </SafeAreaProvider>

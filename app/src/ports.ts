@@ -42,6 +42,8 @@ export interface Ports {
   printer: Printer;
   capture: Capture;
   screenReader: ScreenReader;
+  /** The user's text size, 1 being the usual. */
+  textSize: Watched<number>;
   widgets: Widgets;
   diagnostics: Diagnostics;
   snapshotFiles: SnapshotFiles;

@@ -1,5 +1,7 @@
 import { restoreBackup } from '@crews/app/src/commands/backup';
 import { PLAN } from '@crews/app/src/commands/plan';
+import { changeSettings } from '@crews/app/src/commands/settings';
+import type { Destination } from '@crews/app/src/navigation/routes';
 import type { Phone } from '@crews/app/src/phone';
 import { GROUNDS } from '@crews/app/src/pro/settlePlan';
 import { DAY_MS } from '@crews/contract/zones';
@@ -48,11 +50,14 @@ export function dataControls(opened: () => Promise<Phone>) {
     await load(make((await opened()).store.today.get()));
   }
 
+  const show = async (open: Destination) => (await opened()).cue.set({ open });
+
   return {
     askStore,
+    show,
+    setLanguage: async (language: string) => changeSettings((await opened()).store, { language }),
     /** Opens a screen without what it needs. */
-    crash: async () =>
-      (await opened()).cue.set({ open: { name: 'HabitDay', params: undefined as never } }),
+    crash: () => show({ name: 'HabitDay', params: undefined as never }),
     setPlan,
     giftWeek,
     load,

@@ -26,6 +26,7 @@ import { health, healthControls } from './standIns/health';
 import { printer } from './standIns/printer';
 import { capture } from './standIns/capture';
 import { screenReader, screenReaderControls } from './standIns/screenReader';
+import { textSize } from './standIns/textSize';
 import { widgets, widgetControls } from './standIns/widgets';
 import { diagnostics } from './standIns/diagnostics';
 import { snapshotFiles } from './standIns/snapshotFiles';
@@ -59,6 +60,7 @@ export async function start() {
     printer,
     capture,
     screenReader,
+    textSize,
     widgets,
     diagnostics,
     snapshotFiles,
@@ -80,6 +82,7 @@ export async function start() {
       camera: cameraControls,
       widgets: widgetControls,
       screenReader: screenReaderControls,
+      textSize,
       health: healthControls,
       notifications: notificationControls,
       purchases: purchaseControls,

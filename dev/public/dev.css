@@ -25,6 +25,25 @@ body {
   text-align: center;
 }
 
+/* A phone's system draws the focus. This lies above a control's face, and inside a card's clipping. */
+[tabindex]:focus-visible:not(input, textarea, #panel *) {
+  outline: none;
+}
+[tabindex]:focus-visible:not(#panel *)::after {
+  content: '';
+  position: absolute;
+  z-index: 1;
+  inset: 0;
+  border: 3px solid #2f6fed;
+  border-radius: 16px;
+  box-shadow: inset 0 0 0 1.5px white;
+  pointer-events: none;
+}
+
+:lang(ko) {
+  word-break: keep-all;
+}
+
 #panel {
   position: fixed;
   z-index: 10000;
@@ -120,6 +139,9 @@ body {
     width: 390px;
     height: min(844px, 100% - 24px);
     margin-right: 314px;
+  }
+  body:has(#tablet:checked) {
+    width: min(1080px, 100% - 350px);
   }
   body:has(#second) {
     margin-left: 414px;

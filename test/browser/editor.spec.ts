@@ -1,4 +1,5 @@
 import { lived } from '@crews/core/habit.fixture';
+import { translator } from './support/languages';
 import { expect, test } from './support/test';
 
 test('the Editor shows each error beside its field, and asks before discarding', async ({
@@ -44,28 +45,30 @@ test('the Editor shows each error beside its field, and asks before discarding',
 });
 
 test('a count takes the decimal comma', async ({ newPhone }) => {
-  // English as it is written in Germany.
-  const phone = await (await newPhone({ locale: 'en-DE' })).open();
-  await phone.press('Walk');
-  await phone.radio('Other').click();
-  for (const [field, text] of [
-    ['Unit name', 'km'],
-    ['Target', '5'],
-    ['Minimum', ''],
-  ])
-    await phone.field(field).fill(text);
-  await phone.press('Save');
-  for (const typed of ['2,5', '2,6']) {
-    await phone.row('Walk').click();
-    await phone.field('Count').fill('2,,');
-    await expect(phone.role('alert')).toHaveText('Enter a number.');
-    await expect(phone.button('Save')).toBeDisabled();
-    await phone.field('Count').fill(typed);
-    await phone.press('Save');
-    await phone.expectRow('Walk', `${typed} of 5 km, No streak yet`);
+  const phone = await (await newPhone({ locale: 'de-DE' })).open();
+  const t = await translator('de');
+  const name = t('suggestions.walk');
+  await phone.press(name);
+  await phone.radio(t('units.custom.choice')).click();
+  for (const [field, text] of Object.entries({ unitName: 'km', target: '5', minimum: '' }))
+    await phone.field(t(`editor.${field}`)).fill(text);
+  await phone.press(t('common.save'));
+  for (const [shown, typed] of [
+    ['', '2,5'],
+    ['2,5', '2,6'],
+  ]) {
+    await phone.row(name).click();
+    const count = phone.field(t('day.count'));
+    await expect(count).toHaveValue(shown);
+    await count.fill('2,,');
+    await expect(phone.role('alert')).toHaveText(t('invalid.countInvalid'));
+    await expect(phone.button(t('common.save'))).toBeDisabled();
+    await count.fill(typed);
+    await phone.press(t('common.save'));
+    await phone.expectRow(name, `${typed} von 5 km, ${t('streak.none')}`);
   }
-  await phone.tab('Settings');
-  const { habits } = JSON.parse((await phone.shared('Export')).buffer);
+  await phone.tab('Einstellungen');
+  const { habits } = JSON.parse((await phone.shared(t('backup.export'))).buffer);
   expect(habits[0].entries).toMatchObject([{ date: '2027-01-21', count: 2.6 }]);
 });
 

@@ -16,26 +16,42 @@ import {
   type Streak,
   type Timetable,
 } from '@crews/core';
+import { directionOf, setApart } from './direction';
 import type { Words } from './words';
 
 /** Sets whole phrases side by side. It never builds a sentence. */
 export function joinPhrases(...phrases: (string | null | undefined | false)[]): string {
-  return phrases.filter(Boolean).join(' · ');
+  const given = phrases.flatMap((phrase) => phrase || []);
+  const direction = directionOf(given.join(''));
+  return given.map((phrase) => setApart(phrase, direction)).join(' · ');
 }
 
 /** "20 pages" */
 export function describeAmount({ t }: Words, goal: MeasuredGoal, count: number): string {
-  // The user's own unit has one form, which agrees with the target: "1 of 8 glasses".
-  if (goal.type === 'count' && goal.unit === 'custom' && count === 1 && goal.target !== 1) {
-    return t('units.custom.progress', { done: count, count: goal.target, unit: goal.unitName });
-  }
   return t(`units.${goal.unit}.amount`, { count, unit: goal.unitName });
 }
 
-/** "pages" */
-export function describeUnit({ t }: Words, goal: Goal): string {
-  if (!isMeasured(goal)) return t('units.slips');
-  return goal.unit === 'custom' ? goal.unitName : t(`units.${goal.unit}.name`);
+/** The user's own unit has one form, which agrees with the target: "1 glasses" would be wrong. */
+function lacksSingular(goal: MeasuredGoal, count: number): boolean {
+  return goal.type === 'count' && goal.unit === 'custom' && count === 1 && goal.target !== 1;
+}
+
+/** A part of one day's goal: "2 pages", or "1 of 8 glasses". */
+export function describePart(words: Words, goal: MeasuredGoal, count: number): string {
+  return goal.type === 'count' && lacksSingular(goal, count)
+    ? words.t('units.custom.part', { done: count, count: goal.target, unit: goal.unitName })
+    : describeAmount(words, goal, count);
+}
+
+/** What a tap adds: "5 pages", or just "1". */
+export function describeStep(words: Words, goal: CountGoal, step: number): string {
+  return lacksSingular(goal, step) ? words.format.number(step) : describeAmount(words, goal, step);
+}
+
+/** "pages", to stand beneath a count. */
+export function describeUnit({ t }: Words, goal: Goal, count: number): string {
+  if (!isMeasured(goal)) return t('units.slips', { count });
+  return goal.unit === 'custom' ? goal.unitName : t(`units.${goal.unit}.name`, { count });
 }
 
 /** "10 of 30 min" */
@@ -47,7 +63,7 @@ export function describeProgress({ t }: Words, goal: MeasuredGoal, done: number)
 }
 
 export function describeMinimum(words: Words, goal: CountGoal): string | null {
-  return goal.minimum === null ? null : describeAmount(words, goal, goal.minimum);
+  return goal.minimum === null ? null : describePart(words, goal, goal.minimum);
 }
 
 /** Null for a goal that is only done or not. */

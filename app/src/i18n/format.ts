@@ -8,6 +8,8 @@ const DATE_STYLES = {
   dayWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   /** 21 Jan */
   short: { day: 'numeric', month: 'short' },
+  /** 21/1 */
+  digits: { day: 'numeric', month: 'numeric' },
   /** 21 Jan 2027 */
   dated: { day: 'numeric', month: 'short', year: 'numeric' },
   weekday: { weekday: 'long' },
@@ -15,7 +17,6 @@ const DATE_STYLES = {
   weekdayLetter: { weekday: 'narrow' },
   month: { month: 'long' },
   monthWithYear: { month: 'long', year: 'numeric' },
-  monthLetter: { month: 'narrow' },
   year: { year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -43,10 +44,17 @@ export function formatFor(locale: string, uses24HourClock: boolean) {
   }
 
   const date = (day: Day, style: DateStyle) => formatUtc(day * DAY_MS, style, DATE_STYLES[style]);
+  const capital = (text: string) => text.charAt(0).toLocaleUpperCase(locale) + text.slice(1);
 
   return {
     locale,
     date,
+    capital,
+    /** A date that starts a line. Within one, many languages write its names in lower case. */
+    title: (day: Day, style: DateStyle) => capital(date(day, style)),
+    /** "D", or where months are numbered, "12" without its "月". */
+    monthLetter: (day: Day) =>
+      formatUtc(day * DAY_MS, 'monthLetter', { month: 'narrow' }).replace(/^(\d+)\D+$/, '$1'),
     weekday: (weekday: Weekday, style: Extract<DateStyle, `weekday${string}`>) =>
       date(weekSpan(7, weekday).from, style),
     time: (minuteOfDay: number) =>

@@ -2,6 +2,7 @@
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import { createInstance, type TFunction } from 'i18next';
 import type { DeviceLocale } from '../ports';
+import { directionOf, setApart, type Direction } from './direction';
 import { formatFor, type Format } from './format';
 import { languageFor, LANGUAGES, localeFor, type Language, type Texts } from './languages';
 import type { texts as english } from './locales/en';
@@ -15,23 +16,26 @@ declare module 'i18next' {
 /** Everything needed to say something to the user, with or without a screen. */
 export interface Words {
   language: Language;
-  direction: 'ltr' | 'rtl';
+  direction: Direction;
   t: TFunction;
   format: Format;
 }
 
 export function wordsOf(language: Language, texts: Texts, device: DeviceLocale): Words {
   const format = formatFor(localeFor(language, device.tags()), device.uses24HourClock());
+  const direction = directionOf(LANGUAGES[language].name);
+  // Unicode's rules for Brazil give "0 dia". People write "0 dias", as its rules for Portugal do.
+  const lng = language === 'pt' ? 'pt-PT' : language;
   const i18n = createInstance();
   void i18n.init({
-    lng: language,
+    lng,
     fallbackLng: false,
-    resources: { [language]: { translation: texts } },
+    resources: { [lng]: { translation: texts } },
     initAsync: false,
-    interpolation: { escapeValue: false },
+    interpolation: { escape: (value) => setApart(value, direction) },
   });
   i18n.services.formatter?.add('number', format.number);
-  return { language, direction: language === ('ar' as string) ? 'rtl' : 'ltr', t: i18n.t, format };
+  return { language, direction, t: i18n.t, format };
 }
 
 /** In the language that the user chose, or with null, the device's. */

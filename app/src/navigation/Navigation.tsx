@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { usePhone } from '../hooks/usePhone';
+import { useWords } from '../hooks/useWords';
 import { ChallengeScreen } from '../screens/challenge/ChallengeScreen';
 import { JoinScreen } from '../screens/join/JoinScreen';
 import { ScanScreen } from '../screens/join/ScanScreen';
@@ -57,6 +58,7 @@ export function Navigation() {
   const container = useNavigationContainerRef<Routes>();
   const [linking] = useState(() => linkingOf(phone));
   const { scheme, colors } = useTheme();
+  const { direction } = useWords();
   const [ready, setReady] = useState(false);
   const theme = {
     ...DefaultTheme,
@@ -83,6 +85,7 @@ export function Navigation() {
         setReady(true);
       }}
       theme={theme}
+      direction={direction}
       linking={linking}
       documentTitle={{ enabled: false }}
     >

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
@@ -7,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import { useReportBadge } from '../hooks/useCrews';
+import { useWidth } from '../hooks/useWidth';
 import { useWords } from '../hooks/useWords';
 import { MonthScreen } from '../screens/month/MonthScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -14,64 +14,61 @@ import { TodayScreen } from '../screens/today/TodayScreen';
 import { YearScreen } from '../screens/year/YearScreen';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
-import { FONTS, useTheme } from '../ui/theme';
+import { useTextScale } from '../ui/textSize';
+import { FONTS, TOUCH, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import type { TabRoutes } from './routes';
 import { CrewsScreen } from '../screens/crews/CrewsScreen';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-function tab(title: string, Icon: LucideIcon) {
-  return {
-    title,
-    tabBarIcon: ({ color, size }: { color: string; size: number }) => (
-      <Icon color={color} size={size} />
-    ),
-  };
-}
+const TABS = {
+  Today: { key: 'today', Icon: CircleCheck },
+  Month: { key: 'month', Icon: CircleDashed },
+  Year: { key: 'year', Icon: Grid3x3 },
+  Crews: { key: 'crews', Icon: Users },
+  Settings: { key: 'settings', Icon: Settings },
+} as const;
+
+const MOST_GROWTH = 1.2;
+/** A bar this wide has room for the tabs' full names in every language. */
+const ROOMY = 340;
 
 export function Tabs() {
-  const { t } = useWords();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
-      <Tab.Screen
-        name="Today"
-        component={TodayScreen}
-        options={tab(t('tabs.today'), CircleCheck)}
-      />
-      <Tab.Screen
-        name="Month"
-        component={MonthScreen}
-        options={tab(t('tabs.month'), CircleDashed)}
-      />
-      <Tab.Screen name="Year" component={YearScreen} options={tab(t('tabs.year'), Grid3x3)} />
-      <Tab.Screen name="Crews" component={CrewsScreen} options={tab(t('tabs.crews'), Users)} />
-      <Tab.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={tab(t('tabs.settings'), Settings)}
-      />
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Month" component={MonthScreen} />
+      <Tab.Screen name="Year" component={YearScreen} />
+      <Tab.Screen name="Crews" component={CrewsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
 
 /** Unlike the stock bar, it has no fixed height, so it grows with the text size. */
-function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
+  const { t } = useWords();
+  const [width, onLayout] = useWidth();
+  const scale = useTextScale(MOST_GROWTH);
+  const narrow = width > 0 && width < ROOMY * scale;
   const reports = useReportBadge();
   return (
     <View
       role="tablist"
+      onLayout={onLayout}
       style={[
         styles.bar,
         { backgroundColor: colors.card, paddingBottom: Math.max(insets.bottom, 10) },
       ]}
     >
       {state.routes.map((route, index) => {
-        const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
+        const { key, Icon } = TABS[route.name as keyof TabRoutes];
+        const title = narrow ? t(`tabs.short.${key}`) : t(`tabs.${key}`);
         const focused = index === state.index;
         const ink = focused ? 'ink' : 'muted';
         const badge = route.name === 'Crews' ? reports : undefined;
@@ -85,13 +82,13 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(route.name, route.params)}
             style={styles.tab}
           >
-            {tabBarIcon?.({ focused, color: colors[ink], size: 24 })}
+            <Icon color={colors[ink]} size={24} />
             {badge && <Badge count={badge.count} style={styles.badge} />}
             <Text
               variant="caption"
               color={ink}
               centered
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MOST_GROWTH}
               style={focused && styles.focused}
             >
               {title}
@@ -104,8 +101,16 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: 8 },
-  tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 10, paddingBottom: 2 },
+  bar: { flexDirection: 'row', paddingHorizontal: 4 },
+  // A long name takes room from its neighbours.
+  tab: {
+    flexGrow: 1,
+    minWidth: TOUCH,
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: 10,
+    paddingBottom: 2,
+  },
   badge: { position: 'absolute', top: 4, start: '56%' },
   focused: { fontFamily: FONTS.bold },
 });

@@ -43,18 +43,19 @@ const FILLINGS = [
   ['missed', ''],
 ] as const;
 
-function footer({ t }: Words, serverUrl: string, width: number, top: number): Page {
+function footer({ t, direction }: Words, serverUrl: string, width: number, top: number): Page {
+  const fromStart = (x: number) => (direction === 'rtl' ? width - x : x);
   const note = (text: string, x: number, y: number, room: number) =>
     fitted({ text, x, y: top + y, size: 9, color: muted }, room);
   const legend = FILLINGS.flatMap(([status, d], index): Page => {
-    const at = { x: width / 2 + (index - 1.5) * 64, y: top + 20 };
+    const at = { x: fromStart(width / 2 + (index - 1.5) * 64), y: top + 20 };
     return [
       { ...at, d, fill: muted },
       { ...at, d: SLICE, stroke: muted, strokeWidth: 0.8 },
       note(t(`status.${status}`), at.x, 54, 60),
     ];
   });
-  const qrMiddle = width - MARGIN - QR_SIDE / 2 - 10;
+  const qrMiddle = fromStart(width - MARGIN - QR_SIDE / 2 - 10);
   return [
     ...legend,
     note(t('print.motto'), width / 2, QR_SIDE + 6, 300),
@@ -65,7 +66,7 @@ function footer({ t }: Words, serverUrl: string, width: number, top: number): Pa
 
 export function sheetOf(words: Words, order: SheetOrder): Sheet {
   const { width, height } = PAPER_SIZES[order.paper];
-  const title = words.format.date(order.month, 'monthWithYear');
+  const title = words.format.title(order.month, 'monthWithYear');
   const habits = order.habits.length > 0 ? order.habits : [null];
   const perPage = order.onePerPage ? 1 : MOST_ON_A_PAGE;
   const top = MARGIN + TITLE_HEIGHT;
@@ -80,9 +81,11 @@ export function sheetOf(words: Words, order: SheetOrder): Sheet {
     const columns = some.length > 2 ? 2 : 1;
     const across = (width - 2 * MARGIN + CELL_GAP) / columns;
     const down = (footerTop - top) / Math.ceil(some.length / columns);
+    const columnOf = (index: number) =>
+      words.direction === 'rtl' ? columns - 1 - (index % columns) : index % columns;
     return some.flatMap((habit, index) =>
       blankRing(words, habit, monthSpan(order.month), {
-        x: MARGIN + (index % columns) * across,
+        x: MARGIN + columnOf(index) * across,
         y: top + Math.floor(index / columns) * down,
         width: across - CELL_GAP,
         height: down - CELL_GAP,

@@ -62,7 +62,7 @@ export function Overview({ period, span, title, subtitle, onStep, ...cards }: Pr
   );
 
   return (
-    <Screen inTabs scroll={false} header={header}>
+    <Screen inTabs spreads={kept.length > 0} scroll={false} header={header}>
       {kept.length > 0 ? (
         <DrawingList items={kept} header={actions} footer={<Legend />} {...cards} />
       ) : (

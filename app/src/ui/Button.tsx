@@ -59,7 +59,13 @@ export function Button({
       >
         {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
         {Icon && !busy && <Icon size={small ? 16 : 20} color={colors[ink]} />}
-        <Text variant={small ? 'emphasis' : 'heading'} color={ink} centered style={styles.label}>
+        <Text
+          variant={small ? 'emphasis' : 'heading'}
+          color={ink}
+          centered
+          maxFontSizeMultiplier={small ? undefined : 1.5}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -88,7 +94,7 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, justifyContent: 'center' },
+  target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
   face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   large: { minHeight: 52, padding: 12, borderRadius: RADIUS.control },
   small: { minHeight: 34, paddingHorizontal: 14, paddingVertical: 4, borderRadius: RADIUS.round },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
+import { useLargeText } from './textSize';
 import { RADIUS, TOUCH, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
@@ -14,6 +15,7 @@ interface Props<Value> {
 /** One of a few, side by side. */
 export function Segmented<Value>({ label, options, value, onChange }: Props<Value>) {
   const { colors } = useTheme();
+  const large = useLargeText();
   return (
     <View
       role="radiogroup"
@@ -29,7 +31,7 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option)}
-            style={[styles.segment, options.length === 2 && styles.half]}
+            style={[styles.segment, options.length === 2 && !large && styles.half]}
           >
             <View style={[styles.segmentFace, chosen && { backgroundColor: colors.raised }]}>
               <Text variant="emphasis" color={chosen ? 'ink' : 'muted'} centered>

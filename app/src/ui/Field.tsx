@@ -1,6 +1,10 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useWords } from '../hooks/useWords';
+import { joinPhrases } from '../i18n/describe';
+import { useAnnouncement } from './announce';
 import { Text } from './Text';
+import { scaled, useTextScale } from './textSize';
 import { FONTS, RADIUS, TYPE, useTheme } from './theme';
 
 interface InputProps extends TextInputProps {
@@ -11,13 +15,16 @@ interface InputProps extends TextInputProps {
 /** A bare input, for a place whose surroundings already show what it is for. */
 export function Input({ label, style, ...props }: InputProps) {
   const { colors, scheme } = useTheme();
+  const scale = useTextScale();
+  const textAlign = useWords().direction === 'rtl' ? 'right' : 'left';
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.muted}
       keyboardAppearance={scheme}
       {...props}
-      style={[styles.input, { color: colors.ink }, style]}
+      allowFontScaling={false}
+      style={scaled([styles.input, { color: colors.ink, textAlign }, style], scale)}
     />
   );
 }
@@ -34,12 +41,13 @@ export function Field({ error, style, ...props }: InputProps & { error?: string 
         {props.label}
       </Text>
       <Input {...props} aria-invalid={!!error} style={[styles.box, box, style]} />
-      <FieldError error={error} />
+      <FieldError error={error} field={props.label} />
     </View>
   );
 }
 
-export function FieldError({ error }: { error?: string }) {
+export function FieldError({ error, field }: { error?: string; field?: string }) {
+  useAnnouncement(error && joinPhrases(field, error));
   return error ? (
     <Text role="alert" variant="detail" color="danger">
       {error}

@@ -57,6 +57,6 @@ function Figure({ label, value, unit, action }: FigureProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap' },
-  figure: { flexGrow: 1, minWidth: '28%' },
+  figure: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
   unit: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
 });

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../hooks/useWords';
 import { IconButton } from './Button';
+import { useArrows } from './Directed';
 import { Text } from './Text';
 import { GUTTER, TOUCH } from './theme';
+
+/** A header does not scroll, so it must leave room for what does. */
+const MOST_GROWTH = 1.3;
 
 interface Props {
   title: string;
@@ -21,10 +23,10 @@ export function TabHeader({ title, subtitle, children }: Props) {
   return (
     <View style={styles.tab}>
       <View style={styles.tabWords}>
-        <Text variant="detail" color="muted">
+        <Text variant="detail" color="muted" maxFontSizeMultiplier={MOST_GROWTH}>
           {subtitle ?? ' '}
         </Text>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1}>
           {title}
         </Text>
       </View>
@@ -37,19 +39,20 @@ export function TabHeader({ title, subtitle, children }: Props) {
 export function StackHeader({ title, subtitle, closes, children }: Props & { closes?: boolean }) {
   const navigation = useNavigation();
   const { t } = useWords();
+  const { Back } = useArrows();
   return (
     <View style={styles.stack}>
       <IconButton
-        icon={closes ? X : ChevronLeft}
+        icon={closes ? X : Back}
         label={closes ? t('common.close') : t('common.back')}
         onPress={() => navigation.goBack()}
       />
       <View style={styles.stackWords}>
-        <Text role="heading" variant="heading" centered>
+        <Text role="heading" variant="heading" centered maxFontSizeMultiplier={MOST_GROWTH}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" color="muted" centered>
+          <Text variant="detail" color="muted" centered maxFontSizeMultiplier={MOST_GROWTH}>
             {subtitle}
           </Text>
         ) : null}
@@ -74,10 +77,11 @@ export function Switcher({
   next: Step;
   onStep: (step: -1 | 1) => void;
 }) {
+  const { Back, Forward } = useArrows();
   return (
     <>
-      <IconButton {...previous} icon={ChevronLeft} onPress={() => onStep(-1)} />
-      <IconButton {...next} icon={ChevronRight} onPress={() => onStep(1)} />
+      <IconButton {...previous} icon={Back} onPress={() => onStep(-1)} />
+      <IconButton {...next} icon={Forward} onPress={() => onStep(1)} />
     </>
   );
 }

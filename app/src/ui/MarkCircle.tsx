@@ -10,6 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { useKeyHold } from './keys';
 import { StatusGlyph } from './StatusGlyph';
 import { useTheme } from './theme';
 
@@ -29,6 +30,8 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
   fillsOnHold: boolean;
   /** The day is closed. The circle can still be pressed, to learn why. */
   dimmed: boolean;
+  onPress: () => void;
+  onLongPress: () => void;
 }
 
 export function MarkCircle({
@@ -42,6 +45,7 @@ export function MarkCircle({
   ...press
 }: Props) {
   const { colors } = useTheme();
+  const keys = useKeyHold(press.onPress, press.onLongPress);
   const level = useSharedValue(LEVELS[status]);
   const held = useSharedValue(0);
   const scale = useSharedValue(1);
@@ -67,6 +71,7 @@ export function MarkCircle({
       role="button"
       aria-label={label}
       {...press}
+      {...keys}
       delayLongPress={HOLD_MS}
       onPressIn={pressIn}
       onPressOut={pressOut}

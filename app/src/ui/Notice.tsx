@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
+import { useLargeText } from './textSize';
 import { RADIUS, useTheme } from './theme';
 
 /** A quiet banner. `children` is its way forward, such as a small button. */
@@ -15,10 +16,11 @@ export function Notice({
   children?: ReactNode;
 }) {
   const { colors } = useTheme();
+  const large = useLargeText();
   return (
     <View style={[styles.notice, { backgroundColor: colors.track }]}>
       <Icon size={18} color={colors.muted} />
-      <Text variant="detail" style={styles.text}>
+      <Text variant="detail" style={[styles.text, large && styles.largeText]}>
         {text}
       </Text>
       {children}
@@ -29,10 +31,13 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    justifyContent: 'flex-end',
+    columnGap: 10,
     paddingHorizontal: 14,
     borderRadius: RADIUS.control,
   },
-  text: { flex: 1, paddingVertical: 12 },
+  text: { flexGrow: 1, flexBasis: '45%', paddingVertical: 12 },
+  largeText: { flexBasis: '80%' },
 });

@@ -1,14 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { Card } from './Card';
+import { useArrows } from './Directed';
 import { Text } from './Text';
+import { useLargeText } from './textSize';
 import { useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 interface Props {
   title: string;
+  /** For a screen reader, where the title alone does not say enough. */
+  spokenLabel?: string;
   detail?: string | null;
   icon?: LucideIcon;
   leading?: ReactNode;
@@ -21,6 +24,7 @@ interface Props {
 
 export function Row({
   title,
+  spokenLabel,
   detail,
   icon: Icon,
   leading,
@@ -30,11 +34,13 @@ export function Row({
   onPress,
 }: Props) {
   const { colors } = useTheme();
+  const { Forward } = useArrows();
+  const large = useLargeText();
   const ink = danger ? 'danger' : 'ink';
   const content = (
     <>
-      {Icon ? <Icon size={21} color={colors[ink]} /> : leading}
-      <View style={styles.words}>
+      {Icon && !large ? <Icon size={21} color={colors[ink]} /> : leading}
+      <View style={[styles.words, large && styles.largeWords]}>
         <Text variant="label" color={ink}>
           {title}
         </Text>
@@ -44,14 +50,14 @@ export function Row({
           </Text>
         ) : null}
       </View>
-      {trailing ?? (onPress && <ChevronRight size={18} color={colors.muted} />)}
+      {trailing ?? (onPress && <Forward size={18} color={colors.muted} />)}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, styles.wrapping]}>{content}</View>;
   return (
     <Touchable
-      label={title}
-      accessibilityHint={detail ?? undefined}
+      label={spokenLabel ?? title}
+      accessibilityHint={spokenLabel ? undefined : (detail ?? undefined)}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}
@@ -114,5 +120,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
-  words: { flex: 1 },
+  // A control goes beneath the words when it would squeeze them.
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', rowGap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  largeWords: { flexBasis: '60%' },
 });

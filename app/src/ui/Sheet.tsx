@@ -8,6 +8,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Directed } from './Directed';
 import { Text } from './Text';
 import { GAP, GUTTER, useTheme } from './theme';
 
@@ -37,34 +38,37 @@ export function Sheet({ title, body, onClose, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.shade, { paddingTop: insets.top + 24 }]}
-      >
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, { backgroundColor: colors.card }]}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+      <Directed style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.shade, { paddingTop: insets.top + 24 }]}
         >
-          <Text role="heading" variant="figure">
-            {title}
-          </Text>
-          {body ? (
-            <Text color="muted" style={styles.body}>
-              {body}
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, { backgroundColor: colors.card }]}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
+          >
+            <Text role="heading" variant="figure">
+              {title}
             </Text>
-          ) : null}
-          {children}
-        </ScrollView>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      </KeyboardAvoidingView>
+            {body ? (
+              <Text color="muted" style={styles.body}>
+                {body}
+              </Text>
+            ) : null}
+            {children}
+          </ScrollView>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </KeyboardAvoidingView>
+      </Directed>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   shade: { flex: 1, justifyContent: 'flex-end', backgroundColor: '#00000073' },
   panel: {
     zIndex: 1,

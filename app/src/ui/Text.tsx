@@ -1,5 +1,8 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { useWords } from '../hooks/useWords';
+import { setApart } from '../i18n/direction';
 import type { Palette } from './palette';
+import { scaled, useTextScale } from './textSize';
 import { TYPE, useTheme } from './theme';
 
 export type Ink = Exclude<keyof Palette, 'habit'>;
@@ -10,12 +13,54 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'ink', centered, style, ...props }: Props) {
+/** As in both systems' own apps, type that is large already grows less. */
+const MOST_GROWTH: Partial<Record<keyof typeof TYPE, number>> = {
+  hero: 1.2,
+  title: 1.2,
+  figure: 1.5,
+  heading: 1.8,
+};
+
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  centered,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
+  style,
+  children,
+  ...props
+}: Props) {
   const { colors } = useTheme();
+  const { direction, language } = useWords();
+  const scale = useTextScale(maxFontSizeMultiplier ?? MOST_GROWTH[variant]);
+  const look = [
+    TYPE[variant],
+    { color: colors[color] },
+    centered ? styles.centered : Platform.OS === 'ios' && styles.atStart,
+    style,
+    styles[direction],
+  ];
   return (
     <NativeText
       {...props}
-      style={[TYPE[variant], { color: colors[color] }, centered && { textAlign: 'center' }, style]}
-    />
+      {...{ dir: direction }}
+      allowFontScaling={false}
+      lineBreakStrategyIOS={language === 'ko' ? 'hangul-word' : undefined}
+      style={scaled(look, allowFontScaling ? scale : 1)}
+    >
+      {/* Android takes a line's direction from its first letter, unless this mark comes first. */}
+      {Platform.OS === 'android' && direction === 'rtl' && '\u200f'}
+      {typeof children === 'string' ? setApart(children, direction) : children}
+    </NativeText>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  // iOS mirrors this with the layout. Left to itself, it would align by the phone's language.
+  atStart: { textAlign: 'left' },
+  ltr: { writingDirection: 'ltr' },
+  // Spacing would part joined letters.
+  rtl: { writingDirection: 'rtl', letterSpacing: 0 },
+});

@@ -1,9 +1,11 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWatched } from '../hooks/useWatched';
 import { useWords } from '../hooks/useWords';
 import { variable } from '../store/watched';
+import { announce } from './announce';
 import { Text } from './Text';
+import { useLargeText } from './textSize';
 import { GUTTER, RADIUS, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
@@ -19,15 +21,24 @@ const SHOWN_FOR_MS = 6000;
 // A variable rather than state, so that showing a toast re-renders none of those who can show one.
 const ToastContext = createContext(variable<Toast | null>(null));
 
-export function ToastProvider({ children }: { children: ReactNode }) {
+export function ToastProvider({
+  spoken,
+  children,
+}: {
+  /** A screen reader is on. Reaching Undo takes a while with one, so Undo waits. */
+  spoken: boolean;
+  children: ReactNode;
+}) {
   const [current] = useState(() => variable<Toast | null>(null));
   const toast = useWatched(current);
   useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.text);
-    if (!toast || toast.error) return;
+    if (toast) announce(toast.text);
+  }, [toast]);
+  useEffect(() => {
+    if (!toast || toast.error || (spoken && toast.action)) return;
     const timer = setTimeout(() => current.set(null), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
-  }, [current, toast]);
+  }, [current, toast, spoken]);
   return <ToastContext value={current}>{children}</ToastContext>;
 }
 
@@ -40,6 +51,7 @@ export function ToastHost() {
   const toast = useWatched(current);
   const { colors } = useTheme();
   const { t } = useWords();
+  const large = useLargeText();
   if (!toast) return null;
   const label = toast.action?.label ?? t('common.ok');
   const act = () => {
@@ -51,7 +63,7 @@ export function ToastHost() {
       role={toast.error ? 'alert' : 'status'}
       style={[styles.toast, { backgroundColor: toast.error ? colors.danger : colors.ink }]}
     >
-      <Text variant="detail" color="background" style={styles.text}>
+      <Text variant="detail" color="background" style={[styles.text, large && styles.wholeLine]}>
         {toast.text}
       </Text>
       <Touchable label={label} onPress={act} style={styles.action}>
@@ -71,8 +83,11 @@ const styles = StyleSheet.create({
     bottom: 14,
     borderRadius: RADIUS.control,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
   },
-  text: { flex: 1, paddingStart: 18, paddingVertical: 12, fontSize: 14.5 },
+  text: { flexGrow: 1, flexBasis: '40%', paddingStart: 18, paddingVertical: 12, fontSize: 14.5 },
+  wholeLine: { flexBasis: '100%', paddingEnd: 18, paddingBottom: 0 },
   action: { minHeight: 48, paddingHorizontal: 18, justifyContent: 'center' },
 });

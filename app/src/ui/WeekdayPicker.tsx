@@ -32,7 +32,11 @@ export function WeekdayPicker({ label, weekStart, value, onChange }: Props) {
             style={styles.day}
           >
             <View style={[styles.face, { backgroundColor: chosen ? colors.ink : colors.track }]}>
-              <Text variant="emphasis" color={chosen ? 'background' : 'ink'}>
+              <Text
+                variant="emphasis"
+                maxFontSizeMultiplier={1.5}
+                color={chosen ? 'background' : 'ink'}
+              >
                 {format.weekday(day, 'weekdayLetter')}
               </Text>
             </View>

@@ -1,12 +1,7 @@
-import {
-  ringOf,
-  yearGridOf,
-  type Layers,
-  type Outcome,
-  type Ring,
-  type YearGrid,
-} from '@crews/core';
+import { ringOf, type Layers, type Outcome, type Ring, type YearGrid } from '@crews/core';
 import { circlePath, path } from '@crews/core/drawing/layers';
+import type { Direction } from '../i18n/direction';
+import { directedGrid } from '../ui/drawing/directedGrid';
 import type { Ink, Inks } from './inks';
 
 interface Circle {
@@ -22,7 +17,7 @@ interface Circle {
 export type Picture = { ink: Ink } & (
   | Circle
   | { shape: 'ring'; outcomes: Outcome[]; marked: number }
-  | { shape: 'year'; outcomes: Outcome[]; year: number }
+  | { shape: 'year'; outcomes: Outcome[]; year: number; direction: Direction }
   /** Goes around a photo, and holds the place of one that cannot be read. */
   | { shape: 'frame' }
 );
@@ -40,7 +35,7 @@ const RING_SIZE = 110;
 const MIDDLE = { x: 20, y: 20 };
 
 const rings: Record<number, Ring> = {};
-const grids: Record<number, YearGrid> = {};
+const grids: Record<string, YearGrid> = {};
 
 function shapesOf(layers: Layers, ink: Ink): Shape[] {
   const shapes: Shape[] = [
@@ -98,7 +93,12 @@ export function drawingOf(picture: Picture): Drawing {
       return { width: ring.size, height: ring.size, shapes };
     }
     case 'year': {
-      const { width, height, draw } = (grids[picture.year] ??= yearGridOf(picture.year, 279));
+      const { year, direction } = picture;
+      const { width, height, draw } = (grids[year + direction] ??= directedGrid(
+        year,
+        279,
+        direction,
+      ));
       return { width, height, shapes: shapesOf(draw(picture.outcomes), ink) };
     }
   }

@@ -26,6 +26,7 @@ export interface TimelineEntry {
 /** For each widget, what it shows now and each change that time alone will bring. */
 export interface Timeline extends Record<WidgetName, TimelineEntry[]> {
   inks: Record<Scheme, Inks>;
+  direction: Words['direction'];
   /** The ids of the widget's taps that it includes. */
   applied: readonly string[];
 }
@@ -88,12 +89,13 @@ export function timelineOf(sources: Sources): Timeline {
   const streak = pro ? daily('streak', streakView) : always(notice('streak', offer));
   return {
     inks: inksOf(sources.settings, plan),
+    direction: words.direction,
     applied: sources.applied,
     today: daily('today', todayView),
     month: daily('month', monthView),
     year: pro
       ? daily('year', yearView)
-      : always(notice('year', { ...offer, picture: blankYear(today) })),
+      : always(notice('year', { ...offer, picture: blankYear(words, today) })),
     streak: streak.map(({ at, view }) => ({
       at,
       view: view.type === 'notice' ? forLockScreen(view) : view,

@@ -5,7 +5,7 @@ import { CrewSection } from './CrewSection';
 import { PurchaseSection } from './PurchaseSection';
 import { NotificationSection } from './NotificationSection';
 import { HealthSection } from './HealthSection';
-import { ScreenReaderSection } from './ScreenReaderSection';
+import { AccessibilitySection } from './AccessibilitySection';
 import { WidgetSection } from './WidgetSection';
 import { PushSection } from './PushSection';
 
@@ -20,7 +20,7 @@ export function Panel({ data }: { data: DataControls }) {
       <PurchaseSection />
       <NotificationSection />
       <HealthSection />
-      <ScreenReaderSection />
+      <AccessibilitySection />
       <WidgetSection />
       <PushSection />
     </details>

@@ -38,6 +38,7 @@ function Preview(props: { name: string; family: Family; entries: TimelineEntry[]
     <figure
       aria-label={onLockScreen(family) ? `${name} widget, ${family}` : `${name} widget`}
       className={family}
+      dir={timeline.direction}
       style={{ ...FAMILIES[family], background: inks.card }}
     >
       <WidgetScene part={sceneOf(entry.view, FAMILIES[family])} inks={inks} taps={taps} />

@@ -40,3 +40,10 @@ export async function paintedShare(drawing) {
   for (let pixel = 0; pixel < width * height; pixel++) if (isColored(data, pixel)) colored++;
   return colored / (width * height);
 }
+
+/** The first point of a drawing that has a habit's colour. */
+export async function paintedSpot(drawing) {
+  const { data, width, height } = PNG.sync.read(await drawing.screenshot());
+  for (let pixel = 0; pixel < width * height; pixel++)
+    if (isColored(data, pixel)) return { x: (pixel % width) + 1, y: Math.floor(pixel / width) + 1 };
+}

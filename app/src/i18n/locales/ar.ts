@@ -20,12 +20,17 @@ export const texts = {
     year: 'السنة',
     crews: 'الفِرق',
     settings: 'الإعدادات',
+    short: {
+      today: 'اليوم',
+      month: 'الشهر',
+      year: 'السنة',
+      crews: 'الفِرق',
+      settings: 'الإعدادات',
+    },
   },
   units: {
-    slips: 'زلّة',
     pages: {
       choice: 'صفحات',
-      name: 'صفحة',
       amount_zero: '{{count, number}} صفحة',
       amount_one: 'صفحة واحدة',
       amount_two: 'صفحتان',
@@ -44,10 +49,15 @@ export const texts = {
       allowance_few: '{{done, number}} من {{count, number}} صفحات كحد أقصى',
       allowance_many: '{{done, number}} من {{count, number}} صفحة كحد أقصى',
       allowance_other: '{{done, number}} من {{count, number}} صفحة كحد أقصى',
+      name_zero: 'صفحة',
+      name_one: 'صفحة',
+      name_two: 'صفحتان',
+      name_few: 'صفحات',
+      name_many: 'صفحة',
+      name_other: 'صفحة',
     },
     minutes: {
       choice: 'دقائق',
-      name: 'دقيقة',
       amount_zero: '{{count, number}} دقيقة',
       amount_one: 'دقيقة واحدة',
       amount_two: 'دقيقتان',
@@ -66,10 +76,15 @@ export const texts = {
       allowance_few: '{{done, number}} من {{count, number}} دقائق كحد أقصى',
       allowance_many: '{{done, number}} من {{count, number}} دقيقة كحد أقصى',
       allowance_other: '{{done, number}} من {{count, number}} دقيقة كحد أقصى',
+      name_zero: 'دقيقة',
+      name_one: 'دقيقة',
+      name_two: 'دقيقتان',
+      name_few: 'دقائق',
+      name_many: 'دقيقة',
+      name_other: 'دقيقة',
     },
     steps: {
       choice: 'خطوات',
-      name: 'خطوة',
       amount_zero: '{{count, number}} خطوة',
       amount_one: 'خطوة واحدة',
       amount_two: 'خطوتان',
@@ -88,10 +103,15 @@ export const texts = {
       allowance_few: '{{done, number}} من {{count, number}} خطوات كحد أقصى',
       allowance_many: '{{done, number}} من {{count, number}} خطوة كحد أقصى',
       allowance_other: '{{done, number}} من {{count, number}} خطوة كحد أقصى',
+      name_zero: 'خطوة',
+      name_one: 'خطوة',
+      name_two: 'خطوتان',
+      name_few: 'خطوات',
+      name_many: 'خطوة',
+      name_other: 'خطوة',
     },
     none: {
       choice: 'مرات',
-      name: 'مرة',
       amount_zero: '{{count, number}} مرة',
       amount_one: 'مرة واحدة',
       amount_two: 'مرتان',
@@ -100,13 +120,26 @@ export const texts = {
       amount_other: '{{count, number}} مرة',
       progress: '{{done, number}} من {{count, number}}',
       allowance: '{{done, number}} من {{count, number}} كحد أقصى',
+      name_zero: 'مرة',
+      name_one: 'مرة',
+      name_two: 'مرتان',
+      name_few: 'مرات',
+      name_many: 'مرة',
+      name_other: 'مرة',
     },
     custom: {
       choice: 'أخرى',
       amount: '{{count, number}} {{unit}}',
       progress: '{{done, number}} من {{count, number}} {{unit}}',
       allowance: '{{done, number}} من {{count, number}} {{unit}} كحد أقصى',
+      part: '{{done, number}} من {{count, number}} {{unit}}',
     },
+    slips_zero: 'زلّة',
+    slips_one: 'زلّة',
+    slips_two: 'زلّتان',
+    slips_few: 'زلّات',
+    slips_many: 'زلّة',
+    slips_other: 'زلّة',
   },
   goal: {
     atMost: '{{amount}} كحد أقصى',
@@ -1432,17 +1465,17 @@ export const texts = {
       title: 'أيام Pro من الدعوات',
       until: 'تستمر أيامك المُهداة حتى {{date}}.',
       left_zero:
-        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك {{count, number}} هدية هذه السنة.',
+        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك {{count, number}} هدية خلال هذه الأشهر الاثني عشر.',
       left_one:
-        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك هدية واحدة هذه السنة.',
+        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك هدية واحدة خلال هذه الأشهر الاثني عشر.',
       left_two:
-        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك هديتان هذه السنة.',
+        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك هديتان خلال هذه الأشهر الاثني عشر.',
       left_few:
-        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك {{count, number}} هدايا هذه السنة.',
+        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك {{count, number}} هدايا خلال هذه الأشهر الاثني عشر.',
       left_many:
-        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك {{count, number}} هدية هذه السنة.',
+        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك {{count, number}} هدية خلال هذه الأشهر الاثني عشر.',
       left_other:
-        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك {{count, number}} هدية هذه السنة.',
+        'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على 7 أيام. بقيت لك {{count, number}} هدية خلال هذه الأشهر الاثني عشر.',
       noneLeft: 'حصلت على كل الهدايا المتاحة خلال 12 شهرًا. وتبقى هدايا أصدقائك المدعوّين متاحة لهم.',
     },
     lapse: {
@@ -1599,6 +1632,7 @@ export const texts = {
     accept: 'أوافق على الشروط',
     acceptDetail: 'لنتعامل بلطف. الإساءة تؤدي إلى حظر الحساب.',
     mustAccept: 'تلزم الموافقة على الشروط للمتابعة.',
+    continue: 'متابعة',
   },
   account: {
     title: 'حساب الفِرق',
@@ -1655,17 +1689,17 @@ export const texts = {
     message:
       'أدعوك إلى فريقي «{{name}}» في Habit Tracker Crews عبر الرابط: {{link}}\nإن لزم تثبيت التطبيق أولًا، فرمز الدعوة هو {{code}}.',
     reward_zero:
-      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك {{count, number}} مرة هذه السنة.',
+      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك {{count, number}} مرة خلال هذه الأشهر الاثني عشر.',
     reward_one:
-      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك مرة واحدة هذه السنة.',
+      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك مرة واحدة خلال هذه الأشهر الاثني عشر.',
     reward_two:
-      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك مرتان هذه السنة.',
+      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك مرتان خلال هذه الأشهر الاثني عشر.',
     reward_few:
-      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك {{count, number}} مرات هذه السنة.',
+      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك {{count, number}} مرات خلال هذه الأشهر الاثني عشر.',
     reward_many:
-      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك {{count, number}} مرة هذه السنة.',
+      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك {{count, number}} مرة خلال هذه الأشهر الاثني عشر.',
     reward_other:
-      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك {{count, number}} مرة هذه السنة.',
+      'عند انضمام أحد أصدقائك إلى فريقه الأول بدعوتك، يحصل كل منكما على {{days, number}} أيام من Pro. بقيت لك {{count, number}} مرة خلال هذه الأشهر الاثني عشر.',
   },
   crewEditor: {
     edit: 'تعديل الفريق',

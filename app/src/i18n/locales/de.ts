@@ -18,52 +18,64 @@ export const texts = {
     month: 'Monat',
     year: 'Jahr',
     crews: 'Crews',
-    settings: 'Optionen',
+    settings: 'Einstellungen',
+    short: {
+      today: 'Heute',
+      month: 'Monat',
+      year: 'Jahr',
+      crews: 'Crews',
+      settings: 'Optionen',
+    },
   },
   units: {
-    slips: 'Ausrutscher',
     pages: {
       choice: 'Seiten',
-      name: 'Seiten',
       amount_one: '{{count, number}} Seite',
       amount_other: '{{count, number}} Seiten',
       progress_one: '{{done, number}} von {{count, number}} Seite',
       progress_other: '{{done, number}} von {{count, number}} Seiten',
       allowance_one: '{{done, number}} von max. {{count, number}} Seite',
       allowance_other: '{{done, number}} von max. {{count, number}} Seiten',
+      name_one: 'Seite',
+      name_other: 'Seiten',
     },
     minutes: {
       choice: 'Minuten',
-      name: 'Minuten',
       amount: '{{count, number}} Min.',
       progress: '{{done, number}} von {{count, number}} Min.',
       allowance: '{{done, number}} von max. {{count, number}} Min.',
+      name_one: 'Minute',
+      name_other: 'Minuten',
     },
     steps: {
       choice: 'Schritte',
-      name: 'Schritte',
       amount_one: '{{count, number}} Schritt',
       amount_other: '{{count, number}} Schritte',
       progress_one: '{{done, number}} von {{count, number}} Schritt',
       progress_other: '{{done, number}} von {{count, number}} Schritten',
       allowance_one: '{{done, number}} von max. {{count, number}} Schritt',
       allowance_other: '{{done, number}} von max. {{count, number}} Schritten',
+      name_one: 'Schritt',
+      name_other: 'Schritte',
     },
     none: {
       choice: 'Anzahl',
-      name: 'Mal',
       amount_one: '{{count, number}}-mal',
       amount_other: '{{count, number}}-mal',
       progress: '{{done, number}} von {{count, number}}',
       allowance: '{{done, number}} von max. {{count, number}}',
+      name_one: 'Mal',
+      name_other: 'Mal',
     },
     custom: {
       choice: 'Andere',
       amount: '{{count, number}} {{unit}}',
-      progress_one: '{{done, number}} von {{count, number}} {{unit}}',
-      progress_other: '{{done, number}} der {{count, number}} {{unit}}',
       allowance: '{{unit}}: {{done, number}} von max. {{count, number}}',
+      part: '{{done, number}} der {{count, number}} {{unit}}',
+      progress: '{{done, number}} von {{count, number}} {{unit}}',
     },
+    slips_one: 'Ausrutscher',
+    slips_other: 'Ausrutscher',
   },
   goal: {
     atMost: 'Max. {{amount}}',
@@ -424,7 +436,7 @@ export const texts = {
     startAgain: 'Neu anfangen',
     startAgainTitle: 'Ohne Gewohnheiten neu anfangen?',
     startAgainBody:
-      'Die unlesbare Datei bleibt auf diesem Handy. Wenn du einen Export hast, stelle ihn danach unter „Optionen“ wieder her.',
+      'Die unlesbare Datei bleibt auf diesem Handy. Wenn du einen Export hast, stelle ihn danach unter „Einstellungen“ wieder her.',
   },
   refusal: {
     past: 'Dieser Tag ist abgeschlossen. Nur Einträge von heute und gestern lassen sich ändern.',
@@ -721,9 +733,9 @@ export const texts = {
     done: {
       title: 'Dein Verlauf ist da',
       undoFor_one:
-        'Du kannst diesen Import {{count, number}} Tag lang unter „Optionen“ rückgängig machen, längstens bis zum nächsten Import.',
+        'Du kannst diesen Import {{count, number}} Tag lang unter „Einstellungen“ rückgängig machen, längstens bis zum nächsten Import.',
       undoFor_other:
-        'Du kannst diesen Import {{count, number}} Tage lang unter „Optionen“ rückgängig machen, längstens bis zum nächsten Import.',
+        'Du kannst diesen Import {{count, number}} Tage lang unter „Einstellungen“ rückgängig machen, längstens bis zum nächsten Import.',
       toToday: 'Weiter zu „Heute“',
     },
     undo: {
@@ -1166,9 +1178,9 @@ export const texts = {
       title: 'Pro-Tage für Einladungen',
       until: 'Deine geschenkten Tage reichen bis zum {{date}}.',
       left_one:
-        'Tritt jemand über deine Einladung zum ersten Mal einer Crew bei, bekommt ihr beide 7 Tage. Dieses Jahr ist noch {{count, number}} Geschenk übrig.',
+        'Tritt jemand über deine Einladung zum ersten Mal einer Crew bei, bekommt ihr beide 7 Tage. In diesen 12 Monaten ist noch {{count, number}} Geschenk übrig.',
       left_other:
-        'Tritt jemand über deine Einladung zum ersten Mal einer Crew bei, bekommt ihr beide 7 Tage. Dieses Jahr sind noch {{count, number}} Geschenke übrig.',
+        'Tritt jemand über deine Einladung zum ersten Mal einer Crew bei, bekommt ihr beide 7 Tage. In diesen 12 Monaten sind noch {{count, number}} Geschenke übrig.',
       noneLeft:
         'Du hast alle Geschenke für diese 12 Monate bekommen. Wer von dir eingeladen wird, bekommt weiterhin eins.',
     },
@@ -1313,6 +1325,7 @@ export const texts = {
     accept: 'Ich akzeptiere die Bedingungen',
     acceptDetail: 'Sei freundlich. Bei Beleidigungen oder Missbrauch wird das Konto gesperrt.',
     mustAccept: 'Akzeptiere die Bedingungen, um fortzufahren.',
+    continue: 'Weiter',
   },
   account: {
     title: 'Crew-Konto',
@@ -1366,9 +1379,9 @@ export const texts = {
     message:
       'Komm in meine Crew „{{name}}“ bei Habit Tracker Crews: {{link}}\nFalls du die App erst installieren musst: Der Code ist {{code}}.',
     reward_one:
-      'Tritt jemand über deine Einladung zum ersten Mal einer Crew bei, bekommt ihr beide {{days, number}} Tage Pro. Für dich geht das dieses Jahr noch einmal.',
+      'Tritt jemand über deine Einladung zum ersten Mal einer Crew bei, bekommt ihr beide {{days, number}} Tage Pro. Für dich geht das in diesen 12 Monaten noch einmal.',
     reward_other:
-      'Tritt jemand über deine Einladung zum ersten Mal einer Crew bei, bekommt ihr beide {{days, number}} Tage Pro. Für dich geht das dieses Jahr noch {{count, number}}-mal.',
+      'Tritt jemand über deine Einladung zum ersten Mal einer Crew bei, bekommt ihr beide {{days, number}} Tage Pro. Für dich geht das in diesen 12 Monaten noch {{count, number}}-mal.',
   },
   crewEditor: {
     edit: 'Crew bearbeiten',
@@ -1388,7 +1401,7 @@ export const texts = {
     private: 'Nur du siehst diese Gewohnheit.',
   },
   crewSettings: {
-    title: 'Crew-Optionen',
+    title: 'Crew-Einstellungen',
     inviteDetail: 'Dein Link, QR-Code und Einladungscode',
     admin: 'Leitung',
     remove: 'Entfernen',
@@ -1431,7 +1444,7 @@ export const texts = {
     adminOnly: 'Das kann nur die Crew-Leitung.',
     profileIncomplete: 'Wähle zuerst einen Anzeigenamen und akzeptiere die Bedingungen.',
     proRequired:
-      'Dafür brauchst du Pro. Hast du es schon, tippe unter „Optionen“ auf „Käufe wiederherstellen“.',
+      'Dafür brauchst du Pro. Hast du es schon, tippe unter „Einstellungen“ auf „Käufe wiederherstellen“.',
     crewLimit: 'Mit Pro kannst du zwei Crews beitreten und eine gründen. Verlasse zuerst eine.',
     removedFromCrew:
       'Du wurdest aus dieser Crew entfernt. Die Crew-Leitung kann dich wieder zulassen.',

@@ -18,50 +18,63 @@ export const texts = {
     year: 'Year',
     crews: 'Crews',
     settings: 'Settings',
+    short: {
+      today: 'Today',
+      month: 'Month',
+      year: 'Year',
+      crews: 'Crews',
+      settings: 'Settings',
+    },
   },
   units: {
-    slips: 'slips',
     pages: {
       choice: 'Pages',
-      name: 'pages',
       amount_one: '{{count, number}} page',
       amount_other: '{{count, number}} pages',
       progress_one: '{{done, number}} of {{count, number}} page',
       progress_other: '{{done, number}} of {{count, number}} pages',
       allowance_one: '{{done, number}} of at most {{count, number}} page',
       allowance_other: '{{done, number}} of at most {{count, number}} pages',
+      name_one: 'page',
+      name_other: 'pages',
     },
     minutes: {
       choice: 'Minutes',
-      name: 'minutes',
       amount: '{{count, number}} min',
       progress: '{{done, number}} of {{count, number}} min',
       allowance: '{{done, number}} of at most {{count, number}} min',
+      name_one: 'minute',
+      name_other: 'minutes',
     },
     steps: {
       choice: 'Steps',
-      name: 'steps',
       amount_one: '{{count, number}} step',
       amount_other: '{{count, number}} steps',
       progress_one: '{{done, number}} of {{count, number}} step',
       progress_other: '{{done, number}} of {{count, number}} steps',
       allowance_one: '{{done, number}} of at most {{count, number}} step',
       allowance_other: '{{done, number}} of at most {{count, number}} steps',
+      name_one: 'step',
+      name_other: 'steps',
     },
     none: {
       choice: 'Times',
-      name: 'times',
       amount_one: '{{count, number}} time',
       amount_other: '{{count, number}} times',
       progress: '{{done, number}} of {{count, number}}',
       allowance: '{{done, number}} of at most {{count, number}}',
+      name_one: 'time',
+      name_other: 'times',
     },
     custom: {
       choice: 'Other',
       amount: '{{count, number}} {{unit}}',
       progress: '{{done, number}} of {{count, number}} {{unit}}',
       allowance: '{{done, number}} of at most {{count, number}} {{unit}}',
+      part: '{{done, number}} of {{count, number}} {{unit}}',
     },
+    slips_one: 'slip',
+    slips_other: 'slips',
   },
   goal: {
     atMost: 'At most {{amount}}',
@@ -1117,9 +1130,9 @@ export const texts = {
       title: 'Pro days from invites',
       until: 'Your gifted days last until {{date}}.',
       left_one:
-        'When a friend joins their first crew through your invite, you both get 7 days. {{count, number}} gift left this year.',
+        'When a friend joins their first crew through your invite, you both get 7 days. {{count, number}} gift left in these 12 months.',
       left_other:
-        'When a friend joins their first crew through your invite, you both get 7 days. {{count, number}} gifts left this year.',
+        'When a friend joins their first crew through your invite, you both get 7 days. {{count, number}} gifts left in these 12 months.',
       noneLeft:
         'You have had all the gifts for these 12 months. Friends you invite still get theirs.',
     },
@@ -1258,6 +1271,7 @@ export const texts = {
     accept: 'I accept the terms',
     acceptDetail: 'Be kind. Abuse gets an account banned.',
     mustAccept: 'Accept the terms to go on.',
+    continue: 'Continue',
   },
   account: {
     title: 'Crew account',
@@ -1310,9 +1324,9 @@ export const texts = {
     message:
       'Join my crew {{name}} on Habit Tracker Crews: {{link}}\nIf you need to install the app first, the code is {{code}}.',
     reward_one:
-      'When a friend joins their first crew with your invite, you both get {{days, number}} days of Pro. You can get that {{count, number}} more time this year.',
+      'When a friend joins their first crew with your invite, you both get {{days, number}} days of Pro. You can get that {{count, number}} more time in these 12 months.',
     reward_other:
-      'When a friend joins their first crew with your invite, you both get {{days, number}} days of Pro. You can get that {{count, number}} more times this year.',
+      'When a friend joins their first crew with your invite, you both get {{days, number}} days of Pro. You can get that {{count, number}} more times in these 12 months.',
   },
   crewEditor: {
     edit: 'Edit crew',

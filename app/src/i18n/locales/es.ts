@@ -20,12 +20,17 @@ export const texts = {
     year: 'Año',
     crews: 'Grupos',
     settings: 'Ajustes',
+    short: {
+      today: 'Hoy',
+      month: 'Mes',
+      year: 'Año',
+      crews: 'Grupos',
+      settings: 'Ajustes',
+    },
   },
   units: {
-    slips: 'deslices',
     pages: {
       choice: 'Páginas',
-      name: 'páginas',
       amount_one: '{{count, number}} página',
       amount_many: '{{count, number}} de páginas',
       amount_other: '{{count, number}} páginas',
@@ -35,17 +40,21 @@ export const texts = {
       allowance_one: '{{done, number}} de máx. {{count, number}} página',
       allowance_many: '{{done, number}} de máx. {{count, number}} de páginas',
       allowance_other: '{{done, number}} de máx. {{count, number}} páginas',
+      name_one: 'página',
+      name_many: 'páginas',
+      name_other: 'páginas',
     },
     minutes: {
       choice: 'Minutos',
-      name: 'minutos',
       amount: '{{count, number}} min',
       progress: '{{done, number}} de {{count, number}} min',
       allowance: '{{done, number}} de máx. {{count, number}} min',
+      name_one: 'minuto',
+      name_many: 'minutos',
+      name_other: 'minutos',
     },
     steps: {
       choice: 'Pasos',
-      name: 'pasos',
       amount_one: '{{count, number}} paso',
       amount_many: '{{count, number}} de pasos',
       amount_other: '{{count, number}} pasos',
@@ -55,22 +64,31 @@ export const texts = {
       allowance_one: '{{done, number}} de máx. {{count, number}} paso',
       allowance_many: '{{done, number}} de máx. {{count, number}} de pasos',
       allowance_other: '{{done, number}} de máx. {{count, number}} pasos',
+      name_one: 'paso',
+      name_many: 'pasos',
+      name_other: 'pasos',
     },
     none: {
       choice: 'Veces',
-      name: 'veces',
       amount_one: '{{count, number}} vez',
       amount_many: '{{count, number}} de veces',
       amount_other: '{{count, number}} veces',
       progress: '{{done, number}} de {{count, number}}',
       allowance: '{{done, number}} de máx. {{count, number}}',
+      name_one: 'vez',
+      name_many: 'veces',
+      name_other: 'veces',
     },
     custom: {
       choice: 'Otra',
       amount: '{{count, number}} {{unit}}',
       progress: '{{done, number}} de {{count, number}} {{unit}}',
       allowance: '{{done, number}} de máx. {{count, number}} {{unit}}',
+      part: '{{done, number}} de {{count, number}} {{unit}}',
     },
+    slips_one: 'desliz',
+    slips_many: 'deslices',
+    slips_other: 'deslices',
   },
   goal: {
     atMost: 'Máximo {{amount}}',
@@ -1226,11 +1244,11 @@ export const texts = {
       title: 'Días de Pro por invitar',
       until: 'Tus días de regalo duran hasta el {{date}}.',
       left_one:
-        'Si alguien se une a su primer grupo con tu invitación, hay 7 días para esa persona y 7 para ti. Te queda {{count, number}} regalo este año.',
+        'Si alguien se une a su primer grupo con tu invitación, hay 7 días para esa persona y 7 para ti. Te queda {{count, number}} regalo en estos 12 meses.',
       left_many:
-        'Si alguien se une a su primer grupo con tu invitación, hay 7 días para esa persona y 7 para ti. Te quedan {{count, number}} de regalos este año.',
+        'Si alguien se une a su primer grupo con tu invitación, hay 7 días para esa persona y 7 para ti. Te quedan {{count, number}} de regalos en estos 12 meses.',
       left_other:
-        'Si alguien se une a su primer grupo con tu invitación, hay 7 días para esa persona y 7 para ti. Te quedan {{count, number}} regalos este año.',
+        'Si alguien se une a su primer grupo con tu invitación, hay 7 días para esa persona y 7 para ti. Te quedan {{count, number}} regalos en estos 12 meses.',
       noneLeft:
         'Ya recibiste todos los regalos de estos 12 meses. Las personas que invites seguirán recibiendo el suyo.',
     },
@@ -1378,6 +1396,7 @@ export const texts = {
     accept: 'Acepto los términos',
     acceptDetail: 'Sé amable. Los abusos conllevan la suspensión de la cuenta.',
     mustAccept: 'Acepta los términos para continuar.',
+    continue: 'Continuar',
   },
   account: {
     title: 'Cuenta de grupos',
@@ -1432,11 +1451,11 @@ export const texts = {
     message:
       'Únete a mi grupo {{name}} en Habit Tracker Crews: {{link}}\nSi antes tienes que instalar la app, el código es {{code}}.',
     reward_one:
-      'Si alguien se une a su primer grupo con tu invitación, recibe {{days, number}} días de Pro, y tú también. Puedes conseguirlos {{count, number}} vez más este año.',
+      'Si alguien se une a su primer grupo con tu invitación, recibe {{days, number}} días de Pro, y tú también. Puedes conseguirlos {{count, number}} vez más en estos 12 meses.',
     reward_many:
-      'Si alguien se une a su primer grupo con tu invitación, recibe {{days, number}} días de Pro, y tú también. Puedes conseguirlos {{count, number}} de veces más este año.',
+      'Si alguien se une a su primer grupo con tu invitación, recibe {{days, number}} días de Pro, y tú también. Puedes conseguirlos {{count, number}} de veces más en estos 12 meses.',
     reward_other:
-      'Si alguien se une a su primer grupo con tu invitación, recibe {{days, number}} días de Pro, y tú también. Puedes conseguirlos {{count, number}} veces más este año.',
+      'Si alguien se une a su primer grupo con tu invitación, recibe {{days, number}} días de Pro, y tú también. Puedes conseguirlos {{count, number}} veces más en estos 12 meses.',
   },
   crewEditor: {
     edit: 'Editar grupo',

@@ -15,17 +15,22 @@ export const texts = {
     loading: 'Chargement',
   },
   tabs: {
-    today: 'Ce jour',
+    today: 'Aujourd’hui',
     month: 'Mois',
     year: 'Année',
     crews: 'Équipes',
     settings: 'Réglages',
+    short: {
+      today: 'Ce jour',
+      month: 'Mois',
+      year: 'Année',
+      crews: 'Équipes',
+      settings: 'Réglages',
+    },
   },
   units: {
-    slips: 'écarts',
     pages: {
       choice: 'Pages',
-      name: 'pages',
       amount_one: '{{count, number}} page',
       amount_many: '{{count, number}} de pages',
       amount_other: '{{count, number}} pages',
@@ -35,17 +40,21 @@ export const texts = {
       allowance_one: '{{done, number}} sur {{count, number}} page max.',
       allowance_many: '{{done, number}} sur {{count, number}} de pages max.',
       allowance_other: '{{done, number}} sur {{count, number}} pages max.',
+      name_one: 'page',
+      name_many: 'pages',
+      name_other: 'pages',
     },
     minutes: {
       choice: 'Minutes',
-      name: 'minutes',
       amount: '{{count, number}} min',
       progress: '{{done, number}} sur {{count, number}} min',
       allowance: '{{done, number}} sur {{count, number}} min max.',
+      name_one: 'minute',
+      name_many: 'minutes',
+      name_other: 'minutes',
     },
     steps: {
       choice: 'Pas',
-      name: 'pas',
       amount_one: '{{count, number}} pas',
       amount_many: '{{count, number}} de pas',
       amount_other: '{{count, number}} pas',
@@ -55,22 +64,31 @@ export const texts = {
       allowance_one: '{{done, number}} sur {{count, number}} pas max.',
       allowance_many: '{{done, number}} sur {{count, number}} de pas max.',
       allowance_other: '{{done, number}} sur {{count, number}} pas max.',
+      name_one: 'pas',
+      name_many: 'pas',
+      name_other: 'pas',
     },
     none: {
       choice: 'Fois',
-      name: 'fois',
       amount_one: '{{count, number}} fois',
       amount_many: '{{count, number}} de fois',
       amount_other: '{{count, number}} fois',
       progress: '{{done, number}} sur {{count, number}}',
       allowance: '{{done, number}} sur {{count, number}} max.',
+      name_one: 'fois',
+      name_many: 'fois',
+      name_other: 'fois',
     },
     custom: {
       choice: 'Autre',
       amount: '{{count, number}} {{unit}}',
       progress: '{{done, number}} sur {{count, number}} {{unit}}',
       allowance: '{{done, number}} sur {{count, number}} {{unit}} max.',
+      part: '{{done, number}} sur {{count, number}} {{unit}}',
     },
+    slips_one: 'écart',
+    slips_many: 'écarts',
+    slips_other: 'écarts',
   },
   goal: {
     atMost: '{{amount}} au plus',
@@ -301,7 +319,7 @@ export const texts = {
     detail: 'Libère une place et conserve l’historique.',
     done: '{{name}}\u00a0: habitude archivée',
     restore: 'Désarchiver',
-    restored: '{{name}} est de retour dans «\u00a0Ce jour\u00a0»',
+    restored: '{{name}} est de retour dans «\u00a0Aujourd’hui\u00a0»',
     title: 'Archives et défis terminés',
     archived: 'Dans les archives',
     completed: 'Défis terminés',
@@ -663,7 +681,7 @@ export const texts = {
     onePerPage: 'Un anneau par page',
     all: 'Toutes les habitudes',
     habitsNote: 'Sans sélection, vous obtenez un anneau à nommer à la main.',
-    privacy: 'Le code QR ouvre «\u00a0Ce jour\u00a0» et ne contient rien de personnel.',
+    privacy: 'Le code QR ouvre «\u00a0Aujourd’hui\u00a0» et ne contient rien de personnel.',
     print: 'Imprimer',
     sharePdf: 'Partager le PDF',
     failed: 'Impossible de créer la feuille. Réessayez.',
@@ -1251,11 +1269,11 @@ export const texts = {
       title: 'Jours Pro offerts par invitation',
       until: 'Vos jours offerts durent jusqu’au {{date}}.',
       left_one:
-        'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit 7 jours, et vous aussi. Il vous reste {{count, number}} cadeau cette année.',
+        'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit 7 jours, et vous aussi. Il vous reste {{count, number}} cadeau sur ces 12 mois.',
       left_many:
-        'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit 7 jours, et vous aussi. Il vous reste {{count, number}} de cadeaux cette année.',
+        'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit 7 jours, et vous aussi. Il vous reste {{count, number}} de cadeaux sur ces 12 mois.',
       left_other:
-        'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit 7 jours, et vous aussi. Il vous reste {{count, number}} cadeaux cette année.',
+        'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit 7 jours, et vous aussi. Il vous reste {{count, number}} cadeaux sur ces 12 mois.',
       noneLeft:
         'Vous avez reçu tous les cadeaux de ces 12 mois. Les personnes que vous invitez reçoivent toujours le leur.',
     },
@@ -1291,7 +1309,7 @@ export const texts = {
   },
   order: {
     title: 'Ordre des habitudes',
-    hint: 'Faites glisser une habitude par sa poignée, ou utilisez les flèches. «\u00a0Ce jour\u00a0», «\u00a0Mois\u00a0», «\u00a0Année\u00a0» et les widgets suivent cet ordre.',
+    hint: 'Faites glisser une habitude par sa poignée, ou utilisez les flèches. «\u00a0Aujourd’hui\u00a0», «\u00a0Mois\u00a0», «\u00a0Année\u00a0» et les widgets suivent cet ordre.',
     withoutPro:
       'Sans Pro, les {{limit, number}} premières restent actives, en commençant par les habitudes d’équipe. Les autres attendent, sans perdre leur série.',
     up: 'Monter {{name}}',
@@ -1409,6 +1427,7 @@ export const texts = {
     accept: 'J’accepte les conditions',
     acceptDetail: 'Faites preuve de bienveillance. Tout abus entraîne le bannissement du compte.',
     mustAccept: 'Acceptez les conditions pour continuer.',
+    continue: 'Continuer',
   },
   account: {
     title: 'Compte d’équipe',
@@ -1464,11 +1483,11 @@ export const texts = {
     message:
       'Rejoins mon équipe {{name}} sur Habit Tracker Crews\u00a0: {{link}}\nSi tu dois d’abord installer l’app, le code est {{code}}.',
     reward_one:
-      'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit {{days, number}} jours de Pro, et vous aussi. Vous pouvez en profiter encore {{count, number}} fois cette année.',
+      'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit {{days, number}} jours de Pro, et vous aussi. Vous pouvez en profiter encore {{count, number}} fois sur ces 12 mois.',
     reward_many:
-      'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit {{days, number}} jours de Pro, et vous aussi. Vous pouvez en profiter encore {{count, number}} de fois cette année.',
+      'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit {{days, number}} jours de Pro, et vous aussi. Vous pouvez en profiter encore {{count, number}} de fois sur ces 12 mois.',
     reward_other:
-      'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit {{days, number}} jours de Pro, et vous aussi. Vous pouvez en profiter encore {{count, number}} fois cette année.',
+      'Quand une personne rejoint sa première équipe avec votre invitation, elle reçoit {{days, number}} jours de Pro, et vous aussi. Vous pouvez en profiter encore {{count, number}} fois sur ces 12 mois.',
   },
   crewEditor: {
     edit: 'Modifier l’équipe',
@@ -1685,7 +1704,7 @@ export const texts = {
   },
   widgets: {
     today: {
-      name: 'Ce jour',
+      name: 'Aujourd’hui',
       about: 'Voyez ce qu’il reste et cochez-le d’un geste.',
       tally: '{{done, number}} sur {{due, number}}',
       freeDay: 'Rien pour aujourd’hui',

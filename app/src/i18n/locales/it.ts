@@ -19,13 +19,18 @@ export const texts = {
     month: 'Mese',
     year: 'Anno',
     crews: 'Squadre',
-    settings: 'Opzioni',
+    settings: 'Impostazioni',
+    short: {
+      today: 'Oggi',
+      month: 'Mese',
+      year: 'Anno',
+      crews: 'Squadre',
+      settings: 'Opzioni',
+    },
   },
   units: {
-    slips: 'sgarri',
     pages: {
       choice: 'Pagine',
-      name: 'pagine',
       amount_one: '{{count, number}} pagina',
       amount_many: '{{count, number}} di pagine',
       amount_other: '{{count, number}} pagine',
@@ -35,17 +40,21 @@ export const texts = {
       allowance_one: '{{done, number}} su max {{count, number}} pagina',
       allowance_many: '{{done, number}} su max {{count, number}} di pagine',
       allowance_other: '{{done, number}} su max {{count, number}} pagine',
+      name_one: 'pagina',
+      name_many: 'pagine',
+      name_other: 'pagine',
     },
     minutes: {
       choice: 'Minuti',
-      name: 'minuti',
       amount: '{{count, number}} min',
       progress: '{{done, number}} su {{count, number}} min',
       allowance: '{{done, number}} su max {{count, number}} min',
+      name_one: 'minuto',
+      name_many: 'minuti',
+      name_other: 'minuti',
     },
     steps: {
       choice: 'Passi',
-      name: 'passi',
       amount_one: '{{count, number}} passo',
       amount_many: '{{count, number}} di passi',
       amount_other: '{{count, number}} passi',
@@ -55,22 +64,31 @@ export const texts = {
       allowance_one: '{{done, number}} su max {{count, number}} passo',
       allowance_many: '{{done, number}} su max {{count, number}} di passi',
       allowance_other: '{{done, number}} su max {{count, number}} passi',
+      name_one: 'passo',
+      name_many: 'passi',
+      name_other: 'passi',
     },
     none: {
       choice: 'Volte',
-      name: 'volte',
       amount_one: '{{count, number}} volta',
       amount_many: '{{count, number}} di volte',
       amount_other: '{{count, number}} volte',
       progress: '{{done, number}} su {{count, number}}',
       allowance: '{{done, number}} su max {{count, number}}',
+      name_one: 'volta',
+      name_many: 'volte',
+      name_other: 'volte',
     },
     custom: {
       choice: 'Altro',
       amount: '{{count, number}} {{unit}}',
       progress: '{{done, number}} su {{count, number}} {{unit}}',
       allowance: '{{done, number}} su max {{count, number}} {{unit}}',
+      part: '{{done, number}} su {{count, number}} {{unit}}',
     },
+    slips_one: 'sgarro',
+    slips_many: 'sgarri',
+    slips_other: 'sgarri',
   },
   goal: {
     atMost: 'Massimo {{amount}}',
@@ -447,7 +465,7 @@ export const texts = {
     startAgain: 'Ricomincia',
     startAgainTitle: 'Ricominciare senza abitudini?',
     startAgainBody:
-      'Il file illeggibile resta su questo telefono. Se hai un file esportato, potrai ripristinarlo in Opzioni.',
+      'Il file illeggibile resta su questo telefono. Se hai un file esportato, potrai ripristinarlo in Impostazioni.',
   },
   refusal: {
     past: 'Questa giornata è chiusa. Puoi modificare solo oggi e ieri.',
@@ -761,11 +779,11 @@ export const texts = {
     done: {
       title: 'Il tuo storico è qui',
       undoFor_one:
-        'Puoi annullare questa importazione in Opzioni per {{count, number}} giorno o fino alla prossima.',
+        'Puoi annullare questa importazione in Impostazioni per {{count, number}} giorno o fino alla prossima.',
       undoFor_many:
-        'Puoi annullare questa importazione in Opzioni per {{count, number}} di giorni o fino alla prossima.',
+        'Puoi annullare questa importazione in Impostazioni per {{count, number}} di giorni o fino alla prossima.',
       undoFor_other:
-        'Puoi annullare questa importazione in Opzioni per {{count, number}} giorni o fino alla prossima.',
+        'Puoi annullare questa importazione in Impostazioni per {{count, number}} giorni o fino alla prossima.',
       toToday: 'Vai a Oggi',
     },
     undo: {
@@ -1232,11 +1250,11 @@ export const texts = {
       title: 'Giorni di Pro con gli inviti',
       until: 'Scadenza dei tuoi giorni in regalo: {{date}}.',
       left_one:
-        'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete 7 giorni a testa. Quest’anno ti resta {{count, number}} regalo.',
+        'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete 7 giorni a testa. In questi 12 mesi ti resta {{count, number}} regalo.',
       left_many:
-        'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete 7 giorni a testa. Quest’anno ti restano {{count, number}} di regali.',
+        'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete 7 giorni a testa. In questi 12 mesi ti restano {{count, number}} di regali.',
       left_other:
-        'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete 7 giorni a testa. Quest’anno ti restano {{count, number}} regali.',
+        'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete 7 giorni a testa. In questi 12 mesi ti restano {{count, number}} regali.',
       noneLeft: 'Hai ricevuto tutti i regali di questi 12 mesi. Chi inviti riceve comunque il suo.',
     },
     lapse: {
@@ -1385,6 +1403,7 @@ export const texts = {
     accept: 'Accetto i termini',
     acceptDetail: 'Sii gentile. In caso di abusi l’account viene escluso.',
     mustAccept: 'Accetta i termini per continuare.',
+    continue: 'Continua',
   },
   account: {
     title: 'Account squadre',
@@ -1439,11 +1458,11 @@ export const texts = {
     message:
       'Unisciti alla mia squadra {{name}} su Habit Tracker Crews: {{link}}\nSe prima devi installare l’app, il codice è {{code}}.',
     reward_one:
-      'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete {{days, number}} giorni di Pro a testa. Quest’anno puoi ottenerli ancora {{count, number}} volta.',
+      'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete {{days, number}} giorni di Pro a testa. In questi 12 mesi puoi ottenerli ancora {{count, number}} volta.',
     reward_many:
-      'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete {{days, number}} giorni di Pro a testa. Quest’anno puoi ottenerli ancora {{count, number}} di volte.',
+      'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete {{days, number}} giorni di Pro a testa. In questi 12 mesi puoi ottenerli ancora {{count, number}} di volte.',
     reward_other:
-      'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete {{days, number}} giorni di Pro a testa. Quest’anno puoi ottenerli ancora {{count, number}} volte.',
+      'Quando una persona entra nella sua prima squadra con il tuo invito, ricevete {{days, number}} giorni di Pro a testa. In questi 12 mesi puoi ottenerli ancora {{count, number}} volte.',
   },
   crewEditor: {
     edit: 'Modifica squadra',
@@ -1463,7 +1482,7 @@ export const texts = {
     private: 'Solo tu vedi questa abitudine.',
   },
   crewSettings: {
-    title: 'Opzioni squadra',
+    title: 'Impostazioni squadra',
     inviteDetail: 'Il tuo link, QR e codice di invito',
     admin: 'Admin',
     remove: 'Rimuovi',
@@ -1503,7 +1522,7 @@ export const texts = {
     unauthenticated: 'La sessione è chiusa. Accedi di nuovo per continuare.',
     adminOnly: 'Può farlo solo l’admin della squadra.',
     profileIncomplete: 'Prima scegli un nome visibile e accetta i termini.',
-    proRequired: 'Serve Pro. Se ce l’hai già, usa “Ripristina acquisti” in Opzioni.',
+    proRequired: 'Serve Pro. Se ce l’hai già, usa “Ripristina acquisti” in Impostazioni.',
     crewLimit: 'Con Pro puoi unirti a due squadre e averne una tua. Prima lasciane una.',
     removedFromCrew: 'Ti è stato tolto l’accesso a questa squadra. L’admin può riammetterti.',
     routeNotFound: 'Il server non riconosce la richiesta. Aggiorna l’app.',

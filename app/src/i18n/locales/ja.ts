@@ -19,43 +19,51 @@ export const texts = {
     year: '年間',
     crews: 'クルー',
     settings: '設定',
+    short: {
+      today: '今日',
+      month: '月間',
+      year: '年間',
+      crews: 'クルー',
+      settings: '設定',
+    },
   },
   units: {
-    slips: 'つまずいた回数',
     pages: {
       choice: 'ページ',
-      name: 'ページ',
       amount_other: '{{count, number}}ページ',
       progress_other: '{{done, number}}/{{count, number}}ページ',
       allowance_other: '{{done, number}} / 上限{{count, number}}ページ',
+      name_other: 'ページ',
     },
     minutes: {
       choice: '分',
-      name: '分',
       amount: '{{count, number}}分',
       progress: '{{done, number}}/{{count, number}}分',
       allowance: '{{done, number}} / 上限{{count, number}}分',
+      name_other: '分',
     },
     steps: {
       choice: '歩',
-      name: '歩',
       amount_other: '{{count, number}}歩',
       progress_other: '{{done, number}}/{{count, number}}歩',
       allowance_other: '{{done, number}} / 上限{{count, number}}歩',
+      name_other: '歩',
     },
     none: {
       choice: '回',
-      name: '回',
       amount_other: '{{count, number}}回',
       progress: '{{done, number}}/{{count, number}}回',
       allowance: '{{done, number}} / 上限{{count, number}}回',
+      name_other: '回',
     },
     custom: {
       choice: 'その他',
       amount: '{{count, number}}{{unit}}',
       progress: '{{done, number}}/{{count, number}}{{unit}}',
       allowance: '{{done, number}} / 上限{{count, number}}{{unit}}',
+      part: '{{count, number}}{{unit}}のうち{{done, number}}{{unit}}',
     },
+    slips_other: 'つまずいた回数',
   },
   goal: {
     atMost: '{{amount}}まで',
@@ -311,7 +319,7 @@ export const texts = {
     complete: 'チャレンジ完了',
     dates: '{{from}}〜{{to}}',
     showedUp_other: '合計{{count, number}}日、取り組めました。',
-    finish: '次へ',
+    finish: '閉じる',
     keep: '習慣として続ける',
   },
   settings: {
@@ -1065,7 +1073,7 @@ export const texts = {
       title: '招待特典のPro期間',
       until: '特典の期間は{{date}}までです。',
       left_other:
-        'あなたの招待で友だちが初めてクルーに参加すると、2人に7日間をプレゼント。この1年であと{{count, number}}回受け取れます。',
+        'あなたの招待で友だちが初めてクルーに参加すると、2人に7日間をプレゼント。この12か月であと{{count, number}}回受け取れます。',
       noneLeft:
         'この12か月の特典はすべて受け取り済みです。招待した友だちは、引き続き特典を受け取れます。',
     },
@@ -1201,6 +1209,7 @@ export const texts = {
     accept: '利用規約に同意します',
     acceptDetail: '思いやりを大切に。迷惑行為はアカウント停止の対象です。',
     mustAccept: '続けるには、利用規約に同意してください。',
+    continue: '次へ',
   },
   account: {
     title: 'クルーアカウント',
@@ -1253,7 +1262,7 @@ export const texts = {
     message:
       'Habit Tracker Crewsのクルー「{{name}}」で一緒に続けませんか？ {{link}}\nアプリをこれからインストールする場合は、招待コード {{code}} を入力してください。',
     reward_other:
-      'あなたの招待で友だちが初めてクルーに参加すると、2人にProを{{days, number}}日間プレゼント。この1年であと{{count, number}}回受け取れます。',
+      'あなたの招待で友だちが初めてクルーに参加すると、2人にProを{{days, number}}日間プレゼント。この12か月であと{{count, number}}回受け取れます。',
   },
   crewEditor: {
     edit: 'クルーを編集',

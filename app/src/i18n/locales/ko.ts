@@ -19,43 +19,51 @@ export const texts = {
     year: '연간',
     crews: '크루',
     settings: '설정',
+    short: {
+      today: '오늘',
+      month: '월간',
+      year: '연간',
+      crews: '크루',
+      settings: '설정',
+    },
   },
   units: {
-    slips: '실수 횟수',
     pages: {
       choice: '페이지',
-      name: '페이지',
       amount_other: '{{count, number}}페이지',
       progress_other: '{{done, number}}/{{count, number}}페이지',
       allowance_other: '{{done, number}} / 최대 {{count, number}}페이지',
+      name_other: '페이지',
     },
     minutes: {
       choice: '분',
-      name: '분',
       amount: '{{count, number}}분',
       progress: '{{done, number}}/{{count, number}}분',
       allowance: '{{done, number}} / 최대 {{count, number}}분',
+      name_other: '분',
     },
     steps: {
       choice: '걸음',
-      name: '걸음',
       amount_other: '{{count, number}}걸음',
       progress_other: '{{done, number}}/{{count, number}}걸음',
       allowance_other: '{{done, number}} / 최대 {{count, number}}걸음',
+      name_other: '걸음',
     },
     none: {
       choice: '회',
-      name: '회',
       amount_other: '{{count, number}}회',
       progress: '{{done, number}}/{{count, number}}회',
       allowance: '{{done, number}} / 최대 {{count, number}}회',
+      name_other: '회',
     },
     custom: {
       choice: '직접 입력',
       amount: '{{count, number}}{{unit}}',
       progress: '{{done, number}}/{{count, number}}{{unit}}',
       allowance: '{{done, number}} / 최대 {{count, number}}{{unit}}',
+      part: '{{count, number}}{{unit}} 중 {{done, number}}{{unit}}',
     },
+    slips_other: '실수 횟수',
   },
   goal: {
     atMost: '최대 {{amount}}',
@@ -1052,7 +1060,7 @@ export const texts = {
       title: '초대로 받은 Pro 기간',
       until: '선물 받은 기간은 {{date}}까지예요.',
       left_other:
-        '친구가 내 초대로 첫 크루에 참여하면 둘 다 7일을 선물 받아요. 이번 1년 동안 {{count, number}}번 더 받을 수 있어요.',
+        '친구가 내 초대로 첫 크루에 참여하면 둘 다 7일을 선물 받아요. 이번 12개월 동안 {{count, number}}번 더 받을 수 있어요.',
       noneLeft:
         '최근 12개월 동안 받을 수 있는 선물을 모두 받았어요. 초대한 친구는 계속 선물을 받을 수 있어요.',
     },
@@ -1188,6 +1196,7 @@ export const texts = {
     accept: '이용약관에 동의합니다',
     acceptDetail: '서로 배려해 주세요. 남에게 피해를 주면 계정이 정지돼요.',
     mustAccept: '계속하려면 이용약관에 동의해 주세요.',
+    continue: '계속',
   },
   account: {
     title: '크루 계정',
@@ -1239,7 +1248,7 @@ export const texts = {
     message:
       'Habit Tracker Crews의 ‘{{name}}’ 크루에서 함께해요: {{link}}\n앱을 먼저 설치해야 한다면 이 초대 코드를 입력하세요: {{code}}',
     reward_other:
-      '친구가 내 초대로 첫 크루에 참여하면 둘 다 Pro {{days, number}}일을 선물 받아요. 이번 1년 동안 {{count, number}}번 더 받을 수 있어요.',
+      '친구가 내 초대로 첫 크루에 참여하면 둘 다 Pro {{days, number}}일을 선물 받아요. 이번 12개월 동안 {{count, number}}번 더 받을 수 있어요.',
   },
   crewEditor: {
     edit: '크루 수정',

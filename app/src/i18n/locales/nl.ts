@@ -18,51 +18,64 @@ export const texts = {
     month: 'Maand',
     year: 'Jaar',
     crews: 'Crews',
-    settings: 'Opties',
+    settings: 'Instellingen',
+    short: {
+      today: 'Vandaag',
+      month: 'Maand',
+      year: 'Jaar',
+      crews: 'Crews',
+      settings: 'Opties',
+    },
   },
   units: {
-    slips: 'uitglijders',
     pages: {
       choice: 'Pagina’s',
-      name: 'pagina’s',
       amount_one: '{{count, number}} pagina',
       amount_other: '{{count, number}} pagina’s',
       progress_one: '{{done, number}} van {{count, number}} pagina',
       progress_other: '{{done, number}} van {{count, number}} pagina’s',
       allowance_one: '{{done, number}} van max. {{count, number}} pagina',
       allowance_other: '{{done, number}} van max. {{count, number}} pagina’s',
+      name_one: 'pagina',
+      name_other: 'pagina’s',
     },
     minutes: {
       choice: 'Minuten',
-      name: 'minuten',
       amount: '{{count, number}} min',
       progress: '{{done, number}} van {{count, number}} min',
       allowance: '{{done, number}} van max. {{count, number}} min',
+      name_one: 'minuut',
+      name_other: 'minuten',
     },
     steps: {
       choice: 'Stappen',
-      name: 'stappen',
       amount_one: '{{count, number}} stap',
       amount_other: '{{count, number}} stappen',
       progress_one: '{{done, number}} van {{count, number}} stap',
       progress_other: '{{done, number}} van {{count, number}} stappen',
       allowance_one: '{{done, number}} van max. {{count, number}} stap',
       allowance_other: '{{done, number}} van max. {{count, number}} stappen',
+      name_one: 'stap',
+      name_other: 'stappen',
     },
     none: {
       choice: 'Keren',
-      name: 'keer',
       amount_one: '{{count, number}} keer',
       amount_other: '{{count, number}} keer',
       progress: '{{done, number}} van {{count, number}}',
       allowance: '{{done, number}} van max. {{count, number}}',
+      name_one: 'keer',
+      name_other: 'keer',
     },
     custom: {
       choice: 'Anders',
       amount: '{{count, number}} {{unit}}',
       progress: '{{done, number}} van {{count, number}} {{unit}}',
       allowance: '{{done, number}} van max. {{count, number}} {{unit}}',
+      part: '{{done, number}} van {{count, number}} {{unit}}',
     },
+    slips_one: 'uitglijder',
+    slips_other: 'uitglijders',
   },
   goal: {
     atMost: 'Max. {{amount}}',
@@ -420,7 +433,7 @@ export const texts = {
     startAgain: 'Opnieuw beginnen',
     startAgainTitle: 'Beginnen zonder gewoontes?',
     startAgainBody:
-      'Het onleesbare bestand blijft op deze telefoon. Heb je een export, zet die dan straks terug via Opties.',
+      'Het onleesbare bestand blijft op deze telefoon. Heb je een export, zet die dan straks terug via Instellingen.',
   },
   refusal: {
     past: 'Deze dag is afgesloten. Je kunt alleen vandaag en gisteren aanpassen.',
@@ -715,9 +728,9 @@ export const texts = {
     done: {
       title: 'Je geschiedenis is binnen',
       undoFor_one:
-        'Je kunt deze import nog {{count, number}} dag ongedaan maken in Opties, zolang je niet opnieuw importeert.',
+        'Je kunt deze import nog {{count, number}} dag ongedaan maken in Instellingen, zolang je niet opnieuw importeert.',
       undoFor_other:
-        'Je kunt deze import nog {{count, number}} dagen ongedaan maken in Opties, zolang je niet opnieuw importeert.',
+        'Je kunt deze import nog {{count, number}} dagen ongedaan maken in Instellingen, zolang je niet opnieuw importeert.',
       toToday: 'Naar Vandaag',
     },
     undo: {
@@ -1151,9 +1164,9 @@ export const texts = {
       title: 'Pro-dagen voor uitnodigingen',
       until: 'Je cadeaudagen lopen tot {{date}}.',
       left_one:
-        'Wordt iemand via jouw uitnodiging voor het eerst lid van een crew, dan krijgen jullie allebei 7 dagen. Dit jaar nog {{count, number}} cadeau over.',
+        'Wordt iemand via jouw uitnodiging voor het eerst lid van een crew, dan krijgen jullie allebei 7 dagen. In deze 12 maanden nog {{count, number}} cadeau over.',
       left_other:
-        'Wordt iemand via jouw uitnodiging voor het eerst lid van een crew, dan krijgen jullie allebei 7 dagen. Dit jaar nog {{count, number}} cadeaus over.',
+        'Wordt iemand via jouw uitnodiging voor het eerst lid van een crew, dan krijgen jullie allebei 7 dagen. In deze 12 maanden nog {{count, number}} cadeaus over.',
       noneLeft:
         'Je hebt alle cadeaus voor deze 12 maanden gehad. Vrienden die je uitnodigt, krijgen hun cadeau nog wel.',
     },
@@ -1297,6 +1310,7 @@ export const texts = {
     accept: 'Ik accepteer de voorwaarden',
     acceptDetail: 'Wees aardig. Bij wangedrag wordt je account geblokkeerd.',
     mustAccept: 'Accepteer de voorwaarden om door te gaan.',
+    continue: 'Doorgaan',
   },
   account: {
     title: 'Crew-account',
@@ -1350,9 +1364,9 @@ export const texts = {
     message:
       'Kom bij mijn crew ‘{{name}}’ in Habit Tracker Crews: {{link}}\nMoet je de app nog installeren? De code is {{code}}.',
     reward_one:
-      'Wordt iemand via jouw uitnodiging voor het eerst lid van een crew, dan krijgen jullie allebei {{days, number}} dagen Pro. Jij kunt dat dit jaar nog {{count, number}} keer krijgen.',
+      'Wordt iemand via jouw uitnodiging voor het eerst lid van een crew, dan krijgen jullie allebei {{days, number}} dagen Pro. Jij kunt dat in deze 12 maanden nog {{count, number}} keer krijgen.',
     reward_other:
-      'Wordt iemand via jouw uitnodiging voor het eerst lid van een crew, dan krijgen jullie allebei {{days, number}} dagen Pro. Jij kunt dat dit jaar nog {{count, number}} keer krijgen.',
+      'Wordt iemand via jouw uitnodiging voor het eerst lid van een crew, dan krijgen jullie allebei {{days, number}} dagen Pro. Jij kunt dat in deze 12 maanden nog {{count, number}} keer krijgen.',
   },
   crewEditor: {
     edit: 'Crew bewerken',
@@ -1372,7 +1386,7 @@ export const texts = {
     private: 'Alleen jij ziet deze gewoonte.',
   },
   crewSettings: {
-    title: 'Crew-opties',
+    title: 'Crewinstellingen',
     inviteDetail: 'Je link, QR-code en uitnodigingscode',
     admin: 'Beheerder',
     remove: 'Verwijderen',
@@ -1411,7 +1425,7 @@ export const texts = {
     adminOnly: 'Dat kan alleen de beheerder van de crew.',
     profileIncomplete: 'Kies eerst een profielnaam en accepteer de voorwaarden.',
     proRequired:
-      'Daarvoor heb je Pro nodig. Heb je dat al, kies dan ‘Aankopen herstellen’ in Opties.',
+      'Daarvoor heb je Pro nodig. Heb je dat al, kies dan ‘Aankopen herstellen’ in Instellingen.',
     crewLimit:
       'Met Pro kun je lid zijn van twee crews en er zelf één starten. Verlaat er eerst een.',
     removedFromCrew: 'Je bent uit deze crew verwijderd. De beheerder kan je weer toelaten.',

@@ -20,12 +20,17 @@ export const texts = {
     year: 'Rok',
     crews: 'Ekipy',
     settings: 'Ustawienia',
+    short: {
+      today: 'Dzisiaj',
+      month: 'Miesiąc',
+      year: 'Rok',
+      crews: 'Ekipy',
+      settings: 'Ustawienia',
+    },
   },
   units: {
-    slips: 'wpadki',
     pages: {
       choice: 'Strony',
-      name: 'str.',
       amount_one: '{{count, number}} strona',
       amount_few: '{{count, number}} strony',
       amount_many: '{{count, number}} stron',
@@ -38,17 +43,23 @@ export const texts = {
       allowance_few: '{{done, number}} z maks. {{count, number}} stron',
       allowance_many: '{{done, number}} z maks. {{count, number}} stron',
       allowance_other: '{{done, number}} z maks. {{count, number}} strony',
+      name_one: 'strona',
+      name_few: 'strony',
+      name_many: 'stron',
+      name_other: 'strony',
     },
     minutes: {
       choice: 'Minuty',
-      name: 'min',
       amount: '{{count, number}} min',
       progress: '{{done, number}} z {{count, number}} min',
       allowance: '{{done, number}} z maks. {{count, number}} min',
+      name_one: 'minuta',
+      name_few: 'minuty',
+      name_many: 'minut',
+      name_other: 'minuty',
     },
     steps: {
       choice: 'Kroki',
-      name: 'kroków',
       amount_one: '{{count, number}} krok',
       amount_few: '{{count, number}} kroki',
       amount_many: '{{count, number}} kroków',
@@ -61,23 +72,35 @@ export const texts = {
       allowance_few: '{{done, number}} z maks. {{count, number}} kroków',
       allowance_many: '{{done, number}} z maks. {{count, number}} kroków',
       allowance_other: '{{done, number}} z maks. {{count, number}} kroku',
+      name_one: 'krok',
+      name_few: 'kroki',
+      name_many: 'kroków',
+      name_other: 'kroku',
     },
     none: {
       choice: 'Razy',
-      name: 'razy',
       amount_one: '{{count, number}} raz',
       amount_few: '{{count, number}} razy',
       amount_many: '{{count, number}} razy',
       amount_other: '{{count, number}} raza',
       progress: '{{done, number}} z {{count, number}}',
       allowance: '{{done, number}} z maks. {{count, number}}',
+      name_one: 'raz',
+      name_few: 'razy',
+      name_many: 'razy',
+      name_other: 'raza',
     },
     custom: {
       choice: 'Inna',
       amount: '{{count, number}} {{unit}}',
       progress: '{{done, number}} z {{count, number}} {{unit}}',
       allowance: '{{done, number}} z maks. {{count, number}} {{unit}}',
+      part: '{{done, number}} z {{count, number}} {{unit}}',
     },
+    slips_one: 'wpadka',
+    slips_few: 'wpadki',
+    slips_many: 'wpadek',
+    slips_other: 'wpadki',
   },
   goal: {
     atMost: 'Najwyżej {{amount}}',
@@ -378,7 +401,7 @@ export const texts = {
     showedUp_few: 'Masz na koncie {{count, number}} dni.',
     showedUp_many: 'Masz na koncie {{count, number}} dni.',
     showedUp_other: 'Masz na koncie {{count, number}} dnia.',
-    finish: 'Dalej',
+    finish: 'Gotowe',
     keep: 'Zrób z tego nawyk',
   },
   settings: {
@@ -1294,13 +1317,13 @@ export const texts = {
       title: 'Dni Pro za zaproszenia',
       until: 'Dni w prezencie masz do {{date}}.',
       left_one:
-        'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po 7 dni. W tym roku masz jeszcze {{count, number}} prezent.',
+        'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po 7 dni. W ciągu tych 12 miesięcy masz jeszcze {{count, number}} prezent.',
       left_few:
-        'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po 7 dni. W tym roku masz jeszcze {{count, number}} prezenty.',
+        'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po 7 dni. W ciągu tych 12 miesięcy masz jeszcze {{count, number}} prezenty.',
       left_many:
-        'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po 7 dni. W tym roku masz jeszcze {{count, number}} prezentów.',
+        'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po 7 dni. W ciągu tych 12 miesięcy masz jeszcze {{count, number}} prezentów.',
       left_other:
-        'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po 7 dni. W tym roku masz jeszcze {{count, number}} prezentu.',
+        'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po 7 dni. W ciągu tych 12 miesięcy masz jeszcze {{count, number}} prezentu.',
       noneLeft:
         'Masz już wszystkie prezenty na te 12 miesięcy. Zaproszeni znajomi nadal dostaną swoje.',
     },
@@ -1451,6 +1474,7 @@ export const texts = {
     accept: 'Akceptuję regulamin',
     acceptDetail: 'Szanuj innych. Za nadużycia blokujemy konto.',
     mustAccept: 'Zaakceptuj regulamin, aby przejść dalej.',
+    continue: 'Dalej',
   },
   account: {
     title: 'Konto do ekip',
@@ -1506,13 +1530,13 @@ export const texts = {
     message:
       'Dołącz do mojej ekipy „{{name}}” w Habit Tracker Crews: {{link}}\nJeśli najpierw musisz zainstalować aplikację, użyj potem kodu {{code}}.',
     reward_one:
-      'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po {{days, number}} dni Pro. W tym roku możesz je dostać jeszcze {{count, number}} raz.',
+      'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po {{days, number}} dni Pro. W ciągu tych 12 miesięcy możesz je dostać jeszcze {{count, number}} raz.',
     reward_few:
-      'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po {{days, number}} dni Pro. W tym roku możesz je dostać jeszcze {{count, number}} razy.',
+      'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po {{days, number}} dni Pro. W ciągu tych 12 miesięcy możesz je dostać jeszcze {{count, number}} razy.',
     reward_many:
-      'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po {{days, number}} dni Pro. W tym roku możesz je dostać jeszcze {{count, number}} razy.',
+      'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po {{days, number}} dni Pro. W ciągu tych 12 miesięcy możesz je dostać jeszcze {{count, number}} razy.',
     reward_other:
-      'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po {{days, number}} dni Pro. W tym roku możesz je dostać jeszcze {{count, number}} raza.',
+      'Gdy ktoś z Twojego zaproszenia dołączy do swojej pierwszej ekipy, dostaniecie po {{days, number}} dni Pro. W ciągu tych 12 miesięcy możesz je dostać jeszcze {{count, number}} raza.',
   },
   crewEditor: {
     edit: 'Edytuj ekipę',

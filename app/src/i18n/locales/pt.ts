@@ -1,4 +1,4 @@
-import '@formatjs/intl-pluralrules/locale-data/pt.js';
+import '@formatjs/intl-pluralrules/locale-data/pt-PT.js';
 
 /** Model-translated. Glossary: minimum mínimo, streak sequência, zero day dia perdido, crew turma, nudge cutucar / cutucada, habit hábito, mark marcar / marcação, rest day dia de descanso, slip deslize. */
 export const texts = {
@@ -20,12 +20,17 @@ export const texts = {
     year: 'Ano',
     crews: 'Turmas',
     settings: 'Ajustes',
+    short: {
+      today: 'Hoje',
+      month: 'Mês',
+      year: 'Ano',
+      crews: 'Turmas',
+      settings: 'Ajustes',
+    },
   },
   units: {
-    slips: 'deslizes',
     pages: {
       choice: 'Páginas',
-      name: 'páginas',
       amount_one: '{{count, number}} página',
       amount_many: '{{count, number}} de páginas',
       amount_other: '{{count, number}} páginas',
@@ -35,17 +40,21 @@ export const texts = {
       allowance_one: '{{done, number}} de até {{count, number}} página',
       allowance_many: '{{done, number}} de até {{count, number}} de páginas',
       allowance_other: '{{done, number}} de até {{count, number}} páginas',
+      name_one: 'página',
+      name_many: 'páginas',
+      name_other: 'páginas',
     },
     minutes: {
       choice: 'Minutos',
-      name: 'minutos',
       amount: '{{count, number}} min',
       progress: '{{done, number}} de {{count, number}} min',
       allowance: '{{done, number}} de até {{count, number}} min',
+      name_one: 'minuto',
+      name_many: 'minutos',
+      name_other: 'minutos',
     },
     steps: {
       choice: 'Passos',
-      name: 'passos',
       amount_one: '{{count, number}} passo',
       amount_many: '{{count, number}} de passos',
       amount_other: '{{count, number}} passos',
@@ -55,22 +64,31 @@ export const texts = {
       allowance_one: '{{done, number}} de até {{count, number}} passo',
       allowance_many: '{{done, number}} de até {{count, number}} de passos',
       allowance_other: '{{done, number}} de até {{count, number}} passos',
+      name_one: 'passo',
+      name_many: 'passos',
+      name_other: 'passos',
     },
     none: {
       choice: 'Vezes',
-      name: 'vezes',
       amount_one: '{{count, number}} vez',
       amount_many: '{{count, number}} de vezes',
       amount_other: '{{count, number}} vezes',
       progress: '{{done, number}} de {{count, number}}',
       allowance: '{{done, number}} de até {{count, number}}',
+      name_one: 'vez',
+      name_many: 'vezes',
+      name_other: 'vezes',
     },
     custom: {
       choice: 'Outra',
       amount: '{{count, number}} {{unit}}',
       progress: '{{done, number}} de {{count, number}} {{unit}}',
       allowance: '{{done, number}} de até {{count, number}} {{unit}}',
+      part: '{{done, number}} de {{count, number}} {{unit}}',
     },
+    slips_one: 'deslize',
+    slips_many: 'deslizes',
+    slips_other: 'deslizes',
   },
   goal: {
     atMost: 'No máximo {{amount}}',
@@ -1220,11 +1238,11 @@ export const texts = {
       title: 'Dias de Pro por convites',
       until: 'Seus dias de presente vão até {{date}}.',
       left_one:
-        'Quando alguém entra na primeira turma pelo seu convite, vocês ganham 7 dias cada. Resta {{count, number}} presente neste ano.',
+        'Quando alguém entra na primeira turma pelo seu convite, vocês ganham 7 dias cada. Resta {{count, number}} presente nestes 12 meses.',
       left_many:
-        'Quando alguém entra na primeira turma pelo seu convite, vocês ganham 7 dias cada. Restam {{count, number}} de presentes neste ano.',
+        'Quando alguém entra na primeira turma pelo seu convite, vocês ganham 7 dias cada. Restam {{count, number}} de presentes nestes 12 meses.',
       left_other:
-        'Quando alguém entra na primeira turma pelo seu convite, vocês ganham 7 dias cada. Restam {{count, number}} presentes neste ano.',
+        'Quando alguém entra na primeira turma pelo seu convite, vocês ganham 7 dias cada. Restam {{count, number}} presentes nestes 12 meses.',
       noneLeft:
         'Você já recebeu todos os presentes destes 12 meses. Quem você convidar continua ganhando.',
     },
@@ -1372,6 +1390,7 @@ export const texts = {
     accept: 'Aceito os termos',
     acceptDetail: 'Seja gentil. Abusos levam ao banimento da conta.',
     mustAccept: 'Aceite os termos para continuar.',
+    continue: 'Continuar',
   },
   account: {
     title: 'Conta das turmas',
@@ -1425,11 +1444,11 @@ export const texts = {
     message:
       'Entre na minha turma {{name}} no Habit Tracker Crews: {{link}}\nSe precisar instalar o app antes, o código é {{code}}.',
     reward_one:
-      'Quando alguém entra na primeira turma pelo seu convite, vocês ganham {{days, number}} dias de Pro cada. Você pode ganhar mais {{count, number}} vez neste ano.',
+      'Quando alguém entra na primeira turma pelo seu convite, vocês ganham {{days, number}} dias de Pro cada. Você pode ganhar mais {{count, number}} vez nestes 12 meses.',
     reward_many:
-      'Quando alguém entra na primeira turma pelo seu convite, vocês ganham {{days, number}} dias de Pro cada. Você pode ganhar mais {{count, number}} de vezes neste ano.',
+      'Quando alguém entra na primeira turma pelo seu convite, vocês ganham {{days, number}} dias de Pro cada. Você pode ganhar mais {{count, number}} de vezes nestes 12 meses.',
     reward_other:
-      'Quando alguém entra na primeira turma pelo seu convite, vocês ganham {{days, number}} dias de Pro cada. Você pode ganhar mais {{count, number}} vezes neste ano.',
+      'Quando alguém entra na primeira turma pelo seu convite, vocês ganham {{days, number}} dias de Pro cada. Você pode ganhar mais {{count, number}} vezes nestes 12 meses.',
   },
   crewEditor: {
     edit: 'Editar turma',

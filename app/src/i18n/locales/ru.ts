@@ -20,12 +20,17 @@ export const texts = {
     year: 'Год',
     crews: 'Команды',
     settings: 'Настройки',
+    short: {
+      today: 'Сегодня',
+      month: 'Месяц',
+      year: 'Год',
+      crews: 'Команды',
+      settings: 'Настройки',
+    },
   },
   units: {
-    slips: 'срывов',
     pages: {
       choice: 'Страницы',
-      name: 'стр.',
       amount_one: '{{count, number}} страница',
       amount_few: '{{count, number}} страницы',
       amount_many: '{{count, number}} страниц',
@@ -38,17 +43,23 @@ export const texts = {
       allowance_few: '{{done, number}} при лимите {{count, number}} стр.',
       allowance_many: '{{done, number}} при лимите {{count, number}} стр.',
       allowance_other: '{{done, number}} при лимите {{count, number}} стр.',
+      name_one: 'страница',
+      name_few: 'страницы',
+      name_many: 'страниц',
+      name_other: 'страницы',
     },
     minutes: {
       choice: 'Минуты',
-      name: 'мин',
       amount: '{{count, number}} мин',
       progress: '{{done, number}} из {{count, number}} мин',
       allowance: '{{done, number}} при лимите {{count, number}} мин',
+      name_one: 'минута',
+      name_few: 'минуты',
+      name_many: 'минут',
+      name_other: 'минуты',
     },
     steps: {
       choice: 'Шаги',
-      name: 'шагов',
       amount_one: '{{count, number}} шаг',
       amount_few: '{{count, number}} шага',
       amount_many: '{{count, number}} шагов',
@@ -61,23 +72,35 @@ export const texts = {
       allowance_few: '{{done, number}} при лимите {{count, number}} шага',
       allowance_many: '{{done, number}} при лимите {{count, number}} шагов',
       allowance_other: '{{done, number}} при лимите {{count, number}} шага',
+      name_one: 'шаг',
+      name_few: 'шага',
+      name_many: 'шагов',
+      name_other: 'шага',
     },
     none: {
       choice: 'Разы',
-      name: 'раз',
       amount_one: '{{count, number}} раз',
       amount_few: '{{count, number}} раза',
       amount_many: '{{count, number}} раз',
       amount_other: '{{count, number}} раза',
       progress: '{{done, number}} из {{count, number}}',
       allowance: '{{done, number}} при лимите {{count, number}}',
+      name_one: 'раз',
+      name_few: 'раза',
+      name_many: 'раз',
+      name_other: 'раза',
     },
     custom: {
       choice: 'Другое',
       amount: '{{count, number}} {{unit}}',
       progress: '{{done, number}} из {{count, number}} {{unit}}',
       allowance: '{{done, number}} при лимите {{count, number}} {{unit}}',
+      part: '{{done, number}} из {{count, number}} {{unit}}',
     },
+    slips_one: 'срыв',
+    slips_few: 'срыва',
+    slips_many: 'срывов',
+    slips_other: 'срыва',
   },
   goal: {
     atMost: 'Максимум {{amount}}',
@@ -1307,13 +1330,13 @@ export const texts = {
       title: 'Дни Pro за приглашения',
       until: 'До {{date}} у вас действуют подарочные дни.',
       left_one:
-        'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по 7 дней. В этом году у вас ещё {{count, number}} подарок.',
+        'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по 7 дней. В эти 12 месяцев у вас ещё {{count, number}} подарок.',
       left_few:
-        'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по 7 дней. В этом году у вас ещё {{count, number}} подарка.',
+        'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по 7 дней. В эти 12 месяцев у вас ещё {{count, number}} подарка.',
       left_many:
-        'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по 7 дней. В этом году у вас ещё {{count, number}} подарков.',
+        'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по 7 дней. В эти 12 месяцев у вас ещё {{count, number}} подарков.',
       left_other:
-        'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по 7 дней. В этом году у вас ещё {{count, number}} подарка.',
+        'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по 7 дней. В эти 12 месяцев у вас ещё {{count, number}} подарка.',
       noneLeft:
         'Вы получили все подарки за эти 12 месяцев. Приглашённые друзья по-прежнему получат свои.',
     },
@@ -1463,6 +1486,7 @@ export const texts = {
     accept: 'Я принимаю условия',
     acceptDetail: 'Уважайте друг друга. За оскорбления и травлю мы блокируем аккаунт.',
     mustAccept: 'Примите условия, чтобы продолжить.',
+    continue: 'Продолжить',
   },
   account: {
     title: 'Аккаунт для команд',
@@ -1518,13 +1542,13 @@ export const texts = {
     message:
       'Вступай в мою команду «{{name}}» в Habit Tracker Crews: {{link}}\nЕсли приложение ещё нужно установить, вот код: {{code}}.',
     reward_one:
-      'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по {{days, number}} дней Pro. В этом году подарок можно получить ещё {{count, number}} раз.',
+      'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по {{days, number}} дней Pro. В эти 12 месяцев подарок можно получить ещё {{count, number}} раз.',
     reward_few:
-      'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по {{days, number}} дней Pro. В этом году подарок можно получить ещё {{count, number}} раза.',
+      'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по {{days, number}} дней Pro. В эти 12 месяцев подарок можно получить ещё {{count, number}} раза.',
     reward_many:
-      'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по {{days, number}} дней Pro. В этом году подарок можно получить ещё {{count, number}} раз.',
+      'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по {{days, number}} дней Pro. В эти 12 месяцев подарок можно получить ещё {{count, number}} раз.',
     reward_other:
-      'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по {{days, number}} дней Pro. В этом году подарок можно получить ещё {{count, number}} раза.',
+      'Когда друг вступит в свою первую команду по вашему приглашению, вы получите по {{days, number}} дней Pro. В эти 12 месяцев подарок можно получить ещё {{count, number}} раза.',
   },
   crewEditor: {
     edit: 'Изменить команду',

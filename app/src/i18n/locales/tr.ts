@@ -19,50 +19,63 @@ export const texts = {
     year: 'Yıl',
     crews: 'Ekipler',
     settings: 'Ayarlar',
+    short: {
+      today: 'Bugün',
+      month: 'Ay',
+      year: 'Yıl',
+      crews: 'Ekipler',
+      settings: 'Ayarlar',
+    },
   },
   units: {
-    slips: 'kaçamak',
     pages: {
       choice: 'Sayfa',
-      name: 'sayfa',
       amount_one: '{{count, number}} sayfa',
       amount_other: '{{count, number}} sayfa',
       progress_one: '{{done, number}}/{{count, number}} sayfa',
       progress_other: '{{done, number}}/{{count, number}} sayfa',
       allowance_one: '{{done, number}} sayfa (en çok {{count, number}})',
       allowance_other: '{{done, number}} sayfa (en çok {{count, number}})',
+      name_one: 'sayfa',
+      name_other: 'sayfa',
     },
     minutes: {
       choice: 'Dakika',
-      name: 'dakika',
       amount: '{{count, number}} dk',
       progress: '{{done, number}}/{{count, number}} dk',
       allowance: '{{done, number}} dk (en çok {{count, number}})',
+      name_one: 'dakika',
+      name_other: 'dakika',
     },
     steps: {
       choice: 'Adım',
-      name: 'adım',
       amount_one: '{{count, number}} adım',
       amount_other: '{{count, number}} adım',
       progress_one: '{{done, number}}/{{count, number}} adım',
       progress_other: '{{done, number}}/{{count, number}} adım',
       allowance_one: '{{done, number}} adım (en çok {{count, number}})',
       allowance_other: '{{done, number}} adım (en çok {{count, number}})',
+      name_one: 'adım',
+      name_other: 'adım',
     },
     none: {
       choice: 'Kez',
-      name: 'kez',
       amount_one: '{{count, number}} kez',
       amount_other: '{{count, number}} kez',
       progress: '{{done, number}}/{{count, number}}',
       allowance: '{{done, number}} kez (en çok {{count, number}})',
+      name_one: 'kez',
+      name_other: 'kez',
     },
     custom: {
       choice: 'Diğer',
       amount: '{{count, number}} {{unit}}',
-      progress: '{{done, number}} {{unit}} (hedef {{count, number}})',
+      progress: '{{done, number}}/{{count, number}} {{unit}}',
       allowance: '{{done, number}} {{unit}} (en çok {{count, number}})',
+      part: '{{done, number}} {{unit}} (hedef {{count, number}})',
     },
+    slips_one: 'kaçamak',
+    slips_other: 'kaçamak',
   },
   goal: {
     atMost: 'En çok {{amount}}',
@@ -1137,9 +1150,9 @@ export const texts = {
       title: 'Davetlerden gelen Pro günleri',
       until: 'Hediye günlerin {{date}} tarihine kadar sürüyor.',
       left_one:
-        'Bir arkadaşın ilk ekibine senin davetinle katılınca ikiniz de 7 gün kazanırsınız. Bu yıl {{count, number}} hediye hakkın kaldı.',
+        'Bir arkadaşın ilk ekibine senin davetinle katılınca ikiniz de 7 gün kazanırsınız. Bu 12 ayda {{count, number}} hediye hakkın kaldı.',
       left_other:
-        'Bir arkadaşın ilk ekibine senin davetinle katılınca ikiniz de 7 gün kazanırsınız. Bu yıl {{count, number}} hediye hakkın kaldı.',
+        'Bir arkadaşın ilk ekibine senin davetinle katılınca ikiniz de 7 gün kazanırsınız. Bu 12 ayda {{count, number}} hediye hakkın kaldı.',
       noneLeft:
         'Bu 12 ayın tüm hediyelerini aldın. Davet ettiğin arkadaşların kendi hediyelerini yine alır.',
     },
@@ -1283,6 +1296,7 @@ export const texts = {
     accept: 'Koşulları kabul ediyorum',
     acceptDetail: 'Nazik ol. Taciz ve kötüye kullanımda hesap kapatılır.',
     mustAccept: 'Devam etmek için koşulları kabul et.',
+    continue: 'Devam et',
   },
   account: {
     title: 'Ekip hesabı',
@@ -1335,9 +1349,9 @@ export const texts = {
     message:
       'Habit Tracker Crews uygulamasındaki “{{name}}” ekibime katıl: {{link}}\nÖnce uygulamayı yüklemen gerekirse kod şu: {{code}}',
     reward_one:
-      'Bir arkadaşın ilk ekibine senin davetinle katılınca ikiniz de {{days, number}} gün Pro kazanırsınız. Bu yıl {{count, number}} kez daha kazanabilirsin.',
+      'Bir arkadaşın ilk ekibine senin davetinle katılınca ikiniz de {{days, number}} gün Pro kazanırsınız. Bu 12 ayda {{count, number}} kez daha kazanabilirsin.',
     reward_other:
-      'Bir arkadaşın ilk ekibine senin davetinle katılınca ikiniz de {{days, number}} gün Pro kazanırsınız. Bu yıl {{count, number}} kez daha kazanabilirsin.',
+      'Bir arkadaşın ilk ekibine senin davetinle katılınca ikiniz de {{days, number}} gün Pro kazanırsınız. Bu 12 ayda {{count, number}} kez daha kazanabilirsin.',
   },
   crewEditor: {
     edit: 'Ekibi düzenle',

@@ -19,43 +19,51 @@ export const texts = {
     year: '年度',
     crews: '小队',
     settings: '设置',
+    short: {
+      today: '今天',
+      month: '月度',
+      year: '年度',
+      crews: '小队',
+      settings: '设置',
+    },
   },
   units: {
-    slips: '次破例',
     pages: {
       choice: '页',
-      name: '页',
       amount_other: '{{count, number}} 页',
       progress_other: '{{done, number}}/{{count, number}} 页',
       allowance_other: '{{done, number}} / 上限 {{count, number}} 页',
+      name_other: '页',
     },
     minutes: {
       choice: '分钟',
-      name: '分钟',
       amount: '{{count, number}} 分钟',
       progress: '{{done, number}}/{{count, number}} 分钟',
       allowance: '{{done, number}} / 上限 {{count, number}} 分钟',
+      name_other: '分钟',
     },
     steps: {
       choice: '步',
-      name: '步',
       amount_other: '{{count, number}} 步',
       progress_other: '{{done, number}}/{{count, number}} 步',
       allowance_other: '{{done, number}} / 上限 {{count, number}} 步',
+      name_other: '步',
     },
     none: {
       choice: '次',
-      name: '次',
       amount_other: '{{count, number}} 次',
       progress: '{{done, number}}/{{count, number}} 次',
       allowance: '{{done, number}} / 上限 {{count, number}} 次',
+      name_other: '次',
     },
     custom: {
       choice: '自定义',
       amount: '{{count, number}} {{unit}}',
       progress: '{{done, number}}/{{count, number}} {{unit}}',
       allowance: '{{done, number}} / 上限 {{count, number}} {{unit}}',
+      part: '{{count, number}} {{unit}}中的 {{done, number}} {{unit}}',
     },
+    slips_other: '次破例',
   },
   goal: {
     atMost: '最多 {{amount}}',
@@ -1024,7 +1032,7 @@ export const texts = {
       title: '邀请获得的 Pro 天数',
       until: '获赠的天数可用至{{date}}。',
       left_other:
-        '好友通过你的邀请首次加入小队，你们各得 7 天。这一年内还可获赠 {{count, number}} 次。',
+        '好友通过你的邀请首次加入小队，你们各得 7 天。这 12 个月内还可获赠 {{count, number}} 次。',
       noneLeft: '这 12 个月的奖励你已领完。你邀请的好友仍可获得奖励。',
     },
     lapse: {
@@ -1156,6 +1164,7 @@ export const texts = {
     accept: '我同意使用条款',
     acceptDetail: '请友善待人。恶意行为会导致账号被封禁。',
     mustAccept: '请先同意使用条款。',
+    continue: '继续',
   },
   account: {
     title: '小队账号',
@@ -1207,7 +1216,7 @@ export const texts = {
     message:
       '来 Habit Tracker Crews 加入我的小队“{{name}}”吧：{{link}}\n如果需要先安装应用，装好后输入邀请码 {{code}} 即可。',
     reward_other:
-      '好友通过你的邀请首次加入小队，你们各得 {{days, number}} 天 Pro。这一年内你还可获赠 {{count, number}} 次。',
+      '好友通过你的邀请首次加入小队，你们各得 {{days, number}} 天 Pro。这 12 个月内你还可获赠 {{count, number}} 次。',
   },
   crewEditor: {
     edit: '编辑小队',

@@ -77,6 +77,7 @@ function Challenge({ tracked, end }: { tracked: Tracked; end: Day }) {
               period,
               summary: describeOutcomes(words, outcomes),
             })}
+            habit={habit}
             span={span}
             outcomes={outcomes}
             color={colors.habit[habit.color]}

@@ -10,6 +10,7 @@ import { useWatched } from '../../hooks/useWatched';
 import { useWords } from '../../hooks/useWords';
 import { FAREWELLS } from '../../sync/records';
 import { EVERYTHING } from '../../sync/rounds';
+import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 
@@ -57,6 +58,7 @@ export function CrewNotices({
         : t(`crews.refused.${name === 'reactToPhoto' ? 'react' : name}`);
     return `${what} ${t(`serverErrors.${refused}`)}`;
   });
+  useAnnouncement(refusals.join(' '));
   const ok = (onPress: () => unknown) => (
     <Button small tone="plain" label={t('common.ok')} onPress={onPress} />
   );

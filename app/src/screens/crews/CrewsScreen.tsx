@@ -79,7 +79,7 @@ export function CrewsScreen({ route, navigation: tab }: BottomTabScreenProps<Tab
     </TabHeader>
   );
   return (
-    <Screen inTabs header={header}>
+    <Screen inTabs spreads header={header}>
       {crews.length > 1 && (
         <Segmented
           label={t('tabs.crews')}

@@ -11,6 +11,7 @@ import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { StatusGlyph } from '../../ui/StatusGlyph';
 import { Text } from '../../ui/Text';
+import { useLargeText } from '../../ui/textSize';
 import { RADIUS, TOUCH, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { describeMember, glyphOf } from './describeMember';
@@ -29,6 +30,7 @@ export function MemberRow({ crew, row, pending, onOpen }: Props) {
   const words = useWords();
   const { t, format } = words;
   const { colors } = useTheme();
+  const large = useLargeText();
   const act = useAct();
   const { member, today, nudge } = row;
   const isMe = useAccount()?.id === member.userId;
@@ -48,7 +50,7 @@ export function MemberRow({ crew, row, pending, onOpen }: Props) {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, large && styles.stacked]}>
       <Touchable
         label={`${name}, ${detail}`}
         accessibilityHint={t('board.lastSeven', {
@@ -58,7 +60,7 @@ export function MemberRow({ crew, row, pending, onOpen }: Props) {
           ),
         })}
         onPress={onOpen}
-        style={styles.person}
+        style={[styles.person, large && styles.wholeLine]}
       >
         <Avatar name={member.name} color={member.color} />
         <View style={styles.words}>
@@ -120,6 +122,8 @@ const styles = StyleSheet.create({
     paddingStart: 16,
     paddingVertical: 12,
   },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingBottom: 10 },
+  wholeLine: { minWidth: '100%', paddingBottom: 4 },
   words: { flex: 1, gap: 1 },
   nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   name: { flexShrink: 1 },

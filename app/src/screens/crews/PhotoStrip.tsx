@@ -92,7 +92,7 @@ function Tile({ caption, ring = 'transparent', children, ...control }: TileProps
   return (
     <Touchable {...control} style={styles.tile}>
       <View style={[styles.ring, { borderColor: ring }]}>{children}</View>
-      <Text variant="detail" color="muted" numberOfLines={1}>
+      <Text variant="detail" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {caption}
       </Text>
     </Touchable>

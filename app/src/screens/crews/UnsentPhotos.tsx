@@ -6,6 +6,7 @@ import { usePhone } from '../../hooks/usePhone';
 import { useWatched } from '../../hooks/useWatched';
 import { useWords } from '../../hooks/useWords';
 import { UNSENT_PHOTOS, type UnsentPhoto } from '../../sync/records';
+import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Picture } from '../../ui/Picture';
@@ -30,6 +31,7 @@ function Unsent({ photoId, unsent }: { photoId: string; unsent: UnsentPhoto }) {
     queryKey: ['unsentPhoto', photoId],
     queryFn: () => uploads.addressOf(photoId),
   });
+  useAnnouncement(part === undefined && t('upload.failed'));
 
   async function discard() {
     if (await agrees(t('upload.discardTitle'), t('upload.discardBody'), t('upload.discard')))

@@ -39,7 +39,7 @@ export function CountCard({
           style={styles.count}
         />
         <Text variant="caption" color="muted" centered style={styles.unit}>
-          {describeUnit(words, goal)}
+          {describeUnit(words, goal, form.mark.count ?? 0)}
         </Text>
       </Stepper>
       <FieldError error={describeInvalid(words, form.countError)} />

@@ -5,6 +5,7 @@ import { describeGoal, describeMinimum } from '../../i18n/describe';
 import type { Words } from '../../i18n/words';
 import { StatusGlyph } from '../../ui/StatusGlyph';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textSize';
 import { GAP, RADIUS, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
@@ -33,6 +34,9 @@ function choicesFor(
   ];
 }
 
+/** The glyph, the padding and the border. */
+const AROUND_WORDS = 63;
+
 interface Props {
   goal: Goal;
   color: string;
@@ -46,9 +50,13 @@ interface Props {
 export function DayChoices({ goal, color, value, missEndsStreak, disabled, onChange }: Props) {
   const words = useWords();
   const { colors } = useTheme();
+  const choices = choicesFor(words, goal, missEndsStreak);
+  // Two to a line, unless a title would have to break: a letter takes about 10 points.
+  const letters = Math.max(...choices.map(({ title }) => title.length), 7);
+  const flexBasis = AROUND_WORDS + letters * 10 * useTextScale();
   return (
     <View role="radiogroup" aria-label={words.t('day.choices')} style={styles.choices}>
-      {choicesFor(words, goal, missEndsStreak).map(({ status, title, detail }) => {
+      {choices.map(({ status, title, detail }) => {
         const chosen = status === value;
         return (
           <Touchable
@@ -61,7 +69,7 @@ export function DayChoices({ goal, color, value, missEndsStreak, disabled, onCha
             onPress={() => onChange(chosen ? 'unmarked' : status)}
             style={[
               styles.choice,
-              { backgroundColor: colors.card },
+              { flexBasis, backgroundColor: colors.card },
               chosen && { borderColor: color, opacity: 1 },
             ]}
           >
@@ -83,7 +91,8 @@ const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   choice: {
     flexGrow: 1,
-    flexBasis: '40%',
+    minWidth: '40%',
+    maxWidth: '100%',
     minHeight: 64,
     flexDirection: 'row',
     alignItems: 'center',

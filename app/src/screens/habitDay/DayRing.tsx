@@ -44,6 +44,7 @@ export function DayRing({ tracked, day, today, status, onDay }: Props) {
             period: format.date(day, 'monthWithYear'),
             summary: describeStreak(words, streak),
           })}
+          habit={habit}
           span={monthSpan(day)}
           outcomes={outcomes}
           color={colors.habit[habit.color]}

@@ -27,6 +27,7 @@ import { describeChallengeDay, describeOutcome, joinPhrases } from '../../i18n/d
 import { describeInvalid } from '../../i18n/describeError';
 import type { ScreenProps } from '../../navigation/routes';
 import { entryOn, streakOn, type Tracked } from '../../store/tracked';
+import { announce } from '../../ui/announce';
 import { Button, IconButton } from '../../ui/Button';
 import { FieldError, Input } from '../../ui/Field';
 import { StackHeader } from '../../ui/Header';
@@ -76,7 +77,15 @@ function HabitDay({ navigation, route, tracked }: ScreenProps<'HabitDay'> & { tr
     streakOn({ ...tracked, history: withStatus(tracked.history, day, status) }, today).current;
 
   async function goTo(other: Day) {
-    if (other !== day && (await mayDiscard())) navigation.setParams({ day: other });
+    if (other === day || !(await mayDiscard())) return;
+    navigation.setParams({ day: other });
+    const went = outcomeOn(habit, tracked.history, other, today);
+    announce(
+      joinPhrases(
+        format.date(other, 'day'),
+        describeOutcome(words, ruleOn(habit.goals, other), went),
+      ),
+    );
   }
 
   const save = () =>
@@ -93,7 +102,7 @@ function HabitDay({ navigation, route, tracked }: ScreenProps<'HabitDay'> & { tr
     });
 
   const subtitle = joinPhrases(
-    format.date(day, yearOf(day) === yearOf(today) ? 'day' : 'dayWithYear'),
+    format.title(day, yearOf(day) === yearOf(today) ? 'day' : 'dayWithYear'),
     ['lapsed', 'paused', 'unscheduled'].includes(outcome) && describeOutcome(words, goal, outcome),
   );
 

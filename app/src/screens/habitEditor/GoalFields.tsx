@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { Card, Section } from '../../ui/Card';
 import { Segmented } from '../../ui/Choices';
+import { useTextScale } from '../../ui/textSize';
 import { FormField } from './FormField';
 import type { HabitForm } from './habitForm';
 
@@ -59,10 +60,11 @@ export function GoalFields() {
 
 function TargetFields() {
   const { t } = useWords();
+  const half = { flexGrow: 1, flexBasis: 100 * useTextScale() };
   return (
     <>
       <View style={styles.pair}>
-        <View style={styles.half}>
+        <View style={half}>
           <FormField
             name="goal.target"
             label={t('editor.target')}
@@ -70,7 +72,7 @@ function TargetFields() {
             affects={['goal.minimum', 'goal.step']}
           />
         </View>
-        <View style={styles.half}>
+        <View style={half}>
           <FormField
             name="goal.minimum"
             label={t('editor.minimum')}
@@ -89,4 +91,4 @@ function TargetFields() {
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: 12 }, half: { flex: 1 } });
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 } });

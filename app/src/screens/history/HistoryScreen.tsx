@@ -66,7 +66,7 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
   );
 
   return (
-    <Screen scroll={false} header={<StackHeader title={habit.name} subtitle={rules} />}>
+    <Screen spreads scroll={false} header={<StackHeader title={habit.name} subtitle={rules} />}>
       <DrawingList
         items={years.filter((year) => wasKeptDuring(habit, yearSpan(year)))}
         leastCardWidth={LEAST_YEAR_WIDTH}

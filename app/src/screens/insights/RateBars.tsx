@@ -29,7 +29,7 @@ export function weekdayBar(
 export function monthBar({ format }: Words, { from }: Span, rate: Rate): Bar {
   return {
     name: format.date(from, 'monthWithYear'),
-    short: format.date(from, 'monthLetter'),
+    short: format.monthLetter(from),
     rate,
   };
 }
@@ -59,7 +59,7 @@ export function RateBars({ bars, color }: { bars: readonly Bar[]; color?: string
           aria-label={words.t('insights.named', { name, value: describeRate(words, rate) })}
           style={styles.column}
         >
-          <Text variant="tiny" centered maxFontSizeMultiplier={1.2}>
+          <Text variant="tiny" centered maxFontSizeMultiplier={narrow ? 1.1 : 1.2}>
             {figureOf(rate)}
           </Text>
           <View

@@ -1,9 +1,10 @@
 import type { Habit, Span } from '@crews/core';
 import { averageOf, totalsOf } from '@crews/core/insights/totals';
 import { useWords } from '../../hooks/useWords';
+import { describeAmount } from '../../i18n/describe';
 import { Card, Section } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { describeTotal, voiceOf } from './describeFigures';
+import { voiceOf } from './describeFigures';
 import { Fact } from './Fact';
 import { NotRead } from './NotRead';
 import { useEntries } from './useEntries';
@@ -26,15 +27,15 @@ export function Totals({ habit, life }: { habit: Habit; life: Span }) {
         const { goal, sum, most } = total;
         return (
           <Card key={most.day}>
-            <Text variant="title">{describeTotal(words, goal, sum)}</Text>
+            <Text variant="title">{describeAmount(words, goal, sum)}</Text>
             <Fact
               name={t('insights.average')}
-              value={describeTotal(words, goal, averageOf(total))}
+              value={describeAmount(words, goal, averageOf(total))}
             />
             {goal.type === 'count' && (
               <Fact
                 name={t('insights.most', { date: format.date(most.day, 'dated') })}
-                value={describeTotal(words, goal, most.count)}
+                value={describeAmount(words, goal, most.count)}
               />
             )}
           </Card>

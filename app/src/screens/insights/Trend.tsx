@@ -38,7 +38,7 @@ export function Trend({ habit, life, grades }: { habit: Habit; life: Span; grade
     const span = spanOf(bar);
     const rate = rateOf(tallyOf([grades], span));
     if (scale === 'months') return monthBar(words, span, rate);
-    return { name: datesOf(span), short: format.date(span.from, 'short'), rate };
+    return { name: datesOf(span), short: format.date(span.from, 'digits'), rate };
   });
   const shown = { from: spanOf(0).from, to: spanOf(bars.length - 1).to };
   const rate = rateOf(tallyOf([grades], shown));
@@ -70,7 +70,7 @@ export function Trend({ habit, life, grades }: { habit: Habit; life: Span; grade
         </View>
         <RateBars bars={bars} color={colors.habit[habit.color]} />
         <Text variant="caption" color="muted" centered>
-          {datesOf(shown)}
+          {format.capital(datesOf(shown))}
         </Text>
       </Card>
     </Section>

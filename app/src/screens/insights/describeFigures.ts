@@ -1,4 +1,4 @@
-import type { Habit, MeasuredGoal } from '@crews/core';
+import type { Habit } from '@crews/core';
 import type { Rate } from '@crews/core/insights/tally';
 import type { Words } from '../../i18n/words';
 
@@ -15,9 +15,4 @@ export function describeRate({ t }: Words, { done, of }: Rate): string {
 /** "90%" */
 export function describePercent({ t }: Words, { percent }: Rate): string {
   return percent === null ? '–' : t('insights.percent', { percent });
-}
-
-/** "1,240 pages". Unlike one day's amount, it is never set against the target. */
-export function describeTotal({ t }: Words, goal: MeasuredGoal, count: number): string {
-  return t(`units.${goal.unit}.amount`, { count, unit: goal.unitName });
 }

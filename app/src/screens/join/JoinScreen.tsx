@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { usePhone } from '../../hooks/usePhone';
 import { useWords } from '../../hooks/useWords';
 import { describeError } from '../../i18n/describeError';
+import { withoutIsolates } from '../../i18n/direction';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -54,7 +55,7 @@ export function JoinScreen({ navigation, route }: ScreenProps<'Join'>) {
               autoCapitalize="characters"
               autoCorrect={false}
               value={typed}
-              onChangeText={setTyped}
+              onChangeText={(text) => setTyped(withoutIsolates(text))}
               onSubmitEditing={find}
               error={preview.error ? describeError(words, preview.error) : undefined}
             />

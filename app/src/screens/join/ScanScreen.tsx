@@ -5,6 +5,7 @@ import { usePhone } from '../../hooks/usePhone';
 import { useWords } from '../../hooks/useWords';
 import { pathOfLink } from '../../navigation/linking';
 import type { ScreenProps } from '../../navigation/routes';
+import { useAnnouncement } from '../../ui/announce';
 import { StackHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -16,6 +17,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { colors } = useTheme();
   const linkTo = useLinkTo();
   const [foreign, setForeign] = useState(false);
+  useAnnouncement(foreign && t('scan.foreign'));
   // A camera reports the same code many times a second.
   const found = useRef(false);
 

@@ -12,6 +12,7 @@ import type { OnPhoto } from '../../sync/catchUpPhotos';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Pair } from '../../ui/Pair';
 import { Picture } from '../../ui/Picture';
 import { useConfirm } from '../../ui/Question';
 import { Text } from '../../ui/Text';
@@ -71,18 +72,14 @@ export function ReportCard({ crewId, report }: { crewId: string; report: Report 
       <Text variant="emphasis" color="warning">
         {joinPhrases(...why)}
       </Text>
-      <View style={styles.row}>
-        <View style={styles.fill}>
-          <Button
-            tone="quiet"
-            label={t('moderation.keep')}
-            onPress={() => settle('keep', t('moderation.kept'))}
-          />
-        </View>
-        <View style={styles.fill}>
-          <Button tone="danger" label={t('moderation.remove')} onPress={remove} />
-        </View>
-      </View>
+      <Pair>
+        <Button
+          tone="quiet"
+          label={t('moderation.keep')}
+          onPress={() => settle('keep', t('moderation.kept'))}
+        />
+        <Button tone="danger" label={t('moderation.remove')} onPress={remove} />
+      </Pair>
     </Card>
   );
 }

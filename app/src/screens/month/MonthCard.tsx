@@ -61,10 +61,11 @@ export const MonthCard = memo(function MonthCard({ habitId, month, today, width 
           period: format.date(month, 'monthWithYear'),
           summary: describeOutcomes(words, outcomes),
         })}
+        habit={habit}
         span={span}
         outcomes={outcomes}
         color={colors.habit[habit.color]}
-        size={Math.round(width * 0.8)}
+        size={Math.min(220, Math.round(width * 0.8))}
         marked={today}
         onPress={(day) => navigation.navigate('HabitDay', { habitId, day: day ?? latest })}
       >

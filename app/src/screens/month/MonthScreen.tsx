@@ -14,7 +14,7 @@ export function MonthScreen() {
     <Overview
       period="month"
       span={span}
-      title={format.date(span.from, 'month')}
+      title={format.title(span.from, 'month')}
       subtitle={format.date(span.from, 'year')}
       onStep={(step) => setOffset(offset + step)}
       leastCardWidth={136}

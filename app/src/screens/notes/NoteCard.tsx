@@ -4,7 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
-import { describeAmount, describeOutcome, joinPhrases } from '../../i18n/describe';
+import { describeOutcome, describePart, joinPhrases } from '../../i18n/describe';
+import { setApart } from '../../i18n/direction';
 import type { Tracked } from '../../store/tracked';
 import { Card } from '../../ui/Card';
 import { StatusGlyph } from '../../ui/StatusGlyph';
@@ -26,10 +27,10 @@ export const NoteCard = memo(function NoteCard({ tracked, entry, today, query }:
   const color = useTheme().colors.habit[habit.color];
   const { date: day, status, count, note } = entry;
   const goal = ruleOn(habit.goals, day);
-  const date = words.format.date(day, 'dayWithYear');
+  const date = words.format.title(day, 'dayWithYear');
   const state = joinPhrases(
     describeOutcome(words, goal, outcomeOn(habit, tracked.history, day, today)),
-    isMeasured(goal) && count !== null && describeAmount(words, goal, count),
+    isMeasured(goal) && count !== null && describePart(words, goal, count),
   );
   const found = { fontFamily: FONTS.semibold, backgroundColor: `${color}33` };
 
@@ -49,7 +50,7 @@ export const NoteCard = memo(function NoteCard({ tracked, entry, today, query }:
           </View>
         </View>
         <Text>
-          {splitAtMatches(note, query).map((piece, index) =>
+          {splitAtMatches(setApart(note, words.direction), query).map((piece, index) =>
             index % 2 === 0 ? (
               piece
             ) : (

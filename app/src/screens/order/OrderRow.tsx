@@ -7,6 +7,7 @@ import { useWords } from '../../hooks/useWords';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { useLargeText } from '../../ui/textSize';
 import { GAP, RADIUS, useTheme } from '../../ui/theme';
 
 interface Props {
@@ -21,10 +22,13 @@ interface Props {
 export function OrderRow({ habit, first, last, lifted, onDrag, onStep }: Props) {
   const { t } = useWords();
   const { colors } = useTheme();
+  const large = useLargeText();
   const { name } = habit;
   const color = colors.habit[habit.color];
   return (
-    <Card style={[styles.row, { borderColor: lifted ? color : colors.card }]}>
+    <Card
+      style={[styles.row, large && styles.stacked, { borderColor: lifted ? color : colors.card }]}
+    >
       {/* A screen reader cannot drag, and has the arrows instead. */}
       <Pressable
         aria-hidden
@@ -37,7 +41,7 @@ export function OrderRow({ habit, first, last, lifted, onDrag, onStep }: Props) 
           <GripVertical size={20} color={colors.card} />
         </View>
       </Pressable>
-      <Text variant="heading" style={styles.name}>
+      <Text variant="heading" style={[styles.name, large && styles.wholeLine]}>
         {name}
       </Text>
       <IconButton
@@ -69,6 +73,8 @@ const styles = StyleSheet.create({
     marginBottom: GAP,
     borderWidth: 2,
   },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0, paddingBottom: 8 },
+  wholeLine: { minWidth: '72%' },
   handle: { alignSelf: 'stretch', justifyContent: 'center', padding: 14, paddingEnd: 6 },
   grip: { padding: 8, borderRadius: RADIUS.round, pointerEvents: 'none' },
   name: { flex: 1, paddingVertical: 10, userSelect: 'none' },

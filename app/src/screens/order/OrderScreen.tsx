@@ -1,13 +1,14 @@
 import { FREE_HABITS, takesSlot, type Habit } from '@crews/core';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useAttempt } from '../../hooks/useAttempt';
 import { usePhone } from '../../hooks/usePhone';
 import { useHabits, useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { reorderHabits } from '../../pro/reorderHabits';
+import { announce } from '../../ui/announce';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { StackHeader } from '../../ui/Header';
@@ -58,7 +59,7 @@ function OrderList({ stored }: { stored: Habit[] }) {
       setSaving(next);
       if (await attempt(() => reorderHabits(store, ids))) {
         const place = { name: habit.name, place: to + 1, total: next.length };
-        AccessibilityInfo.announceForAccessibility(t('order.moved', place));
+        announce(t('order.moved', place));
       }
       setSaving((latest) => (latest === next ? null : latest));
     });

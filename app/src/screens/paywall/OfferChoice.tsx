@@ -5,6 +5,7 @@ import type { Offer } from '../../pro/purchases';
 import { Card } from '../../ui/Card';
 import { StatusGlyph } from '../../ui/StatusGlyph';
 import { Text } from '../../ui/Text';
+import { useTextScale } from '../../ui/textSize';
 import { RADIUS, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
@@ -27,6 +28,7 @@ interface Props {
 export function OfferChoice({ offers, chosen, onChoose }: Props) {
   const { t } = useWords();
   const { colors } = useTheme();
+  const flexBasis = 160 * useTextScale();
   const percent = yearlySaving(offers);
   return (
     <View role="radiogroup" aria-label={t('pro.plans')} style={styles.offers}>
@@ -48,7 +50,7 @@ export function OfferChoice({ offers, chosen, onChoose }: Props) {
               { backgroundColor: colors.card, borderColor: checked ? colors.ink : colors.card },
             ]}
           >
-            <View style={styles.choice}>
+            <View style={[styles.choice, { flexBasis }]}>
               <StatusGlyph
                 status={checked ? 'full' : 'unmarked'}
                 color={checked ? colors.ink : colors.muted}
@@ -104,7 +106,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.card,
   },
-  choice: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  choice: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 12 },
   words: { flex: 1 },
   price: { maxWidth: '100%', alignItems: 'flex-end', justifyContent: 'center' },
   loading: { minHeight: PRODUCTS.length * (HEIGHT + SPACE), justifyContent: 'center' },

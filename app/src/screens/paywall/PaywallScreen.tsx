@@ -133,7 +133,7 @@ function Pitch({ reason }: { reason?: PaywallReason }) {
         role="heading"
         variant="title"
         centered
-        maxFontSizeMultiplier={1.5}
+
         style={styles.title}
       >
         {t(`${words}.title`)}

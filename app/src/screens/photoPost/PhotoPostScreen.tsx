@@ -14,6 +14,7 @@ import { joinPhrases } from '../../i18n/describe';
 import type { ScreenProps } from '../../navigation/routes';
 import type { PhotoSource } from '../../photos/camera';
 import { dataUriOf } from '../../photos/photoFiles';
+import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/Button';
 import { CameraDenied } from '../../ui/CameraDenied';
 import { EmptyState } from '../../ui/EmptyState';
@@ -36,6 +37,7 @@ export function PhotoPostScreen({ navigation, route }: ScreenProps<'PhotoPost'>)
   const [trouble, setTrouble] = useState<'denied' | 'notPrepared'>();
   const { crewId } = route.params;
   const crew = useMembership(crewId)?.crew;
+  useAnnouncement(trouble && t(trouble === 'denied' ? 'scan.denied' : 'photoPost.notPrepared'));
   if (!crew) return <CrewGone />;
 
   async function pick(source: PhotoSource) {

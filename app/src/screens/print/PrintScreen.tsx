@@ -15,6 +15,7 @@ import { sheetOf } from '../../print/sheet';
 import { Button } from '../../ui/Button';
 import { Segmented } from '../../ui/Choices';
 import { StackHeader, Switcher } from '../../ui/Header';
+import { Pair } from '../../ui/Pair';
 import { Rows, SwitchRow } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -65,19 +66,18 @@ export function PrintScreen({ navigation, route }: ScreenProps<'Print'>) {
         />
       }
       footer={
-        <View style={styles.ways}>
+        <Pair>
           {WAYS.map(({ way, ...look }) => (
-            <View key={way} style={styles.way}>
-              <Button
-                {...look}
-                label={t(`print.${way}`)}
-                busy={busy === way}
-                disabled={busy !== null}
-                onPress={() => send(way)}
-              />
-            </View>
+            <Button
+              key={way}
+              {...look}
+              label={t(`print.${way}`)}
+              busy={busy === way}
+              disabled={busy !== null}
+              onPress={() => send(way)}
+            />
           ))}
-        </View>
+        </Pair>
       }
     >
       <View style={styles.month}>
@@ -118,6 +118,4 @@ export function PrintScreen({ navigation, route }: ScreenProps<'Print'>) {
 const styles = StyleSheet.create({
   month: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1, paddingStart: 4 },
-  ways: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  way: { flexGrow: 1, minWidth: '45%' },
 });

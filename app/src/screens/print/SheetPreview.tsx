@@ -1,7 +1,9 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { useWords } from '../../hooks/useWords';
+import { setApart } from '../../i18n/direction';
 import { transformOf, type Line, type Shape, type Sheet } from '../../print/page';
+import { Directed } from '../../ui/Directed';
 import { FONTS, GAP, GUTTER, useTheme } from '../../ui/theme';
 
 const HEIGHT = 340;
@@ -20,7 +22,7 @@ function drawn(item: Shape | Line, key: number) {
         fill={color}
         textAnchor="middle"
       >
-        {text}
+        {setApart(text, 'ltr')}
       </Text>
     );
   }
@@ -39,32 +41,39 @@ function drawn(item: Shape | Line, key: number) {
 
 /** The pages side by side, from the very shapes that are printed. */
 export function SheetPreview({ sheet: { width, height, pages } }: { sheet: Sheet }) {
-  const { t } = useWords();
+  const { t, direction } = useWords();
   const { colors } = useTheme();
   return (
-    <FlatList
-      horizontal
-      data={pages}
-      initialNumToRender={2}
-      maxToRenderPerBatch={1}
-      windowSize={3}
-      showsHorizontalScrollIndicator={false}
-      tabIndex={0}
-      style={styles.strip}
-      contentContainerStyle={styles.pages}
-      renderItem={({ item, index }) => (
-        <View
-          accessible
-          role="img"
-          aria-label={t('print.preview', { page: index + 1, pages: pages.length })}
-          style={[styles.page, { borderColor: colors.line }]}
-        >
-          <Svg width={(HEIGHT * width) / height} height={HEIGHT} viewBox={`0 0 ${width} ${height}`}>
-            {item().map(drawn)}
-          </Svg>
-        </View>
-      )}
-    />
+    // A list takes its direction from the phone, so it is told to run backwards instead.
+    <Directed direction="ltr" style={styles.strip}>
+      <FlatList
+        horizontal
+        inverted={direction === 'rtl'}
+        data={pages}
+        initialNumToRender={2}
+        maxToRenderPerBatch={1}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        tabIndex={0}
+        contentContainerStyle={styles.pages}
+        renderItem={({ item, index }) => (
+          <View
+            accessible
+            role="img"
+            aria-label={t('print.preview', { page: index + 1, pages: pages.length })}
+            style={[styles.page, { borderColor: colors.line }]}
+          >
+            <Svg
+              width={(HEIGHT * width) / height}
+              height={HEIGHT}
+              viewBox={`0 0 ${width} ${height}`}
+            >
+              {item().map(drawn)}
+            </Svg>
+          </View>
+        )}
+      />
+    </Directed>
   );
 }
 

@@ -1,10 +1,11 @@
-import { dayOf, monthSpan, ringOf, yearGridOf, type Outcome } from '@crews/core';
+import { dayOf, monthSpan, ringOf, type Outcome } from '@crews/core';
 import { circlePath } from '@crews/core/drawing/layers';
 import type { HabitRecap } from '@crews/core/insights/recap';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useWords } from '../../hooks/useWords';
+import { directedGrid } from '../../ui/drawing/directedGrid';
 import { useTheme } from '../../ui/theme';
 import { PosterText } from './Poster';
 
@@ -35,7 +36,8 @@ interface DaysProps {
 
 function DaysArt({ outcomes, year, color }: DaysProps) {
   const { colors } = useTheme();
-  const grid = year === null ? null : yearGridOf(year, SIDE);
+  const { direction } = useWords();
+  const grid = year === null ? null : directedGrid(year, SIDE, direction);
   const layers = (grid ?? ringOf(outcomes.length, SIDE)).draw(outcomes);
   const ink = color ?? colors.ink;
   return (
@@ -60,7 +62,7 @@ export function RingsArt({ outcomes, year }: Omit<DaysProps, 'color'>) {
           <DaysArt outcomes={outcomes.slice(from - first, to - first + 1)} year={null} />
           <View style={styles.letter}>
             <PosterText variant="label" size={13}>
-              {format.date(from, 'monthLetter')}
+              {format.monthLetter(from)}
             </PosterText>
           </View>
         </View>

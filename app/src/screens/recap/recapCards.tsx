@@ -2,10 +2,10 @@ import { attendanceOf, HABIT_COLORS, monthSpan, type Habit, type Weekday } from 
 import type { Recap } from '@crews/core/insights/recap';
 import { byWeekday, rateOf, strongest, tallyOf } from '@crews/core/insights/tally';
 import { averageOf, type Total } from '@crews/core/insights/totals';
-import { joinPhrases } from '../../i18n/describe';
+import { describeAmount, joinPhrases } from '../../i18n/describe';
 import type { Words } from '../../i18n/words';
 import type { StoryCard } from '../../ui/story/StoryPlayer';
-import { describePercent, describeRate, describeTotal } from '../insights/describeFigures';
+import { describePercent, describeRate } from '../insights/describeFigures';
 import { monthBar, RateBars, weekdayBar, type Bar } from '../insights/RateBars';
 import type { PosterContent } from './Poster';
 import { HabitsArt, MinimumArt, RingsArt, StreakArt, TotalsArt } from './PosterArt';
@@ -74,14 +74,14 @@ function amounts({ words, totals }: Telling): Told | null {
   const { goal, most } = first;
   const lines = totals.slice(0, MOST_TOTALS).map((total) => ({
     name: total.habit.name,
-    amount: describeTotal(words, total.goal, total.sum),
+    amount: describeAmount(words, total.goal, total.sum),
   }));
   if (!second) {
     lines.push(
-      { name: t('insights.average'), amount: describeTotal(words, goal, averageOf(first)) },
+      { name: t('insights.average'), amount: describeAmount(words, goal, averageOf(first)) },
       {
         name: t('insights.most', { date: format.date(most.day, 'short') }),
-        amount: describeTotal(words, goal, most.count),
+        amount: describeAmount(words, goal, most.count),
       },
     );
   }
@@ -92,9 +92,9 @@ function amounts({ words, totals }: Telling): Told | null {
   };
 }
 
-function strongestBar(lead: string, bars: Bar[]): Told | null {
+function strongestBar({ format }: Words, lead: string, bars: Bar[]): Told | null {
   const best = strongest(bars);
-  return best ? { lead, headline: best.name, art: <RateBars bars={bars} /> } : null;
+  return best ? { lead, headline: format.capital(best.name), art: <RateBars bars={bars} /> } : null;
 }
 
 function month({ words, recap: { habits, span }, year }: Telling): Told | null {
@@ -105,13 +105,13 @@ function month({ words, recap: { habits, span }, year }: Telling): Told | null {
     const bar = monthBar(words, days, rateOf(tallyOf(grades, days)));
     return { ...bar, name: words.format.date(days.from, 'month') };
   });
-  return strongestBar(words.t('recap.month'), bars);
+  return strongestBar(words, words.t('recap.month'), bars);
 }
 
 function weekday({ words, recap: { habits, span }, weekStart }: Telling): Told | null {
   const grades = habits.map((each) => each.grades);
   const bars = byWeekday(grades, span, weekStart).map((day) => weekdayBar(words, day));
-  return strongestBar(words.t('recap.weekday'), bars);
+  return strongestBar(words, words.t('recap.weekday'), bars);
 }
 
 function hardDays({ words: { t, format }, recap: { habits, rate } }: Telling): Told | null {

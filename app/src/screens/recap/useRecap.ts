@@ -23,7 +23,7 @@ function subjectOf(store: Store, { t, format }: Words, wanted: Routes['Recap']) 
   const span = year === null ? monthSpan(wanted.day) : yearSpan(year);
   const lives = store.habits.get().flatMap(({ id }) => store.tracked(id).get() ?? []);
   const period = format.date(span.from, year === null ? 'monthWithYear' : 'year');
-  const title = span.to > today ? t('recap.soFar', { period }) : period;
+  const title = format.capital(span.to > today ? t('recap.soFar', { period }) : period);
   return { today, recap: recapOf(lives, span, today), year, title };
 }
 

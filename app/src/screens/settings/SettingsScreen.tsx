@@ -1,4 +1,5 @@
 import { useWords } from '../../hooks/useWords';
+import { Column, Columns } from '../../ui/Columns';
 import { TabHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { AppearanceSettings } from './AppearanceSettings';
@@ -13,15 +14,21 @@ import { UsageSettings } from './UsageSettings';
 export function SettingsScreen() {
   const { t } = useWords();
   return (
-    <Screen inTabs header={<TabHeader title={t('tabs.settings')} />}>
-      <ProSettings />
-      <AppearanceSettings />
-      <HabitSettings />
-      <ReminderSettings />
-      <HealthSettings />
-      <DataSettings />
-      <UsageSettings />
-      <AccountSettings />
+    <Screen inTabs spreads header={<TabHeader title={t('tabs.settings')} />}>
+      <Columns>
+        <Column>
+          <ProSettings />
+          <AppearanceSettings />
+          <HabitSettings />
+          <ReminderSettings />
+        </Column>
+        <Column>
+          <HealthSettings />
+          <DataSettings />
+          <UsageSettings />
+          <AccountSettings />
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -61,7 +61,7 @@ export function ProfileForm({
       header={<StackHeader closes title={t('profile.title')} subtitle={t('profile.subtitle')} />}
       footer={
         <Button
-          label={asksForTerms ? t('challenge.finish') : t('common.save')}
+          label={asksForTerms ? t('profile.continue') : t('common.save')}
           busy={busy}
           onPress={save}
         />

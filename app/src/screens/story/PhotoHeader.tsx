@@ -21,7 +21,7 @@ export function PhotoHeader({ photo, onOptions }: { photo: ShownPhoto; onOptions
     <>
       <Avatar name={author.name} color={author.color} size={36} />
       <View style={styles.words}>
-        <Text role="heading" variant="label" numberOfLines={1}>
+        <Text role="heading" variant="label" maxFontSizeMultiplier={1.4}>
           {own ? t('board.me') : author.name}
         </Text>
         <Text variant="detail" maxFontSizeMultiplier={1.4}>

@@ -59,7 +59,7 @@ export function StepRow({ tracked: { habit, history: marks }, step, unit, today 
   const { from, to, done, effect } = step;
   const outcome = outcomeOn(habit, marks, from, today);
   const schedule = ruleOn(habit.schedules, from);
-  const dates = describeDates(words, step, today);
+  const dates = format.capital(describeDates(words, step, today));
   const state = joinPhrases(
     isWeekly(schedule)
       ? t('run.week', { done, times: schedule.timesPerWeek })

@@ -21,9 +21,9 @@ import { TIMERS } from '../../timer/timers';
 import { Button, IconButton } from '../../ui/Button';
 import { StackHeader } from '../../ui/Header';
 import { Notice } from '../../ui/Notice';
+import { Pair } from '../../ui/Pair';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { GAP } from '../../ui/theme';
 import { HabitGone } from '../HabitGone';
 import { NotificationNotice } from '../settings/NotificationNotice';
 import { CorrectionSheet } from './CorrectionSheet';
@@ -50,7 +50,7 @@ function HabitTimer({ tracked }: { tracked: Tracked }) {
   const day = timer?.day ?? today;
   const goal = ruleOn(habit.goals, day);
   const header = (
-    <StackHeader title={habit.name} subtitle={format.date(day, 'day')}>
+    <StackHeader title={habit.name} subtitle={format.title(day, 'day')}>
       {timer && <IconButton icon={Trash} label={t('timer.discard')} onPress={actions.discard} />}
     </StackHeader>
   );
@@ -75,24 +75,20 @@ function HabitTimer({ tracked }: { tracked: Tracked }) {
     : amount && t('goal.minimum', { amount });
 
   const footer = timer ? (
-    <View style={styles.pair}>
-      <View style={styles.half}>
-        <Button
-          tone="quiet"
-          icon={running ? Pause : Play}
-          label={running ? t('timer.pause') : t('timer.resume')}
-          onPress={() => actions.setRunning(!running)}
-        />
-      </View>
-      <View style={styles.half}>
-        <Button
-          icon={Square}
-          label={t('timer.stop')}
-          disabled={closure !== null}
-          onPress={() => (doubtful ? setCorrecting(true) : actions.stop(minutes))}
-        />
-      </View>
-    </View>
+    <Pair>
+      <Button
+        tone="quiet"
+        icon={running ? Pause : Play}
+        label={running ? t('timer.pause') : t('timer.resume')}
+        onPress={() => actions.setRunning(!running)}
+      />
+      <Button
+        icon={Square}
+        label={t('timer.stop')}
+        disabled={closure !== null}
+        onPress={() => (doubtful ? setCorrecting(true) : actions.stop(minutes))}
+      />
+    </Pair>
   ) : (
     <Button
       icon={Play}
@@ -160,6 +156,4 @@ function HabitTimer({ tracked }: { tracked: Tracked }) {
 const styles = StyleSheet.create({
   time: { fontVariant: ['tabular-nums'] },
   words: { alignItems: 'center', gap: 4 },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  half: { flexGrow: 1, minWidth: '45%' },
 });

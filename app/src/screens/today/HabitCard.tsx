@@ -17,9 +17,11 @@ import { entryOn, needsRepair, type Tracked } from '../../store/tracked';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
+import { useLargeText } from '../../ui/textSize';
 import { TOUCH, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { HabitCircle } from './HabitCircle';
+import { useMarkActions } from './useMarkActions';
 
 interface HabitOnDay {
   tracked: Tracked;
@@ -40,7 +42,9 @@ export function HabitCard({ streak, title, state, warning, quiet, ...onDay }: Pr
   const navigation = useNavigation();
   const words = useWords();
   const { colors } = useTheme();
-  const { tracked, day } = onDay;
+  const large = useLargeText();
+  const { tracked, day, today } = onDay;
+  const actions = useMarkActions(tracked, day, today);
   const { id: habitId, name } = tracked.habit;
   const open = () =>
     needsRepair(tracked)
@@ -49,12 +53,13 @@ export function HabitCard({ streak, title, state, warning, quiet, ...onDay }: Pr
 
   return (
     <Card style={[styles.card, quiet && [styles.quiet, { borderColor: colors.line }]]}>
-      <View style={styles.row}>
+      <View style={[styles.row, large && styles.stacked]}>
         <HabitCircle {...onDay} />
         <Touchable
           label={[title, state, warning, describeStreak(words, streak)].filter(Boolean).join(', ')}
           onPress={open}
-          style={styles.summary}
+          {...actions}
+          style={[styles.summary, large && styles.summaryAbove]}
         >
           <Text variant="heading" color={quiet ? 'muted' : 'ink'}>
             {title}
@@ -73,7 +78,7 @@ export function HabitCard({ streak, title, state, warning, quiet, ...onDay }: Pr
         <Touchable
           label={words.t('run.open', { name })}
           onPress={() => navigation.navigate('Streak', { habitId })}
-          style={styles.streak}
+          style={large ? styles.streakBeneath : styles.streak}
         >
           <Text variant="figure" color={quiet || streak.current === 0 ? 'muted' : 'ink'}>
             {words.format.number(streak.current)}
@@ -93,6 +98,7 @@ function LogOne({ tracked, day, today }: HabitOnDay) {
   const words = useWords();
   const { t } = words;
   const { mark } = useMarking();
+  const large = useLargeText();
   const { habit } = tracked;
   const goal = ruleOn(habit.goals, day);
   if (!isBreakGoal(goal) || closureOf(habit, day, today)) return null;
@@ -104,7 +110,7 @@ function LogOne({ tracked, day, today }: HabitOnDay) {
       : t('mark.logOne');
   const slips = decideMark(goal, entryOn(tracked, day), oneMore).status === 'missed';
   return (
-    <View style={styles.log}>
+    <View style={large ? styles.largeLog : styles.log}>
       <Button
         small
         tone="quiet"
@@ -117,7 +123,7 @@ function LogOne({ tracked, day, today }: HabitOnDay) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
+  card: { flexGrow: 1, justifyContent: 'center', padding: 0, gap: 0 },
   quiet: { backgroundColor: 'transparent', borderWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 1, paddingVertical: 12 },
@@ -129,5 +135,17 @@ const styles = StyleSheet.create({
     paddingStart: 10,
     paddingEnd: 16,
   },
+  stacked: { flexWrap: 'wrap' },
+  summaryAbove: { paddingEnd: 10, paddingBottom: 0 },
+  streakBeneath: {
+    width: '100%',
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: 8,
+    paddingStart: 76,
+    paddingBottom: 10,
+  },
+  largeLog: { marginHorizontal: 16, marginBottom: 12 },
   log: { alignSelf: 'flex-start', marginStart: 74, marginEnd: 16, marginTop: -14, marginBottom: 8 },
 });

@@ -15,10 +15,11 @@ import { useRef } from 'react';
 import { useMarking } from '../../hooks/useMarking';
 import { usePhone } from '../../hooks/usePhone';
 import { useWords } from '../../hooks/useWords';
-import { describeAmount } from '../../i18n/describe';
+import { describeStep } from '../../i18n/describe';
 import { entryOn, type Tracked } from '../../store/tracked';
 import { MarkCircle } from '../../ui/MarkCircle';
 import { useTheme } from '../../ui/theme';
+import { useMarkActions } from './useMarkActions';
 
 const DOUBLE_TAP_MS = 500;
 
@@ -29,6 +30,7 @@ export function HabitCircle({ tracked, day, today }: { tracked: Tracked; day: Da
   const { colors } = useTheme();
   const lastTap = useRef<{ at: number; entry: Entry }>(null);
   const { mark } = useMarking();
+  const actions = useMarkActions(tracked, day, today);
   const words = useWords();
   const { t } = words;
 
@@ -37,7 +39,7 @@ export function HabitCircle({ tracked, day, today }: { tracked: Tracked; day: Da
   const goal = ruleOn(habit.goals, day);
   const entry = entryOn(tracked, day);
   const breaks = isBreakGoal(goal);
-  const step = goal.type === 'count' && goal.step ? describeAmount(words, goal, goal.step) : null;
+  const step = goal.type === 'count' && goal.step ? describeStep(words, goal, goal.step) : null;
   const afterTap = decideMark(goal, entry, TAP);
   // A tap never changes a break habit's logged count, so there it leads to where that can be done.
   const tapOpens = sameMark(afterTap, entry);
@@ -84,8 +86,7 @@ export function HabitCircle({ tracked, day, today }: { tracked: Tracked; day: Da
       onPress={tapOpens ? open : tap}
       onLongPress={breaks ? open : () => act(HOLD)}
       accessibilityHint={breaks ? undefined : t('mark.holdHint')}
-      accessibilityActions={breaks ? [] : [{ name: 'minimum', label: t('status.minimum') }]}
-      onAccessibilityAction={() => act(HOLD)}
+      {...actions}
     />
   );
 }

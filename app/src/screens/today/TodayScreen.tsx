@@ -7,6 +7,7 @@ import { useHabits, useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { IconButton } from '../../ui/Button';
 import { SectionTitle } from '../../ui/Card';
+import { useWide } from '../../ui/Columns';
 import { TabHeader } from '../../ui/Header';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
@@ -37,7 +38,7 @@ export function TodayScreen() {
   const header = (
     <TabHeader
       title={yesterday ? t('today.yesterday') : t('tabs.today')}
-      subtitle={format.date(day, 'day')}
+      subtitle={format.title(day, 'day')}
     >
       <IconButton
         icon={Plus}
@@ -52,7 +53,7 @@ export function TodayScreen() {
   );
 
   return (
-    <Screen inTabs header={header} scroll={habits.length === 0}>
+    <Screen inTabs spreads={habits.length > 0} header={header} scroll={habits.length === 0}>
       <ChallengeFinale />
       {habits.length === 0 ? (
         <>
@@ -87,10 +88,22 @@ function HabitList({ habits, day, today, onYesterday }: ListProps) {
   const notDue = shown.filter((habit) => !locked.includes(habit) && !isDueOn(habit, day));
   const gestures = due.some(({ kind }) => kind !== 'break') && t('today.hint');
   const hint = yesterday ? t('today.yesterdayHint') : gestures;
+  const columns = useWide() ? 2 : 1;
+
+  /** Only the habits that are due have no title above them. */
+  const linesOf = (some: Habit[], title?: string) =>
+    Array.from({ length: Math.ceil(some.length / columns) }, (_, line) => {
+      const ids = Array.from({ length: columns }, (_, place) => some[line * columns + place]?.id);
+      return { key: ids.join(), ids, title: line === 0 && title, quiet: title !== undefined };
+    });
 
   return (
     <List
-      data={[...due, ...notDue, ...locked]}
+      data={[
+        ...linesOf(due),
+        ...linesOf(notDue, yesterday ? t('today.notDueYesterday') : t('today.notDue')),
+        ...linesOf(locked, t('today.locked')),
+      ]}
       ListHeaderComponent={
         <View style={styles.top}>
           {isClockWrong(today) && <Notice icon={Clock} text={t('refusal.clockWrong')} />}
@@ -101,15 +114,16 @@ function HabitList({ habits, day, today, onYesterday }: ListProps) {
           <AllPaused habits={habits} today={today} />
         </View>
       }
-      renderItem={({ item, index }) => (
+      renderItem={({ item: { title, ids, quiet } }) => (
         <View style={styles.item}>
-          {item === locked[0] && <SectionTitle>{t('today.locked')}</SectionTitle>}
-          {item === notDue[0] && (
-            <SectionTitle>
-              {yesterday ? t('today.notDueYesterday') : t('today.notDue')}
-            </SectionTitle>
-          )}
-          <HabitRow habitId={item.id} day={day} today={today} quiet={index >= due.length} />
+          {title ? <SectionTitle>{title}</SectionTitle> : null}
+          <View style={styles.line}>
+            {ids.map((id) => (
+              <View key={id ?? 'empty'} style={styles.cell}>
+                {id ? <HabitRow habitId={id} day={day} today={today} quiet={quiet} /> : null}
+              </View>
+            ))}
+          </View>
         </View>
       )}
       ListFooterComponent={
@@ -124,5 +138,7 @@ function HabitList({ habits, day, today, onYesterday }: ListProps) {
 const styles = StyleSheet.create({
   top: { gap: GAP, marginBottom: 4 },
   item: { gap: 8 },
+  line: { flexDirection: 'row', gap: GAP },
+  cell: { flex: 1 },
   hint: { paddingTop: 6 },
 });

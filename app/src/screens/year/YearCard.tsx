@@ -4,7 +4,6 @@ import {
   nearestDay,
   outcomesIn,
   streakOf,
-  yearGridOf,
   yearSpan,
   type Day,
 } from '@crews/core';
@@ -15,6 +14,7 @@ import { useTracked } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { describeOutcomes, joinPhrases } from '../../i18n/describe';
 import { Card } from '../../ui/Card';
+import { directedGrid } from '../../ui/drawing/directedGrid';
 import { Drawing } from '../../ui/drawing/DrawingSurface';
 import { TapArea } from '../../ui/drawing/TapArea';
 import { Text } from '../../ui/Text';
@@ -38,10 +38,13 @@ interface Props {
 export const YearCard = memo(function YearCard({ titled, habitId, year, today, width }: Props) {
   const navigation = useNavigation();
   const words = useWords();
-  const { t, format } = words;
+  const { t, format, direction } = words;
   const { colors } = useTheme();
   const tracked = useTracked(habitId);
-  const grid = useMemo(() => yearGridOf(year, width - 2 * PADDING - LETTERS_WIDTH), [year, width]);
+  const grid = useMemo(
+    () => directedGrid(year, width - 2 * PADDING - LETTERS_WIDTH, direction),
+    [year, width, direction],
+  );
   const outcomes = useMemo(
     () => (tracked ? outcomesIn(tracked.habit, tracked.history, yearSpan(year), today) : []),
     [tracked, year, today],
@@ -58,6 +61,7 @@ export const YearCard = memo(function YearCard({ titled, habitId, year, today, w
     tracked.history,
     today,
   );
+  const open = (day: Day) => navigation.navigate('HabitDay', { habitId, day });
 
   return (
     <Card style={styles.card}>
@@ -81,7 +85,7 @@ export const YearCard = memo(function YearCard({ titled, habitId, year, today, w
               allowFontScaling={false}
               style={[styles.letter, { lineHeight: grid.pitch, height: grid.pitch }]}
             >
-              {format.date(dayOf(year, month, 1), 'monthLetter')}
+              {format.monthLetter(dayOf(year, month, 1))}
             </Text>
           ))}
         </View>
@@ -91,12 +95,11 @@ export const YearCard = memo(function YearCard({ titled, habitId, year, today, w
             period,
             summary: describeOutcomes(words, outcomes),
           })}
-          onTap={(point) =>
-            navigation.navigate('HabitDay', {
-              habitId,
-              day: nearestDay(lived, point ? grid.dayAt(point) : today),
-            })
-          }
+          habit={habit}
+          span={span}
+          outcomes={outcomes}
+          onTap={(point) => open(nearestDay(lived, grid.dayAt(point)))}
+          onDay={open}
         >
           <Drawing
             layers={layers}

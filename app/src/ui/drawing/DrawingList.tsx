@@ -7,13 +7,17 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import { useWidth } from '../../hooks/useWidth';
+import { useWide } from '../Columns';
 import { SCREEN_CONTENT } from '../Screen';
+import { useLargeText } from '../textSize';
 import { GAP, GUTTER } from '../theme';
 import { DrawingSurface } from './DrawingSurface';
 
 const ROWS_PER_SURFACE = 4;
 /** What is mounted is worked out again after this much scrolling. */
 const SCROLL_STEP = 100;
+/** The least width of a card on a tablet, or with large text. */
+const ROOMY_CARD = 220;
 
 interface Props<Item> {
   items: readonly Item[];
@@ -36,6 +40,7 @@ export function DrawingList<Item extends string | number>({
   footer,
 }: Props<Item>) {
   const [screenWidth, onLayout] = useWidth();
+  const [wide, large] = [useWide(), useLargeText()];
   const screenHeight = useWindowDimensions().height;
   const [scrolled, setScrolled] = useState(0);
   const [heights, setHeights] = useState<Partial<Record<number | 'header', number>>>({});
@@ -51,7 +56,8 @@ export function DrawingList<Item extends string | number>({
     };
 
   const room = screenWidth - 2 * GUTTER + GAP;
-  const columns = Math.max(1, Math.floor(room / (leastCardWidth + GAP)));
+  const least = Math.max(leastCardWidth, wide || large ? ROOMY_CARD : 0);
+  const columns = Math.max(1, Math.floor(room / (least + GAP)));
   const width = Math.floor(room / columns) - GAP;
   const size = columns * ROWS_PER_SURFACE;
   // Until the user scrolls, only what is on the screen: opening costs the same with any number.

@@ -18,6 +18,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useWords } from '../../hooks/useWords';
 import { useTheme } from '../theme';
 
 interface Picture {
@@ -103,6 +104,8 @@ export function Drawing({
   const { view, layout, place } = surface;
   const id = useId();
   const room = useRef<View>(null);
+  // Another language can move a drawing within a surface that keeps its size.
+  const { language } = useWords();
 
   useLayoutEffect(() => {
     if (!layout || !view.current) return;
@@ -113,7 +116,7 @@ export function Drawing({
     return () => {
       current = false;
     };
-  }, [view, layout, place, id, layers, color]);
+  }, [view, layout, place, id, layers, color, language]);
   useLayoutEffect(() => () => place(id, null), [place, id]);
 
   return <View ref={room} collapsable={false} style={{ width, height }} />;

@@ -1,20 +1,18 @@
-import { daysOf, ringOf, type Day, type Outcome, type Point, type Span } from '@crews/core';
+import { daysOf, ringOf, type Day, type Point } from '@crews/core';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../hooks/useWords';
 import { Text } from '../Text';
 import { RADIUS, useTheme } from '../theme';
+import type { DrawnDays } from './DayList';
 import { Drawing } from './DrawingSurface';
 import { TapArea } from './TapArea';
 
 const NUMBER_SIZE = 18;
 const NUMBER_MARGIN = 22;
 
-interface Props {
+interface Props extends DrawnDays {
   label: string;
-  span: Span;
-  /** One for each day of the span. Keep the array between renders: a new one is drawn again. */
-  outcomes: readonly Outcome[];
   color: string;
   size: number;
   /** The day with the marker. */
@@ -22,13 +20,14 @@ interface Props {
   /** Numbers the slices around the rim. */
   numbered?: boolean;
   /** Null for a press on the middle. */
-  onPress?: (day: Day | null) => void;
+  onPress: (day: Day | null) => void;
   /** What stands in the middle. */
   children: ReactNode;
 }
 
 export function HabitRing({
   label,
+  habit,
   span,
   outcomes,
   color,
@@ -47,8 +46,8 @@ export function HabitRing({
   );
   const layers = useMemo(() => ring.draw(outcomes), [ring, outcomes]);
 
-  function dayAt(point: Point | null): Day | null {
-    if (!point || Math.hypot(point.x - size / 2, point.y - size / 2) < ring.inner / 2) return null;
+  function dayAt(point: Point): Day | null {
+    if (Math.hypot(point.x - size / 2, point.y - size / 2) < ring.inner / 2) return null;
     return span.from + ring.sliceAt({ x: point.x - margin, y: point.y - margin });
   }
 
@@ -64,7 +63,14 @@ export function HabitRing({
   }
 
   return (
-    <TapArea label={label} onTap={onPress && ((point) => onPress(dayAt(point)))}>
+    <TapArea
+      label={label}
+      habit={habit}
+      span={span}
+      outcomes={outcomes}
+      onTap={(point) => onPress(dayAt(point))}
+      onDay={onPress}
+    >
       <View style={[styles.centred, { width: size, height: size }]}>
         <Drawing layers={layers} color={color} width={ring.size} height={ring.size} />
         <View style={[styles.middle, { width: ring.inner * 1.7 }]}>{children}</View>

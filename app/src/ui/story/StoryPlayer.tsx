@@ -4,13 +4,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhone } from '../../hooks/usePhone';
 import { useWatched } from '../../hooks/useWatched';
 import { useWords } from '../../hooks/useWords';
+import { announce } from '../announce';
 import { IconButton } from '../Button';
 import { PAPER } from '../palette';
 import { GUTTER, RADIUS, ThemeContext, type Theme } from '../theme';
@@ -75,7 +76,7 @@ export function StoryPlayer<Card extends StoryCard>(props: Props<Card>) {
   const present = useEffectEvent(() => {
     if (!card) return onClose();
     if (!seen) return;
-    if (spoken) AccessibilityInfo.announceForAccessibility(card.label);
+    if (spoken) announce(card.label);
     props.onSeen?.(card);
   });
   useEffect(() => {

@@ -18,7 +18,7 @@ export interface MonthView {
 export function monthView(words: Words, habits: readonly Tracked[], day: Day): MonthView {
   const { t, format } = words;
   const span = monthSpan(day);
-  const period = format.date(day, 'month');
+  const period = format.title(day, 'month');
   return {
     type: 'month',
     title: period,

@@ -14,7 +14,7 @@ import {
   type Entry,
   type Status,
 } from '@crews/core';
-import { describeAmount, describeOutcome, describeProgress } from '../../i18n/describe';
+import { describeOutcome, describeProgress, describeStep } from '../../i18n/describe';
 import type { Words } from '../../i18n/words';
 import { links } from '../../navigation/links';
 import { describeDay } from '../../screens/today/describeDay';
@@ -108,7 +108,7 @@ function rowOf(words: Words, tracked: Tracked, day: Day): TodayRow {
   const tap = tapAction(goal);
   const action =
     goal.type === 'count' && tap.type === 'add'
-      ? words.t('mark.addStep', { name, amount: describeAmount(words, goal, tap.amount) })
+      ? words.t('mark.addStep', { name, amount: describeStep(words, goal, tap.amount) })
       : words.t(isBreakGoal(goal) ? 'mark.kept' : 'mark.done', { name });
 
   let entry = entryOn(tracked, day);
@@ -143,8 +143,8 @@ export function todayView(words: Words, habits: readonly Tracked[], day: Day): T
     type: 'today',
     day,
     title: t('widgets.today.name'),
-    date: format.date(day, 'day'),
-    weekday: format.date(day, 'weekday'),
+    date: format.title(day, 'day'),
+    weekday: format.title(day, 'weekday'),
     tallies: [tally(0), ...open.map((_, index) => tally(index + 1))],
     rows: shown.map((tracked) => rowOf(words, tracked, day)),
   };

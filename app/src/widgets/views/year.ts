@@ -15,7 +15,7 @@ export interface YearView {
 }
 
 export function yearView(words: Words, habits: readonly Tracked[], day: Day): YearView {
-  const { t, format } = words;
+  const { t, format, direction } = words;
   const year = yearOf(day);
   const period = format.date(day, 'year');
   return {
@@ -28,17 +28,17 @@ export function yearView(words: Words, habits: readonly Tracked[], day: Day): Ye
         name,
         label: t('day.ring', { name, period, summary: describeOutcomes(words, outcomes) }),
         detail: joinPhrases(period, t('year.daysDone', { count: attendanceOf(outcomes).done })),
-        picture: { shape: 'year', ink: habit.color, year, outcomes },
+        picture: { shape: 'year', ink: habit.color, year, outcomes, direction },
       };
     }),
   };
 }
 
 /** The squares with no habit in them, which shows a free user what the widget is. */
-export function blankYear(today: Day): Picture {
+export function blankYear({ direction }: Words, today: Day): Picture {
   const year = yearOf(today);
   const outcomes = daysOf(yearSpan(year)).map(() => 'full' as const);
-  return { shape: 'year', ink: 'line', year, outcomes };
+  return { shape: 'year', ink: 'line', year, outcomes, direction };
 }
 
 export function yearScene({ title, grids }: YearView, { height }: Size): Scene {

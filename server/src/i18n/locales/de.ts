@@ -63,13 +63,13 @@ Melden und Blockieren
 Wird etwas gemeldet, können die Crew-Leitung und wir es ansehen. Die Crew-Leitung erfährt nicht, von wem die Meldung kommt. Meldungen werden {{reportDays}} Tage gespeichert. Wenn du jemanden blockierst, wird die Person nicht benachrichtigt.
 
 Nutzungszahlen und Absturzberichte
-Die App sendet, wie oft Ansichten und Funktionen genutzt werden und an welcher Stelle ihres Codes ein Fehler auftrat. Diese Daten enthalten kein Konto, keine Gerätekennung, keine Namen von Gewohnheiten und nichts, was du eingegeben hast. Sie werden {{usageDays}} Tage gespeichert. Ein Schalter unter „Optionen“ stellt sie ab.
+Die App sendet, wie oft Ansichten und Funktionen genutzt werden und an welcher Stelle ihres Codes ein Fehler auftrat. Diese Daten enthalten kein Konto, keine Gerätekennung, keine Namen von Gewohnheiten und nichts, was du eingegeben hast. Sie werden {{usageDays}} Tage gespeichert. Ein Schalter unter „Einstellungen“ stellt sie ab.
 
 Wer noch beteiligt ist
 Apple oder Google meldet dich an, wickelt Zahlungen ab und stellt Mitteilungen zu. Diese nennen deine Crew, ihre Gewohnheit und die Person, von der sie kommen. Unsere Hosting- und E-Mail-Anbieter verarbeiten Daten nur in unserem Auftrag.
 
 Deine Möglichkeiten
-Unter „Optionen“ kannst du deine Daten als eine Datei exportieren und dein Konto löschen. Schreib uns, wenn du eine Kopie oder eine Berichtigung deiner bei uns gespeicherten Daten möchtest.`,
+Unter „Einstellungen“ kannst du deine Daten als eine Datei exportieren und dein Konto löschen. Schreib uns, wenn du eine Kopie oder eine Berichtigung deiner bei uns gespeicherten Daten möchtest.`,
   },
   terms: {
     title: 'Bedingungen',
@@ -91,13 +91,13 @@ Was wir versprechen können
 Die App gibt keinen medizinischen Rat. Wir arbeiten daran, dass Crews verfügbar bleiben, können aber nicht versprechen, dass sie es immer sind. Deine Gewohnheiten liegen auf deinem Handy. Mach deshalb Backups oder exportiere sie. Deine gesetzlichen Rechte bleiben unberührt.
 
 Wenn du gehen willst
-Du kannst dein Konto jederzeit unter „Optionen“ löschen.`,
+Du kannst dein Konto jederzeit unter „Einstellungen“ löschen.`,
   },
   deleteAccount: {
     title: 'Konto löschen',
     text: 'Du kannst dein Crew-Konto jederzeit löschen, mit oder ohne App.',
     sections: `In der App
-Öffne „Optionen“, wähle „Crew-Konto löschen“ und bestätige. Das Konto wird sofort gelöscht.
+Öffne „Einstellungen“, wähle „Crew-Konto löschen“ und bestätige. Das Konto wird sofort gelöscht.
 
 Ohne die App
 Schreib von der E-Mail-Adresse, mit der du dich anmeldest, an die Adresse unten und bitte uns, dein Konto zu löschen.

@@ -61,13 +61,13 @@ Segnalazioni e blocchi
 Quando qualcosa viene segnalato, noi e l’admin della squadra possiamo vederlo. All’admin non viene detto chi ha fatto la segnalazione. Le segnalazioni sono conservate per {{reportDays}} giorni. Se blocchi una persona, non viene avvisata.
 
 Dati di utilizzo e rapporti di errore
-L’app invia i conteggi delle schermate e delle funzioni usate, e il punto del suo codice in cui si è verificato un errore. Questi dati non contengono account, identificativi del dispositivo, nomi di abitudini né ciò che hai scritto, e sono conservati per {{usageDays}} giorni. Basta un interruttore in Opzioni per disattivarli.
+L’app invia i conteggi delle schermate e delle funzioni usate, e il punto del suo codice in cui si è verificato un errore. Questi dati non contengono account, identificativi del dispositivo, nomi di abitudini né ciò che hai scritto, e sono conservati per {{usageDays}} giorni. Basta un interruttore in Impostazioni per disattivarli.
 
 Chi altro è coinvolto
 Apple o Google gestisce l’accesso, incassa i pagamenti e recapita le notifiche, che citano la tua squadra, la sua abitudine e la persona che ha scritto. I nostri fornitori di hosting e di posta elettronica trattano i dati solo per nostro conto.
 
 Le tue scelte
-In Opzioni puoi esportare i tuoi dati in un solo file ed eliminare il tuo account. Scrivici per avere una copia o una rettifica dei dati che conserviamo.`,
+In Impostazioni puoi esportare i tuoi dati in un solo file ed eliminare il tuo account. Scrivici per avere una copia o una rettifica dei dati che conserviamo.`,
   },
   terms: {
     title: 'Termini d’uso',
@@ -89,13 +89,13 @@ Cosa possiamo promettere
 L’app non fornisce consigli medici. Ci impegniamo a far funzionare le squadre, ma non possiamo promettere che sarà sempre così. Le tue abitudini sono conservate sul tuo telefono, quindi fanne un backup o esportale. Nulla di quanto scritto qui limita i diritti che ti riconosce la legge.
 
 Se vuoi andartene
-Puoi eliminare il tuo account in qualsiasi momento in Opzioni.`,
+Puoi eliminare il tuo account in qualsiasi momento in Impostazioni.`,
   },
   deleteAccount: {
     title: 'Elimina il tuo account',
     text: 'Puoi eliminare il tuo account squadre in qualsiasi momento, con o senza l’app.',
     sections: `Nell’app
-Apri Opzioni, scegli “Elimina account squadre” e conferma. L’effetto è immediato.
+Apri Impostazioni, scegli “Elimina account squadre” e conferma. L’effetto è immediato.
 
 Senza l’app
 Scrivi all’indirizzo qui sotto dall’email con cui accedi e chiedici di eliminare il tuo account.

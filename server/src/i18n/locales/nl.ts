@@ -63,13 +63,13 @@ Rapporteren en blokkeren
 Als iets wordt gerapporteerd, kunnen de beheerder van de crew en wij het bekijken. De beheerder hoort niet wie het heeft gerapporteerd. Rapportages worden {{reportDays}} dagen bewaard. Wie je blokkeert, krijgt daar geen bericht van.
 
 Gebruikscijfers en crashrapporten
-De app geeft door hoe vaak schermen en functies worden gebruikt en waar in de code een fout optrad. Die gegevens bevatten geen account, apparaat-ID, naam van een gewoonte of iets wat je hebt getypt, en worden {{usageDays}} dagen bewaard. Met één schakelaar in Opties zet je dit uit.
+De app geeft door hoe vaak schermen en functies worden gebruikt en waar in de code een fout optrad. Die gegevens bevatten geen account, apparaat-ID, naam van een gewoonte of iets wat je hebt getypt, en worden {{usageDays}} dagen bewaard. Met één schakelaar in Instellingen zet je dit uit.
 
 Wie er nog meer bij betrokken zijn
 Apple of Google logt je in, verwerkt betalingen en bezorgt meldingen. Daarin staan je crew, de gewoonte van de crew en de afzender. Onze hosting- en e-mailproviders verwerken gegevens alleen in onze opdracht.
 
 Jouw keuzes
-In Opties kun je je gegevens als één bestand exporteren en je account verwijderen. Mail ons voor een kopie of een correctie van wat we bewaren.`,
+In Instellingen kun je je gegevens als één bestand exporteren en je account verwijderen. Mail ons voor een kopie of een correctie van wat we bewaren.`,
   },
   terms: {
     title: 'Voorwaarden',
@@ -91,13 +91,13 @@ Wat we kunnen beloven
 De app geeft geen medisch advies. We doen ons best om crews te laten werken, maar kunnen niet beloven dat dat altijd lukt. Je gewoontes staan op je telefoon, dus maak een back-up of exporteer ze. Niets in deze voorwaarden beperkt je wettelijke rechten.
 
 Stoppen
-Je kunt je account op elk moment verwijderen in Opties.`,
+Je kunt je account op elk moment verwijderen in Instellingen.`,
   },
   deleteAccount: {
     title: 'Je account verwijderen',
     text: 'Je kunt je crew-account op elk moment verwijderen, met of zonder de app.',
     sections: `In de app
-Open Opties, kies ‘Crew-account verwijderen’ en bevestig. Het gebeurt meteen.
+Open Instellingen, kies ‘Crew-account verwijderen’ en bevestig. Het gebeurt meteen.
 
 Zonder de app
 Mail naar het adres hieronder vanaf het e-mailadres waarmee je inlogt, en vraag ons je account te verwijderen.

@@ -12,6 +12,7 @@ test('adding, marking, the minimum and reviewing need only the keyboard', async 
     for (let tabs = 0; !(await element.evaluate((it) => it.matches(':focus-visible'))); tabs++) {
       expect(tabs, `Tab reaches ${control}`).toBeLessThan(80);
       await keyboard.press('Tab');
+      expect(await phone.page.locator('[aria-hidden=true] :focus').count()).toBe(0);
     }
   }
   async function use(control, key = 'Enter') {

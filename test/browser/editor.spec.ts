@@ -46,7 +46,7 @@ test('the Editor shows each error beside its field, and asks before discarding',
 
 test('a count takes the decimal comma', async ({ newPhone }) => {
   const phone = await (await newPhone({ locale: 'de-DE' })).open();
-  const t = await translator('de');
+  const t = translator('de');
   const name = t('suggestions.walk');
   await phone.press(name);
   await phone.radio(t('units.custom.choice')).click();

@@ -39,10 +39,10 @@ const wordsIn = (texts) =>
     : Object.values(texts).flatMap(wordsIn);
 
 /** The words of the English texts and dates, but for those that a language has too. */
-async function englishFor(language) {
+function englishFor(language) {
   const trackers = 'Loop Habit Tracker Streaks Table Habits';
-  const own = new Set(wordsIn([await textsOf(language), USERS_WORDS, trackers, 'English']));
-  const english = wordsIn([await textsOf('en'), 'January December Monday Thursday']);
+  const own = new Set(wordsIn([textsOf(language), USERS_WORDS, trackers, 'English']));
+  const english = wordsIn([textsOf('en'), 'January December Monday Thursday']);
   return new Set(english.filter((word) => !own.has(word)));
 }
 
@@ -55,7 +55,7 @@ test('German, Arabic and Japanese fit 320 points with no English left, and Germa
 }) => {
   const languages = process.env.WALK_LANGUAGES?.split(',') ?? ['de', 'ar', 'ja'];
   const english = {};
-  for (const language of languages) english[language] = await englishFor(language);
+  for (const language of languages) english[language] = englishFor(language);
 
   const plan = { languages, viewport: { width: 320, height: 640 } };
   const faults = await walk({ server, phoneOf }, plan, async (phone, language, check) => {

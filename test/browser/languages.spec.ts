@@ -25,8 +25,8 @@ test('right to left, labels, drawing and taps agree, and a Latin name keeps its 
 }) => {
   const name = '5 km run!';
   await phone.open({
-    at: '2027-03-10T09:00Z',
-    habits: [lived({ name, today: '2027-03-10', days: '..F.......' })],
+    at: '2027-03-04T09:00Z',
+    habits: [lived({ name, today: '2027-03-04', days: 'F.' })],
   });
   await phone.tab('Year');
   const t = await switchLanguage(phone, 'ar');
@@ -69,7 +69,8 @@ test('right to left, labels, drawing and taps agree, and a Latin name keeps its 
       return five < km && km < mark;
     }),
   );
-  expect(inOrder).toEqual([true, true]);
+  // On three tabs, and within the toast's sentence.
+  expect(inOrder).toEqual([true, true, true, true]);
 
   await phone.dev('screenReader.set', true);
   await phone.dev('data.show', {
@@ -112,7 +113,7 @@ test('the phone’s language is followed, alone is loaded, and reaches neither d
   const exports = [];
   for (const tag of ['en-US', 'es-ES', 'ar-EG']) {
     await setDeviceLocale(phone, tag);
-    exports.push(await exportedHabits(phone, await translator(tag.slice(0, 2))));
+    exports.push(await exportedHabits(phone, translator(tag.slice(0, 2))));
   }
   expect(exports[0][0].entries).toMatchObject([
     { date: '2027-03-20', count: 1234.5 },

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReportBadge } from '../hooks/useCrews';
 import { useWidth } from '../hooks/useWidth';
@@ -15,7 +17,7 @@ import { YearScreen } from '../screens/year/YearScreen';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { useTextScale } from '../ui/textSize';
-import { FONTS, TOUCH, useTheme } from '../ui/theme';
+import { FONTS, useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import type { TabRoutes } from './routes';
 import { CrewsScreen } from '../screens/crews/CrewsScreen';
@@ -38,6 +40,7 @@ export function Tabs() {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
@@ -46,6 +49,16 @@ export function Tabs() {
       <Tab.Screen name="Crews" component={CrewsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
+  );
+}
+
+/** A browser keeps the other tabs behind the open one, where its keyboard would still reach them. */
+function Scene({ children }: { children: ReactNode }) {
+  const attributes = { inert: !useIsFocused() };
+  return (
+    <View {...attributes} style={styles.scene}>
+      {children}
+    </View>
   );
 }
 
@@ -80,7 +93,8 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-selected={focused}
             onPress={() => navigation.navigate(route.name, route.params)}
-            style={styles.tab}
+            hitSlop={4}
+            style={[styles.tab, narrow && styles.narrow]}
           >
             <Icon color={colors[ink]} size={24} />
             {badge && <Badge count={badge.count} style={styles.badge} />}
@@ -101,16 +115,17 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: 4 },
+  scene: { flex: 1 },
+  bar: { flexDirection: 'row', justifyContent: 'space-around', paddingHorizontal: 5 },
   // A long name takes room from its neighbours.
   tab: {
-    flexGrow: 1,
-    minWidth: TOUCH,
+    minWidth: '18%',
     alignItems: 'center',
     gap: 3,
     paddingTop: 10,
     paddingBottom: 2,
   },
+  narrow: { minWidth: '15%' },
   badge: { position: 'absolute', top: 4, start: '56%' },
   focused: { fontFamily: FONTS.bold },
 });

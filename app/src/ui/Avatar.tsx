@@ -1,5 +1,6 @@
 import { firstCharacter, type HabitColor } from '@crews/core';
 import { StyleSheet, View } from 'react-native';
+import { useWords } from '../hooks/useWords';
 import { Text } from './Text';
 import { RADIUS, useTheme } from './theme';
 
@@ -13,6 +14,7 @@ export function Avatar({
   size?: number;
 }) {
   const { colors } = useTheme();
+  const { language } = useWords();
   return (
     <View
       aria-hidden
@@ -24,7 +26,7 @@ export function Avatar({
         allowFontScaling={false}
         style={{ fontSize: size * 0.48, lineHeight: size * 0.7 }}
       >
-        {firstCharacter(name.trim()).toUpperCase()}
+        {firstCharacter(name.trim()).toLocaleUpperCase(language)}
       </Text>
     </View>
   );

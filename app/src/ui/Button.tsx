@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Badge } from './Badge';
 import { Text } from './Text';
+import { useLargeText } from './textSize';
 import { RADIUS, TOUCH, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
@@ -41,6 +42,7 @@ export function Button({
   onPress,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const large = useLargeText();
   const { fill, ink } = TONES[tone];
   return (
     <Touchable
@@ -58,7 +60,7 @@ export function Button({
         ]}
       >
         {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-        {Icon && !busy && <Icon size={small ? 16 : 20} color={colors[ink]} />}
+        {Icon && !busy && !large && <Icon size={small ? 16 : 20} color={colors[ink]} />}
         <Text
           variant={small ? 'emphasis' : 'heading'}
           color={ink}

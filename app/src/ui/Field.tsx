@@ -15,7 +15,7 @@ interface InputProps extends TextInputProps {
 /** A bare input, for a place whose surroundings already show what it is for. */
 export function Input({ label, style, ...props }: InputProps) {
   const { colors, scheme } = useTheme();
-  const scale = useTextScale();
+  const scale = useTextScale(props.maxFontSizeMultiplier ?? undefined);
   const textAlign = useWords().direction === 'rtl' ? 'right' : 'left';
   return (
     <TextInput

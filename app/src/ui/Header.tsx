@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWidth } from '../hooks/useWidth';
 import { useWords } from '../hooks/useWords';
 import { IconButton } from './Button';
 import { useArrows } from './Directed';
 import { Text } from './Text';
-import { GUTTER, TOUCH } from './theme';
+import { lettersIn, scaled } from './textSize';
+import { GUTTER, TOUCH, TYPE } from './theme';
 
 /** A header does not scroll, so it must leave room for what does. */
 const MOST_GROWTH = 1.3;
+const TITLE_LETTER_WIDTH = 20;
 
 interface Props {
   title: string;
@@ -18,15 +21,23 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The large title of a tab. */
+/** The large title of a tab. It shrinks rather than break a word. */
 export function TabHeader({ title, subtitle, children }: Props) {
+  const [width, onLayout] = useWidth();
+  const letters = Math.max(...title.split(' ').map(lettersIn));
+  const fitting = Math.max(0.6, width / (letters * TITLE_LETTER_WIDTH));
   return (
     <View style={styles.tab}>
-      <View style={styles.tabWords}>
+      <View onLayout={onLayout} style={styles.tabWords}>
         <Text variant="detail" color="muted" maxFontSizeMultiplier={MOST_GROWTH}>
           {subtitle ?? ' '}
         </Text>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1}>
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={1}
+          style={width > 0 && fitting < 1 && scaled(TYPE.title, fitting)}
+        >
           {title}
         </Text>
       </View>

@@ -50,7 +50,7 @@ export function Row({
           </Text>
         ) : null}
       </View>
-      {trailing ?? (onPress && <Forward size={18} color={colors.muted} />)}
+      {trailing ?? (onPress && !large && <Forward size={18} color={colors.muted} />)}
     </>
   );
   if (!onPress) return <View style={[styles.row, styles.wrapping]}>{content}</View>;

@@ -1,9 +1,17 @@
-import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type StyleProp,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { useWords } from '../hooks/useWords';
-import { setApart } from '../i18n/direction';
+import { directionOf, setApart } from '../i18n/direction';
+import type { Language } from '../i18n/languages';
 import type { Palette } from './palette';
 import { scaled, useTextScale } from './textSize';
-import { TYPE, useTheme } from './theme';
+import { FONTS, TYPE, useTheme } from './theme';
 
 export type Ink = Exclude<keyof Palette, 'habit'>;
 
@@ -20,6 +28,14 @@ const MOST_GROWTH: Partial<Record<keyof typeof TYPE, number>> = {
   figure: 1.5,
   heading: 1.8,
 };
+
+/** Inter lacks their letters, and those that are borrowed for it would have no weight. */
+const IN_SYSTEM_FONT: Language[] = ['ar', 'ja', 'ko', 'zh'];
+
+function inSystemFont(style: StyleProp<TextStyle>): StyleProp<TextStyle> {
+  const regular = StyleSheet.flatten(style).fontFamily === FONTS.regular;
+  return [style, { fontFamily: 'System', fontWeight: regular ? 'normal' : 'bold' }];
+}
 
 export function Text({
   variant = 'body',
@@ -40,6 +56,7 @@ export function Text({
     centered ? styles.centered : Platform.OS === 'ios' && styles.atStart,
     style,
     styles[direction],
+    typeof children === 'string' && directionOf(children) === 'rtl' && styles.joined,
   ];
   return (
     <NativeText
@@ -47,7 +64,10 @@ export function Text({
       {...{ dir: direction }}
       allowFontScaling={false}
       lineBreakStrategyIOS={language === 'ko' ? 'hangul-word' : undefined}
-      style={scaled(look, allowFontScaling ? scale : 1)}
+      style={scaled(
+        IN_SYSTEM_FONT.includes(language) ? inSystemFont(look) : look,
+        allowFontScaling ? scale : 1,
+      )}
     >
       {/* Android takes a line's direction from its first letter, unless this mark comes first. */}
       {Platform.OS === 'android' && direction === 'rtl' && '\u200f'}
@@ -61,6 +81,7 @@ const styles = StyleSheet.create({
   // iOS mirrors this with the layout. Left to itself, it would align by the phone's language.
   atStart: { textAlign: 'left' },
   ltr: { writingDirection: 'ltr' },
-  // Spacing would part joined letters.
-  rtl: { writingDirection: 'rtl', letterSpacing: 0 },
+  rtl: { writingDirection: 'rtl' },
+  // Spacing would part Arabic's letters.
+  joined: { letterSpacing: 0 },
 });

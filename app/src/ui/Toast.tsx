@@ -20,6 +20,7 @@ const SHOWN_FOR_MS = 6000;
 
 // A variable rather than state, so that showing a toast re-renders none of those who can show one.
 const ToastContext = createContext(variable<Toast | null>(null));
+const SpokenContext = createContext(false);
 
 export function ToastProvider({
   spoken,
@@ -39,7 +40,11 @@ export function ToastProvider({
     const timer = setTimeout(() => current.set(null), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [current, toast, spoken]);
-  return <ToastContext value={current}>{children}</ToastContext>;
+  return (
+    <ToastContext value={current}>
+      <SpokenContext value={spoken}>{children}</SpokenContext>
+    </ToastContext>
+  );
 }
 
 export function useToast(): (toast: Toast) => void {
@@ -51,13 +56,23 @@ export function ToastHost() {
   const toast = useWatched(current);
   const { colors } = useTheme();
   const { t } = useWords();
+  const spoken = use(SpokenContext);
   const large = useLargeText();
   if (!toast) return null;
-  const label = toast.action?.label ?? t('common.ok');
-  const act = () => {
-    current.set(null);
-    toast.action?.run();
-  };
+  const button = (label: string, run?: () => unknown) => (
+    <Touchable
+      label={label}
+      onPress={() => {
+        current.set(null);
+        run?.();
+      }}
+      style={styles.action}
+    >
+      <Text variant="label" color="background">
+        {label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View
       role={toast.error ? 'alert' : 'status'}
@@ -66,11 +81,8 @@ export function ToastHost() {
       <Text variant="detail" color="background" style={[styles.text, large && styles.wholeLine]}>
         {toast.text}
       </Text>
-      <Touchable label={label} onPress={act} style={styles.action}>
-        <Text variant="label" color="background">
-          {label}
-        </Text>
-      </Touchable>
+      {toast.action && button(toast.action.label, toast.action.run)}
+      {(!toast.action || spoken) && button(t('common.ok'))}
     </View>
   );
 }

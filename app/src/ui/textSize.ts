@@ -24,3 +24,8 @@ export function scaled(style: StyleProp<TextStyle>, scale: number): StyleProp<Te
     { fontSize: fontSize && fontSize * scale, lineHeight: lineHeight && lineHeight * scale },
   ];
 }
+
+/** For guessing a text's width. An East Asian letter is about as wide as two others. */
+export function lettersIn(text: string): number {
+  return text.replace(/[\u3000-\ud7af]/g, '..').length;
+}

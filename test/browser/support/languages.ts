@@ -1,14 +1,21 @@
 import { expect } from '@playwright/test';
-import { wordsOf } from '../../../app/src/i18n/words';
+import { createRequire } from 'node:module';
 
-export async function textsOf(language) {
-  return (await import(`../../../app/src/i18n/locales/${language}.ts`)).texts;
-}
+// To Node, the app's files are CommonJS.
+const fromApp = createRequire(new URL('../../../app/src/i18n/', import.meta.url));
 
-/** The app's own `t`, to find a control by its name in any language. */
-export async function translator(language) {
-  const device = { tags: () => [language], uses24HourClock: () => true };
-  return wordsOf(language, await textsOf(language), device).t;
+export const textsOf = (language) => fromApp(`./locales/${language}.ts`).texts;
+
+/** The app's texts, to find a control by its name in any language. */
+export function translator(language) {
+  const { setApart } = fromApp('./direction.ts');
+  const i18n = fromApp('i18next').createInstance();
+  i18n.init({
+    lng: language,
+    resources: { [language]: { translation: textsOf(language) } },
+    interpolation: { escape: (value) => setApart(value, i18n.dir(language)) },
+  });
+  return i18n.t;
 }
 
 /** What carries the app's `lang` and `dir`. */

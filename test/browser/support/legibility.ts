@@ -19,7 +19,9 @@ export async function violations({ page }, runOnly) {
 export function readScreen({ page }) {
   return page.evaluate(() => {
     const top = [...document.querySelectorAll('#root, [aria-modal]')].at(-1);
-    const shown = [...top.querySelectorAll(':not(svg *)')].filter((it) => it.checkVisibility());
+    const shown = [...top.querySelectorAll(':not(svg *, [inert] *)')].filter((it) =>
+      it.checkVisibility(),
+    );
     const said = shown.flatMap((it) => [it.ariaLabel ?? [], it.placeholder ?? []].flat());
     const [cut, broken] = [[], []];
 
@@ -45,7 +47,8 @@ export function readScreen({ page }) {
       for (const node of element.childNodes) {
         if (node.nodeType !== Node.TEXT_NODE) continue;
         said.push(node.data);
-        // Japanese may break after any letter, and a link or a code after any sign.
+        const isLink = node.data.startsWith('http');
+        // Japanese may break after any letter, and a link anywhere.
         for (const { 0: word, index } of node.data.matchAll(
           /[\u3000-\uffff]|[^\s/\-\u3000-\uffff]+/gu,
         )) {
@@ -54,7 +57,8 @@ export function readScreen({ page }) {
           range.setEnd(node, index + word.length);
           const lines = [...range.getClientRects()].filter(({ width }) => width > 0);
           if (!lines.every((line) => fits(line, element))) cut.push(word);
-          if (lines.some(({ top, height }) => top > lines[0].top + height / 2)) broken.push(word);
+          if (!isLink && lines.some(({ top, height }) => top > lines[0].top + height / 2))
+            broken.push(word);
         }
       }
     }

@@ -79,13 +79,6 @@ export async function walk({ server, phoneOf }, { languages, viewport }, inspect
           await nextFrames(phone);
           const place = `${language} ${look} ${stop}`;
           faults.push(...(await find()).map((fault) => `${place}: ${fault}`));
-          console.log(
-            place,
-            faults
-              .filter((f) => f.startsWith(place + ':'))
-              .join(' | ')
-              .replaceAll(place, ''),
-          ); // TEMP
           const folder = process.env.WALK_PICTURES;
           if (folder)
             await phone.page.screenshot({

@@ -70,5 +70,5 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>) {
 const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: 20 },
   label: { paddingTop: 10 },
-  code: { letterSpacing: 1 },
+  code: { fontSize: 27, letterSpacing: 1 },
 });

@@ -5,7 +5,7 @@ import { describeGoal, describeMinimum } from '../../i18n/describe';
 import type { Words } from '../../i18n/words';
 import { StatusGlyph } from '../../ui/StatusGlyph';
 import { Text } from '../../ui/Text';
-import { useTextScale } from '../../ui/textSize';
+import { lettersIn, useTextScale } from '../../ui/textSize';
 import { GAP, RADIUS, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
@@ -36,6 +36,7 @@ function choicesFor(
 
 /** The glyph, the padding and the border. */
 const AROUND_WORDS = 63;
+const LETTER_WIDTH = 9.4;
 
 interface Props {
   goal: Goal;
@@ -51,9 +52,9 @@ export function DayChoices({ goal, color, value, missEndsStreak, disabled, onCha
   const words = useWords();
   const { colors } = useTheme();
   const choices = choicesFor(words, goal, missEndsStreak);
-  // Two to a line, unless a title would have to break: a letter takes about 10 points.
-  const letters = Math.max(...choices.map(({ title }) => title.length), 7);
-  const flexBasis = AROUND_WORDS + letters * 10 * useTextScale();
+  // Two to a line, unless a title would have to break.
+  const letters = Math.max(...choices.map(({ title }) => lettersIn(title)));
+  const flexBasis = AROUND_WORDS + letters * LETTER_WIDTH * useTextScale();
   return (
     <View role="radiogroup" aria-label={words.t('day.choices')} style={styles.choices}>
       {choices.map(({ status, title, detail }) => {

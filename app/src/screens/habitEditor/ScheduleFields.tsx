@@ -11,6 +11,7 @@ import { useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
 import { describeSchedule } from '../../i18n/describe';
 import { describeInvalid } from '../../i18n/describeError';
+import { announce } from '../../ui/announce';
 import { Card, Section } from '../../ui/Card';
 import { Chips } from '../../ui/Choices';
 import { FieldError } from '../../ui/Field';
@@ -76,9 +77,13 @@ export function ScheduleFields({ footing, lived }: Props) {
           <Stepper
             value={value[stepped.key]}
             range={stepped.range}
-            onStep={(step) => change({ [stepped.key]: value[stepped.key] + step })}
+            onStep={(step) => {
+              const next = { ...value, [stepped.key]: value[stepped.key] + step };
+              onChange(next);
+              announce(describeSchedule(words, scheduleOf(next, footing)));
+            }}
           >
-            <Text variant="heading" centered aria-live="polite">
+            <Text variant="heading" centered>
               {describeSchedule(words, schedule)}
             </Text>
           </Stepper>

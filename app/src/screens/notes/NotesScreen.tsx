@@ -86,6 +86,7 @@ function SearchField({ value, onChange }: { value: string; onChange: (text: stri
         label={t('notes.search')}
         placeholder={t('notes.search')}
         enterKeyHint="search"
+        maxFontSizeMultiplier={value ? undefined : 1.2}
         autoCapitalize="none"
         autoCorrect={false}
         value={value}

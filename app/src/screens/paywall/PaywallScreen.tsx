@@ -17,6 +17,7 @@ import { Notice } from '../../ui/Notice';
 import { Rows } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useLargeText } from '../../ui/textSize';
 import { useTheme } from '../../ui/theme';
 import { ThemeSwatches } from '../themes/ThemeSwatches';
 import { MakeRoomSheet } from './MakeRoomSheet';
@@ -36,6 +37,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { pro } = usePhone();
   const { t } = useWords();
   const attempt = useAttempt();
+  const large = useLargeText();
   const { paid } = useEntitlement();
   const { offers, retry } = useOffers();
   const [choice, setChoice] = useState<Product>('pro_yearly');
@@ -72,6 +74,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
       {canArchive && (
         <View style={styles.archive}>
           <Button
+            small={large}
             tone="plain"
             label={t('pro.archiveInstead')}
             onPress={() => setMakingRoom(true)}

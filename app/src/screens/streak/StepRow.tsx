@@ -16,6 +16,7 @@ import { describeOutcome, joinPhrases } from '../../i18n/describe';
 import type { Tracked } from '../../store/tracked';
 import { StatusGlyph } from '../../ui/StatusGlyph';
 import { Text } from '../../ui/Text';
+import { useLargeText } from '../../ui/textSize';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { describeDates } from './describeRun';
@@ -54,6 +55,7 @@ export function StepRow({ tracked: { habit, history: marks }, step, unit, today 
   const words = useWords();
   const { t, format } = words;
   const { colors } = useTheme();
+  const large = useLargeText();
   const color = colors.habit[habit.color];
 
   const { from, to, done, effect } = step;
@@ -79,10 +81,12 @@ export function StepRow({ tracked: { habit, history: marks }, step, unit, today 
       }
       style={styles.step}
     >
-      <StatusGlyph
-        status={!step.weekly && outcome === 'minimum' ? outcome : GLYPHS[effect]}
-        color={color}
-      />
+      {!large && (
+        <StatusGlyph
+          status={!step.weekly && outcome === 'minimum' ? outcome : GLYPHS[effect]}
+          color={color}
+        />
+      )}
       <View style={styles.words}>
         <Text variant="label">{dates}</Text>
         <Text variant={forgiven ? 'emphasis' : 'detail'} color={forgiven ? 'warning' : 'muted'}>

@@ -118,7 +118,7 @@ export function RingFigure({
         variant={large ? 'detail' : 'caption'}
         color="muted"
         centered
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={large ? 1 : 1.2}
       >
         {caption}
       </Text>

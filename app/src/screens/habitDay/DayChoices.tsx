@@ -36,7 +36,7 @@ function choicesFor(
 
 /** The glyph, the padding and the border. */
 const AROUND_WORDS = 63;
-const LETTER_WIDTH = 9.4;
+const LETTER_WIDTH = 11;
 
 interface Props {
   goal: Goal;

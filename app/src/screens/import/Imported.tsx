@@ -5,6 +5,7 @@ import { useWords } from '../../hooks/useWords';
 import { describeStreak } from '../../i18n/describe';
 import { UNDO_DAYS } from '../../import/lastImport';
 import { streakOn } from '../../store/tracked';
+import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Rows } from '../../ui/Row';
@@ -24,6 +25,7 @@ export function Imported({ habitIds, onFinish, onUndone }: Props) {
   const { t } = words;
   const { undo } = useUndoImport(onUndone);
   const [busy, run] = useTask();
+  useAnnouncement(t('importing.done.title'));
   const footer = (
     <>
       <Button label={t('importing.done.toToday')} onPress={onFinish} />

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useTask } from '../../hooks/useTask';
 import { useWords } from '../../hooks/useWords';
 import type { PickedFile } from '../../ports';
+import { useAnnouncement } from '../../ui/announce';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
@@ -28,6 +29,8 @@ export function Refused({ file, refusal, onAnother, onFinish }: Props) {
   // A file that is too large has not been looked into, and Restore takes larger ones.
   const mayBeOurs = isOurs || (code === 'tooManyBytes' && /\.json$/i.test(file.name));
   const limit = 'limit' in refusal ? refusal.limit / (code.endsWith('Bytes') ? 2 ** 20 : 1) : 0;
+  const reason = t(`importing.refused.${code}`, { limit });
+  useAnnouncement(reason);
 
   const footer = (
     <>
@@ -46,7 +49,7 @@ export function Refused({ file, refusal, onAnother, onFinish }: Props) {
     <ImportPage file={file} footer={footer}>
       <EmptyState
         title={isOurs ? t('importing.ownExportTitle') : t('importing.refusedTitle')}
-        body={t(`importing.refused.${code}`, { limit })}
+        body={reason}
       />
       {'value' in refusal && <Notice icon={Search} text={describePlace(words, refusal)} />}
       {!isOurs && (

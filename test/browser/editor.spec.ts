@@ -114,7 +114,7 @@ test('pausing one habit or all, and deleting', async ({ phone }) => {
 
   await phone.tab('Settings');
   await phone.press('Pause all habits', 'Pause from today');
-  await expect(phone.text('2 habits are paused')).toBeVisible();
+  await expect(phone.button('Resume all habits')).toContainText('2 habits are paused');
   await phone.setTime('2027-01-28T09:00Z');
   await phone.press('Resume all habits');
   await phone.tab('Today');

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useAccount } from '../../hooks/useCrews';
@@ -31,7 +32,10 @@ function Unsent({ photoId, unsent }: { photoId: string; unsent: UnsentPhoto }) {
     queryKey: ['unsentPhoto', photoId],
     queryFn: () => uploads.addressOf(photoId),
   });
-  useAnnouncement(part === undefined && t('upload.failed'));
+  // A photo is saved a moment before it sets off, which is no failure to tell of.
+  const [tried, setTried] = useState(false);
+  if (part !== undefined && !tried) setTried(true);
+  useAnnouncement(tried && part === undefined && t('upload.failed'));
 
   async function discard() {
     if (await agrees(t('upload.discardTitle'), t('upload.discardBody'), t('upload.discard')))

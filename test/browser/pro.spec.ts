@@ -129,7 +129,7 @@ test('the Paywall has a way forward whatever the store does', async ({ phone }) 
   await phone.dev('data.giftWeek');
   await phone.tab('Settings');
   await expect(phone.text('Ends on 28 Jan 2027')).toBeVisible();
-  await expect(phone.text('3 gifts left this year')).toBeVisible();
+  await expect(phone.text('3 gifts left in these 12 months')).toBeVisible();
   await phone.press('See the plans');
   await phone.button('Try again').waitFor();
   await phone.dev('purchases.set', { reachable: true, answer: 'failed' });

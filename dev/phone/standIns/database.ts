@@ -17,8 +17,14 @@ export const database: Database = {
   setAside: async () => name.set(`habits-${Date.now()}.db`),
 };
 
-async function restartAfter(statement: string) {
-  await (await connect()).execAsync(statement);
+/** Waits for a transaction of its own: within one of the app's, the reload would undo it. */
+async function restartAfter(statement: string): Promise<void> {
+  try {
+    await (await connect()).execAsync(`BEGIN; ${statement}; COMMIT`);
+  } catch (error) {
+    if (!String(error).includes('within a transaction')) throw error;
+    return restartAfter(statement);
+  }
   location.reload();
 }
 

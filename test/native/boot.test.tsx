@@ -1,6 +1,6 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { rmSync } from 'node:fs';
-import { AppRegistry, NativeModules, Platform } from 'react-native';
+import { AccessibilityInfo, AppRegistry, NativeModules, Platform } from 'react-native';
 import { ExpoSQLite } from './support/expoSqlite';
 
 const NOW = Date.parse('2027-01-21T09:00Z');
@@ -47,6 +47,14 @@ test('the production entry starts, saves a habit and its mark, and opens every t
   await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Stretch 🧘‍♀️');
   await press('Save');
   expect(screen.getByText('days')).toBeOnTheScreen();
+  const row = screen.getByLabelText(/^Stretch .*, Not yet/);
+  expect(row.props.accessibilityActions.map(({ label }) => label)).toEqual(['Done', 'Minimum']);
+  await fireEventAsync(row, 'accessibilityAction', { nativeEvent: { actionName: 'minimum' } });
+  await settle();
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    expect.stringMatching(/: minimum done$/),
+    { queue: true },
+  );
   await press('Mark Stretch 🧘‍♀️ done');
   expect(screen.getByLabelText('Stretch 🧘‍♀️, Done, 1-day streak')).toBeOnTheScreen();
   expect(screen.getByText('day')).toBeOnTheScreen();

@@ -12,7 +12,7 @@ const PLACED = ['TodayWidget', 'MonthWidget', 'CrewWidget', 'YearWidget'].map(
   (widgetName, widgetId) => ({ widgetName, widgetId, width: 340, height: 200 }),
 );
 
-async function android({ isRTL = false, ...options }) {
+async function android(options) {
   const [tasks, drawn, clock] = [{}, {}, handClock()];
   const AndroidWidget = {
     getWidgetInfo: async (name) => PLACED.filter(({ widgetName }) => widgetName === name),
@@ -23,7 +23,6 @@ async function android({ isRTL = false, ...options }) {
     NativeModules: { AndroidWidget },
     AppRegistry: { registerHeadlessTask: (_, task) => (tasks.widget = task()) },
     StyleSheet: { create: (styles) => styles },
-    I18nManager: { isRTL },
     PixelRatio: { getFontScale: () => 2 },
   };
   const modules = {
@@ -104,7 +103,7 @@ test('the background task and a push refresh the crew, mirrored for a right-to-l
     aPhoto('here', '2027-01-27T09:00Z', { thumbnail: file.href }),
     aPhoto('gone', '2027-01-26T09:00Z', { author: 'Kenji' }),
   ]);
-  const { tasks, opened, all, crews } = await android({ crew, isRTL: true });
+  const { tasks, opened, all, crews } = await android({ crew, direction: 'rtl' });
 
   expect(await tasks.background()).toBe('success');
   expect(all('text', 'CrewWidget')).toEqual(['Dawn Patrol', '2 of 3 showed up', 'Kenji', 'Ana']);

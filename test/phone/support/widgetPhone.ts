@@ -6,9 +6,13 @@ import { testStore } from './testStore';
 import { wordsIn } from './english';
 
 /** The real store with the widgets running on this port. The other options are `testStore`'s. */
-export async function widgetPhone(port, { crew = null, ...options } = {}) {
+export async function widgetPhone(port, { crew = null, direction = 'ltr', ...options } = {}) {
   const phone = await testStore(options);
-  const [active, glance, words] = [variable(true), variable(crew), variable(wordsIn('en-GB'))];
+  const [active, glance, words] = [
+    variable(true),
+    variable(crew),
+    variable({ ...wordsIn('en-GB'), direction }),
+  ];
   const ports = { widgets: port, active, clock: phone.clock };
   const widgets = startWidgets({ ports, store: phone.store, words }, glance);
   onTestFinished(widgets.stop);

@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { I18nManager, PixelRatio } from 'react-native';
+import { PixelRatio } from 'react-native';
 import {
   FlexWidget,
   ImageWidget,
@@ -10,6 +10,7 @@ import {
   type FlexWidgetStyle,
   type HexColor,
 } from 'react-native-android-widget';
+import type { Direction } from '../../i18n/direction';
 import type { Inks } from '../../widgets/inks';
 import { drawingOf, svgOf } from '../../widgets/pictures';
 import { column, FONT_WEIGHTS, TEXT_STYLES } from '../../widgets/scene';
@@ -39,8 +40,8 @@ function sized({ width, height }: Pick<Box, 'width' | 'height'>, parent: Box): F
 }
 
 /** Draws a scene in Android's views. The library paints them off screen, where nothing mirrors. */
-export function androidLayout(scene: Scene, inks: Inks): JSX.Element {
-  const { isRTL } = I18nManager;
+export function androidLayout(scene: Scene, inks: Inks, direction: Direction): JSX.Element {
+  const isRTL = direction === 'rtl';
   const fontScale = Math.min(PixelRatio.getFontScale(), LARGEST_FONT_SCALE);
 
   function stack(box: Box, style: FlexWidgetStyle) {

@@ -24,7 +24,7 @@ export const widgets: Widgets = {
 
   /** Android plays no timeline. It gets the first entry, and asks again every half hour. */
   async show(timeline) {
-    const { inks, applied } = timeline;
+    const { inks, applied, direction } = timeline;
     taps = unapplied(taps, applied);
     for (const name of HOME_SCREEN_WIDGETS) {
       const [now] = timeline[name];
@@ -36,8 +36,8 @@ export const widgets: Widgets = {
         const content = JSON.stringify([scene, size, inks]);
         if (content === shown.get(widgetId)) continue;
         const renderWidget = () => ({
-          light: androidLayout(scene, inks.light),
-          dark: androidLayout(scene, inks.dark),
+          light: androidLayout(scene, inks.light, direction),
+          dark: androidLayout(scene, inks.dark, direction),
         });
         await requestWidgetUpdateById({ widgetName, widgetId, renderWidget });
         shown.set(widgetId, content);

@@ -1,5 +1,5 @@
 import { toIsoDate } from '@crews/core';
-import { lived, pages } from '@crews/core/habit.fixture';
+import { day, lived, pages } from '@crews/core/habit.fixture';
 import { secondOrigin } from '@crews/dev/scripts/secondOrigin.ts';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
@@ -48,6 +48,7 @@ test.describe('with no connection', () => {
     await expect(ben.text('Offline. 1 change is saved and will be sent.')).toBeVisible();
 
     // A phone has the app itself without a network; a browser has to load it again.
+    await ben.page.goto('about:blank');
     await ben.page.route(`${server.url}/**`, (route) => route.abort('internetdisconnected'));
     await ben.page.context().setOffline(false);
     await ben.restart();
@@ -281,4 +282,33 @@ test('the dev panel opens a second phone, whose mark arrives on the first', asyn
   await sam.tab('Crews');
   await sam.press('Already in a crew? Sign in', 'Continue with Google', 'Mark Stretch done');
   await expect(ana.button(/^Sam, Done/)).toBeVisible();
+});
+
+test('a weekly challenge shows its week and its day on the board, and then its end', async ({
+  server,
+  boardOf,
+}) => {
+  const {
+    crewId,
+    people: [ana],
+  } = await server.crew('Ana');
+  const schedule = { type: 'timesPerWeek', timesPerWeek: 2, weekStart: 1 };
+  const habit = {
+    name: 'Read',
+    kind: 'challenge',
+    end: day('2027-01-23'),
+    goal: { type: 'check' },
+    schedule,
+  };
+  await ana.editCrew({ crewId, actionId: crewId, habit });
+  const phone = await boardOf('Ana');
+  await phone.press('Mark Read done');
+  await expect(phone.text('Day 1 of 3 · 1 of 1 showed up today')).toBeVisible();
+  await phone.expectRow('You', 'Done · 1 of 2 this week · Admin');
+
+  await phone.setTime('2027-01-25T09:00Z');
+  await phone.press('Challenge complete', 'Keep it as a habit', 'Save');
+  await phone.tab('Today');
+  await phone.press('Continue');
+  await phone.expectRow('Read', 'Not yet · 0 of 2 this week, No streak yet');
 });

@@ -12,7 +12,7 @@ const EMBLEM = ringOf(20, SIZE).draw(
 );
 
 /** The app's emblem: a ring well under way. */
-export function Emblem() {
+function Emblem() {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={SIZE} height={SIZE} style={styles.emblem}>

@@ -84,9 +84,9 @@ export class Phone {
     return this.page.getByText(text).filter({ visible: true });
   }
 
-  /** A habit's row on Today. Its name reads "Read, 20 of 20 pages, 3-day streak". */
+  /** A habit's row on Today. Its name reads "Read, 20 of 20 pages, 3-day streak"; a ring's has a year. */
   row(habit) {
-    return this.button(new RegExp(`^${habit}, `));
+    return this.button(new RegExp(`^${habit}, (?!.*\\d{4}: )`));
   }
 
   async expectRow(habit, rest) {

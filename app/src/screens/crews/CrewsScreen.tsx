@@ -1,3 +1,4 @@
+import { hasEnded } from '@crews/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -30,7 +31,9 @@ export function CrewsScreen({ route, navigation: tab }: BottomTabScreenProps<Tab
   const today = useToday();
   const account = useAccount();
   const startCrew = useStartCrew();
-  const crews = useMemberships().map(({ crew }) => crew);
+  const memberships = useMemberships();
+  const crews = memberships.map(({ crew }) => crew);
+  const hasOwn = memberships.some(({ founder, crew }) => founder && !hasEnded(crew.habit, today));
   const wanted = route.params?.crewId;
   const chosen = useSlot(CHOSEN_CREW);
   const crew =
@@ -95,7 +98,9 @@ export function CrewsScreen({ route, navigation: tab }: BottomTabScreenProps<Tab
       <CrewBoard key={crewId} crewId={crewId} />
       <View style={styles.more}>
         <Button small tone="quiet" label={t('crews.join')} onPress={join} />
-        <Button small tone="quiet" label={t('crews.start')} onPress={() => startCrew()} />
+        {!hasOwn && (
+          <Button small tone="quiet" label={t('crews.start')} onPress={() => startCrew()} />
+        )}
       </View>
     </Screen>
   );

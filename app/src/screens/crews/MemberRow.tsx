@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 import { useLargeText } from '../../ui/textSize';
 import { RADIUS, TOUCH, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { describeMember, glyphOf } from './describeMember';
+import { cheeredDay, describeMember, glyphOf } from './describeMember';
 import { LastSeven } from './LastSeven';
 
 interface Props {
@@ -37,11 +37,13 @@ export function MemberRow({ crew, row, pending, onOpen }: Props) {
   const name = isMe ? t('board.me') : member.name;
   const detail = joinPhrases(
     describeMember(words, crew, row, useToday()),
-    pending && t('crews.pending'),
+    isMe && crew.adminId === member.userId && t('crewSettings.admin'),
+    pending && nudge !== 'sent' && t('crews.pending'),
   );
   const color = colors.habit[crew.color];
   const glyph = glyphOf(today);
-  const count = today.reactions.length;
+  const { reactions } = cheeredDay(row, isMe);
+  const count = reactions.length;
 
   function sendNudge() {
     ports.haptics('tap');
@@ -87,7 +89,7 @@ export function MemberRow({ crew, row, pending, onOpen }: Props) {
         >
           <View style={[styles.chip, { backgroundColor: colors.track }]}>
             {count > 0 ? (
-              <Text variant="detail">{`${[...new Set(today.reactions.map(({ emoji }) => emoji))].slice(0, 2).join('')} ${format.number(count)}`}</Text>
+              <Text variant="detail">{`${[...new Set(reactions.map(({ emoji }) => emoji))].slice(0, 2).join('')} ${format.number(count)}`}</Text>
             ) : (
               <SmilePlus size={17} color={colors.ink} />
             )}
@@ -104,7 +106,7 @@ export function MemberRow({ crew, row, pending, onOpen }: Props) {
       )}
       {nudge === 'sent' && (
         <Text variant="emphasis" color="muted">
-          {t('board.nudged')}
+          {pending ? t('crews.pending') : t('board.nudged')}
         </Text>
       )}
       {!nudge && glyph && <StatusGlyph status={glyph} color={color} size={28} />}

@@ -15,7 +15,13 @@ import { StatusGlyph } from '../../ui/StatusGlyph';
 import { Text } from '../../ui/Text';
 import { RADIUS, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { describeBoardDay, describeCheers, describeMember, glyphOf } from './describeMember';
+import {
+  cheeredDay,
+  describeBoardDay,
+  describeCheers,
+  describeMember,
+  glyphOf,
+} from './describeMember';
 import { MemberSafety } from './MemberSafety';
 
 /** A member's last seven days. Each can be picked, to see its reactions and to add one. */
@@ -34,7 +40,7 @@ export function MemberSheet({
   const { colors } = useTheme();
   const act = useAct();
   const me = useAccount()?.id;
-  const [picked, setPicked] = useState(row.today.date);
+  const [picked, setPicked] = useState(cheeredDay(row, row.member.userId === me).date);
   const day = row.lastSeven.find(({ date }) => date === picked) ?? row.today;
   const { userId: to, name } = row.member;
 

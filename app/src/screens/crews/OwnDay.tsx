@@ -1,9 +1,17 @@
 import type { BoardRow } from '@crews/contract';
 import { isBreakGoal, outcomeOn, ruleOn } from '@crews/core';
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
 import { useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
-import { describeOutcome, describeRescue, joinPhrases } from '../../i18n/describe';
+import {
+  describeChallengeDay,
+  describeOutcome,
+  describeRescue,
+  joinPhrases,
+} from '../../i18n/describe';
 import { streakOn, type Tracked } from '../../store/tracked';
+import { Row, Rows } from '../../ui/Row';
 import { HabitCard } from '../today/HabitCard';
 
 /** The user's own day in the crew, with the same circle and gestures as on Today. */
@@ -16,9 +24,24 @@ export function OwnDay({
   rows: BoardRow[];
   pending: boolean;
 }) {
+  const navigation = useNavigation();
   const words = useWords();
   const { t } = words;
   const today = useToday();
+  const { id: habitId, end } = tracked.habit;
+  if (end !== null && today > end) {
+    return (
+      <Rows>
+        <Row
+          icon={Flag}
+          title={t('challenge.complete')}
+          detail={t('challenge.title')}
+          onPress={() => navigation.navigate('Challenge', { habitId })}
+        />
+      </Rows>
+    );
+  }
+
   const goal = ruleOn(tracked.habit.goals, today);
   const outcome = outcomeOn(tracked.habit, tracked.history, today, today);
   const streak = streakOn(tracked, today);
@@ -35,7 +58,11 @@ export function OwnDay({
       streak={streak}
       warning={streak.atRisk ? describeRescue(words, goal) : undefined}
       title={personal ? t(`board.you.${outcome}`) : describeOutcome(words, goal, outcome)}
-      state={joinPhrases(turnout, pending && t('crews.pending'))}
+      state={joinPhrases(
+        describeChallengeDay(words, tracked.habit, today),
+        turnout,
+        pending && t('crews.pending'),
+      )}
     />
   );
 }

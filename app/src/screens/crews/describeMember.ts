@@ -1,9 +1,17 @@
-import type { BoardDay, BoardMember, BoardRow, Crew, Reaction } from '@crews/contract';
-import { ruleOn, type Day, type Status } from '@crews/core';
+import {
+  memberTimetable,
+  type BoardDay,
+  type BoardMember,
+  type BoardRow,
+  type Crew,
+  type Reaction,
+} from '@crews/contract';
+import { historyOf, ruleOn, type Day, type Status } from '@crews/core';
 import {
   describeOutcome,
   describeProgress,
   describeStreak,
+  describeWeek,
   joinPhrases,
 } from '../../i18n/describe';
 import type { Words } from '../../i18n/words';
@@ -38,13 +46,27 @@ export function describeBoardDay(
 /** "Done · 23-day streak · Friday there" */
 export function describeMember(words: Words, crew: Crew, row: BoardRow, viewersToday: Day): string {
   const { date } = row.today;
+  if (date > (crew.habit.end ?? Infinity)) return describeStreak(words, row.streak);
   return joinPhrases(
     describeBoardDay(words, crew, row.today),
+    describeWeek(
+      words,
+      memberTimetable(crew.habit, row.member),
+      historyOf(row.member.days),
+      date,
+      date,
+    ),
     row.streak.current > 0 && describeStreak(words, row.streak),
     date !== viewersToday &&
       words.t('board.there', { weekday: words.format.date(date, 'weekday') }),
     row.member.blocked && words.t('block.blocked'),
   );
+}
+
+/** The day whose reactions a row shows. Those that came late last night wait for their receiver. */
+export function cheeredDay({ today, lastSeven }: BoardRow, isMe: boolean): BoardDay {
+  const yesterday = lastSeven.at(-2);
+  return isMe && today.reactions.length === 0 && yesterday?.reactions.length ? yesterday : today;
 }
 
 /** "🔥 Ana · 👏 You" */

@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { archiveHabit, deleteHabit, resumeHabits, unarchiveHabit } from '../../commands/habits';
 import { useAttempt } from '../../hooks/useAttempt';
+import { useMembership } from '../../hooks/useCrews';
 import { usePhone } from '../../hooks/usePhone';
 import { useToday } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
@@ -42,13 +43,14 @@ export function HabitActions({
 
   const { habit } = tracked;
   const { id, name } = habit;
+  const inCrew = useMembership(habit.crewId) !== undefined;
   const standing = standingOf(habit, today);
   const paused = describePause(words, habit, today);
   const archivable = takesSlot(habit, today);
 
   async function move(command: (store: Store, id: string) => Promise<void>, text: string) {
     const stays =
-      habit.crewId !== null &&
+      inCrew &&
       !(await agrees(
         t('crewSettings.leaveCrew.firstTitle'),
         t('crewSettings.leaveCrew.firstBody'),

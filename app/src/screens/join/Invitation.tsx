@@ -90,12 +90,15 @@ export function Invitation({
       {!isMember && !closed && (
         <>
           <WhatCrewSees kind={crew.habit.kind} />
-          <HabitChoice
-            kind={crew.habit.kind}
-            note={t('join.linkNote')}
-            value={habitId}
-            onChange={setHabitId}
-          />
+          {/* A challenge of the user's own would lose its last day to the crew's. */}
+          {crew.habit.kind !== 'challenge' && (
+            <HabitChoice
+              kind={crew.habit.kind}
+              note={t('join.linkNote')}
+              value={habitId}
+              onChange={setHabitId}
+            />
+          )}
         </>
       )}
     </Screen>

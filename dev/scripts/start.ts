@@ -2,10 +2,16 @@ import getPort, { portNumbers } from 'get-port';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PostgresAway, startDevServer } from '../server';
 import { expo, finished } from './expo';
-import { secondOrigin } from './secondOrigin';
+import { relay } from './relay';
 
 const port = await getPort({ port: portNumbers(8081, 8089) });
 const address = `http://localhost:${port}`;
+
+/**
+ * A browser gives each origin one database. Another host name would make the second phone's frame a
+ * third party, which many browsers allow no storage, so it gets another port.
+ */
+const secondPhone = await relay(address, await getPort({ port: port + 100 }));
 
 /** Without PostgreSQL there is no server, and the solo app runs all the same. */
 const server = await startDevServer({
@@ -22,7 +28,7 @@ const metro = expo('dev', ['start', '--localhost', '--port', String(port)], {
   stdio: ['ignore', 'pipe', 'inherit'],
   env: {
     EXPO_PUBLIC_SERVER_URL: server?.url ?? '',
-    EXPO_PUBLIC_SECOND_PHONE_URL: await secondOrigin(port, await getPort({ port: port + 100 })),
+    EXPO_PUBLIC_SECOND_PHONE_URL: secondPhone.url,
   },
 });
 for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => process.exit());

@@ -67,3 +67,24 @@ test('a stored target of zero breaks no screen, and can be repaired', async ({ p
   await phone.press('Save');
   await phone.expectRow('Read', '0 of 10 pages, 2-day streak');
 });
+
+test('coming back to Today draws no hidden ring, and Month draws its own again', async ({
+  phone,
+}) => {
+  await phone.open({ habits: [lived({ days: `${'F'.repeat(19)}.` })] });
+  const ring = phone.button(/^Read, January 2027/);
+  await phone.tab('Month');
+  await expect.poll(() => paintedShare(ring)).toBeGreaterThan(0.1);
+
+  await phone.tab('Today');
+  await phone.press('Add habit');
+  const canvases = phone.page.locator('canvas');
+  await expect(canvases).toHaveCount(0);
+  await phone.press('Close');
+  await phone.heading('Today').waitFor();
+  await phone.screenshot();
+  await expect(canvases).toHaveCount(0);
+
+  await phone.tab('Month');
+  await expect.poll(() => paintedShare(ring)).toBeGreaterThan(0.1);
+});

@@ -1,4 +1,5 @@
 import type { Layers, Point } from '@crews/core';
+import { useIsFocused } from '@react-navigation/native';
 import { Canvas, Group, Path } from '@shopify/react-native-skia';
 import {
   createContext,
@@ -58,6 +59,12 @@ export function DrawingSurface({
   );
   const surface = useMemo(() => ({ view, layout, place }), [layout, place]);
 
+  // A canvas is slow to make, so a tab that is laid out behind another waits until it is opened.
+  const focused = useIsFocused();
+  const [hadCanvas, setHadCanvas] = useState(false);
+  const hasCanvas = layout !== null && (focused || hadCanvas);
+  if (hasCanvas !== hadCanvas) setHadCanvas(hasCanvas);
+
   return (
     <View
       ref={view}
@@ -67,7 +74,7 @@ export function DrawingSurface({
       }
     >
       <SurfaceContext value={surface}>{children}</SurfaceContext>
-      {layout && (
+      {hasCanvas && (
         <View aria-hidden style={styles.overlay}>
           <Canvas style={styles.canvas}>
             {Object.entries(pictures).map(([id, { layers, color, x, y }]) => (

@@ -11,7 +11,7 @@ export { expect };
 export const emailOf = (name) => `${name.toLowerCase()}@example.com`;
 
 /** People who act through the API, for the parts of a story that a test does not look at. */
-function castOf({ url, dev }) {
+export function castOf({ url, dev }) {
   const clientWith = (token) => createClient({ baseUrl: url, fetch, token: () => token });
 
   async function person(name, timeZone = 'UTC') {

@@ -154,3 +154,13 @@ export function describeOutcomes({ t }: Words, outcomes: readonly Outcome[]): st
     missed: count('missed', 'lapsed'),
   });
 }
+
+/** What a screen reader says for a ring or a year grid. */
+export function describeDrawing(
+  words: Words,
+  name: string,
+  period: string,
+  outcomes: readonly Outcome[],
+): string {
+  return words.t('day.ring', { name, period, summary: describeOutcomes(words, outcomes) });
+}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePhone } from '../../hooks/usePhone';
 import { useToday, useTracked } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
-import { describeChallengeDay, describeOutcomes } from '../../i18n/describe';
+import { describeChallengeDay, describeDrawing } from '../../i18n/describe';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Tracked } from '../../store/tracked';
 import { Button } from '../../ui/Button';
@@ -72,11 +72,7 @@ function Challenge({ tracked, end }: { tracked: Tracked; end: Day }) {
       <View>
         <DrawingSurface style={styles.ring}>
           <HabitRing
-            label={t('day.ring', {
-              name: habit.name,
-              period,
-              summary: describeOutcomes(words, outcomes),
-            })}
+            label={describeDrawing(words, habit.name, period, outcomes)}
             habit={habit}
             span={span}
             outcomes={outcomes}

@@ -13,7 +13,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTracked } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
-import { describeChallengeDay, describeOutcomes, describeStreak } from '../../i18n/describe';
+import { describeChallengeDay, describeDrawing, describeStreak } from '../../i18n/describe';
 import { streakOn } from '../../store/tracked';
 import { Card } from '../../ui/Card';
 import { HabitRing, RingFigure } from '../../ui/drawing/HabitRing';
@@ -56,11 +56,7 @@ export const MonthCard = memo(function MonthCard({ habitId, month, today, width 
   return (
     <Card style={styles.card}>
       <HabitRing
-        label={t('day.ring', {
-          name: habit.name,
-          period: format.date(month, 'monthWithYear'),
-          summary: describeOutcomes(words, outcomes),
-        })}
+        label={describeDrawing(words, habit.name, format.date(month, 'monthWithYear'), outcomes)}
         habit={habit}
         span={span}
         outcomes={outcomes}

@@ -12,7 +12,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTracked } from '../../hooks/useStore';
 import { useWords } from '../../hooks/useWords';
-import { describeOutcomes, joinPhrases } from '../../i18n/describe';
+import { describeDrawing, joinPhrases } from '../../i18n/describe';
 import { Card } from '../../ui/Card';
 import { directedGrid } from '../../ui/drawing/directedGrid';
 import { Drawing } from '../../ui/drawing/DrawingSurface';
@@ -90,11 +90,7 @@ export const YearCard = memo(function YearCard({ titled, habitId, year, today, w
           ))}
         </View>
         <TapArea
-          label={t('day.ring', {
-            name: habit.name,
-            period,
-            summary: describeOutcomes(words, outcomes),
-          })}
+          label={describeDrawing(words, habit.name, period, outcomes)}
           habit={habit}
           span={span}
           outcomes={outcomes}

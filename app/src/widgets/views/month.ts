@@ -1,5 +1,5 @@
 import { attendanceOf, isWeekly, monthSpan, outcomesIn, ruleOn, type Day } from '@crews/core';
-import { describeOutcomes } from '../../i18n/describe';
+import { describeDrawing } from '../../i18n/describe';
 import type { Words } from '../../i18n/words';
 import { links } from '../../navigation/links';
 import type { Tracked } from '../../store/tracked';
@@ -28,7 +28,7 @@ export function monthView(words: Words, habits: readonly Tracked[], day: Day): M
       const { done, due } = attendanceOf(outcomes);
       return {
         name,
-        label: t('day.ring', { name, period, summary: describeOutcomes(words, outcomes) }),
+        label: describeDrawing(words, name, period, outcomes),
         picture: { shape: 'ring', ink: habit.color, outcomes, marked: day - span.from },
         figure: format.number(done),
         outOf: isWeekly(ruleOn(habit.schedules, day))

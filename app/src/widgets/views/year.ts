@@ -1,5 +1,5 @@
 import { attendanceOf, daysOf, outcomesIn, yearOf, yearSpan, type Day } from '@crews/core';
-import { describeOutcomes, joinPhrases } from '../../i18n/describe';
+import { describeDrawing, joinPhrases } from '../../i18n/describe';
 import type { Words } from '../../i18n/words';
 import { links } from '../../navigation/links';
 import type { Tracked } from '../../store/tracked';
@@ -26,7 +26,7 @@ export function yearView(words: Words, habits: readonly Tracked[], day: Day): Ye
       const outcomes = outcomesIn(habit, history, yearSpan(year), day);
       return {
         name,
-        label: t('day.ring', { name, period, summary: describeOutcomes(words, outcomes) }),
+        label: describeDrawing(words, name, period, outcomes),
         detail: joinPhrases(period, t('year.daysDone', { count: attendanceOf(outcomes).done })),
         picture: { shape: 'year', ink: habit.color, year, outcomes, direction },
       };
